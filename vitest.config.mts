@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    include: ['test/**/*.test.ts'],
+    exclude: ['test/phone/**', 'test/browser/**'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
