@@ -1,0 +1,23 @@
+import { v5 as uuidV5 } from 'uuid';
+
+import type { LocalDay, LocalMonth } from '../calendar/day';
+
+// Records that two devices can create independently get the same id on both, so sync merges them.
+// The namespace and the name formats are part of the stored data format and must not change.
+const UUID_NAMESPACE = '6f1c2f0e-7d5b-4c53-9a57-3d8e1b0a64d2';
+
+export function deriveCategoryId(ledgerId: string, defaultKey: string): string {
+  return uuidV5(`category/${ledgerId}/${defaultKey}`, UUID_NAMESPACE);
+}
+
+export function deriveBudgetId(ledgerId: string, month: LocalMonth): string {
+  return uuidV5(`budget/${ledgerId}/${month}`, UUID_NAMESPACE);
+}
+
+export function deriveCategoryLimitId(budgetId: string, categoryId: string): string {
+  return uuidV5(`categoryLimit/${budgetId}/${categoryId}`, UUID_NAMESPACE);
+}
+
+export function deriveOccurrenceId(repeatRuleId: string, day: LocalDay): string {
+  return uuidV5(`occurrence/${repeatRuleId}/${day}`, UUID_NAMESPACE);
+}

@@ -1,0 +1,17 @@
+/** A run of text on one line. The origin is the page's top left corner, and y increases downward. */
+export interface TextBox {
+  text: string;
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+  /** 1 for a PDF's text layer; the recognizer's score from 0 to 1 for OCR. */
+  confidence: number;
+}
+
+/** An upright, deskewed page from a PDF's text layer or from OCR. Units are consistent within one page. */
+export interface TextPage {
+  width: number;
+  height: number;
+  boxes: TextBox[];
+}
