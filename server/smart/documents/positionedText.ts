@@ -15,3 +15,6 @@ export interface TextPage {
   height: number;
   boxes: TextBox[];
 }
+
+/** Runs OCR on an encoded image. */
+export type TextRecognizer = (image: Uint8Array) => Promise<TextPage>;
