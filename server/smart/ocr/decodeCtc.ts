@@ -1,0 +1,58 @@
+export interface RecognizedLine {
+  text: string;
+  /** The mean probability of the characters, from 0 to 1. */
+  confidence: number;
+}
+
+const BLANK_INDEX = 0;
+
+/**
+ * The model was trained mostly on Chinese, so between two words the blank usually outscores the space. The
+ * probability of the space is still far higher there than inside a word, and lowest before a capital.
+ */
+function isWordBoundary(spaceProbability: number, nextCharacter: string): boolean {
+  return spaceProbability >= (/\p{Lu}/u.test(nextCharacter) ? 0.02 : 0.12);
+}
+
+function findMaxIndex(values: Float32Array): number {
+  let maxIndex = 0;
+  let maxValue = 0;
+  // Probabilities sum to 1, so a value above 0.5 is the maximum.
+  for (let index = 0; index < values.length && maxValue <= 0.5; index += 1) {
+    const value = values[index] ?? 0;
+    if (value > maxValue) {
+      maxIndex = index;
+      maxValue = value;
+    }
+  }
+  return maxIndex;
+}
+
+/** Greedy CTC decoding of `probabilities`, a row-major matrix with one row per time step and one column per class. */
+export function decodeCtc(probabilities: Float32Array, alphabet: string[]): RecognizedLine {
+  const spaceIndex = alphabet.length - 1;
+  const scores: number[] = [];
+  let text = '';
+  let previousIndex = BLANK_INDEX;
+  let spaceProbability = 0;
+
+  for (let offset = 0; offset < probabilities.length; offset += alphabet.length) {
+    const step = probabilities.subarray(offset, offset + alphabet.length);
+    const index = findMaxIndex(step);
+    if (index === BLANK_INDEX || index === spaceIndex) {
+      spaceProbability = Math.max(spaceProbability, step[spaceIndex] ?? 0);
+    } else if (index !== previousIndex) {
+      const character = alphabet[index] ?? '';
+      text += isWordBoundary(spaceProbability, character) ? ` ${character}` : character;
+      scores.push(step[index] ?? 0);
+      spaceProbability = 0;
+    }
+    previousIndex = index;
+  }
+
+  return {
+    // NFKC maps the model's full-width digits and punctuation to ASCII.
+    text: text.normalize('NFKC').trim(),
+    confidence: scores.reduce((sum, score) => sum + score, 0) / Math.max(1, scores.length),
+  };
+}
