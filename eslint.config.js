@@ -26,7 +26,7 @@ const LAYER_RULES = [
 const HERMES_MESSAGE = 'Hermes lacks this API on iOS, Android or both.';
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'test-results/']),
+  globalIgnores(['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'test-results/', 'db/migrations/']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } }, 'import/ignore': ['node_modules'] },

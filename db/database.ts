@@ -1,0 +1,81 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { RecordKind } from '@/core/records/kinds';
+
+import { runInTransaction, type SqlDriver } from './driver';
+import { applyMigrations } from './migrate';
+
+/** Drizzle's own `transaction` is omitted because it would bypass the mutex. */
+export type QueryBuilder = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
+
+/** A group of tables. Transactions report the topics that they change, and queries name the topics that they read. */
+export type DataTopic = RecordKind | 'attachment' | 'draft' | 'tip' | 'syncQueue' | 'syncState';
+
+export type ChangeListener = (changedTopics: ReadonlySet<DataTopic>) => void;
+
+export interface Transaction {
+  db: QueryBuilder;
+  /** Listeners receive the topic after the commit. */
+  markChanged(topic: DataTopic): void;
+}
+
+function createQueryBuilder(executeStatement: SqlDriver['executeStatement']): QueryBuilder {
+  return drizzle(async (sql, parameters, method) => {
+    const rows = await executeStatement(sql, parameters);
+    // For `get`, Drizzle expects one row, or undefined for no match, although its callback type requires an array.
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  });
+}
+
+/**
+ * Serializes statements and whole transactions on one connection. Without the mutex, a statement issued during
+ * another caller's transaction would become part of it and be rolled back with it.
+ */
+export class Database {
+  /** For reads. Inside a transaction use `Transaction.db`: this builder would wait for that transaction to end. */
+  readonly db: QueryBuilder;
+
+  private readonly transactionDb: QueryBuilder;
+  private readonly mutex = new Mutex();
+  private readonly listeners = new Set<ChangeListener>();
+
+  private constructor(private readonly driver: SqlDriver) {
+    this.transactionDb = createQueryBuilder((sql, parameters) => driver.executeStatement(sql, parameters));
+    this.db = createQueryBuilder((sql, parameters) =>
+      this.mutex.runExclusive(() => driver.executeStatement(sql, parameters))
+    );
+  }
+
+  /** Migrates the database. On failure it closes `driver` and leaves the stored data unchanged. */
+  static async open(driver: SqlDriver, migrationScripts: readonly string[]): Promise<Database> {
+    try {
+      // `synchronous = full` makes each commit durable across a power loss.
+      await driver.executeScript('pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -16000;');
+      await applyMigrations(driver, migrationScripts);
+    } catch (error) {
+      await driver.close();
+      throw error;
+    }
+    return new Database(driver);
+  }
+
+  /** Runs `work` atomically, with no plan check or stamping. User edits go through `runWrite` instead. */
+  async runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    const changedTopics = new Set<DataTopic>();
+    const transaction: Transaction = { db: this.transactionDb, markChanged: (topic) => changedTopics.add(topic) };
+    const result = await this.mutex.runExclusive(() => runInTransaction(this.driver, () => work(transaction)));
+    if (changedTopics.size > 0) this.listeners.forEach((listener) => listener(changedTopics));
+    return result;
+  }
+
+  /** Calls `listener` after each commit that changed data. Returns a function that unsubscribes. */
+  subscribe(listener: ChangeListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    return this.mutex.runExclusive(() => this.driver.close());
+  }
+}
