@@ -50,11 +50,7 @@ export const errorResponseSchema = z.object({ code: z.string(), message: z.strin
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 export type ErrorResponse = z.output<typeof errorResponseSchema>;
 
-/** Formats a validation issue as "path: reason". The text never contains the invalid value. */
-export function formatIssue({ path, message }: z.core.$ZodIssue): string {
-  return path.length > 0 ? `${path.join('.')}: ${message}` : message;
-}
-
-export function formatFirstIssue({ issues: [issue] }: z.ZodError): string {
-  return issue ? formatIssue(issue) : 'Invalid input';
+/** Formats the first validation issue as "path: reason". The text never contains the invalid value. */
+export function formatFirstIssue({ issues: [issue] }: z.ZodError, rootName: string): string {
+  return `${[rootName, ...(issue?.path ?? [])].join('.')}: ${issue?.message}`;
 }
