@@ -29,6 +29,8 @@ export const SKIP_REASONS = [
   'amountTooLarge',
   'summary',
   'declined',
+  // The statement itself counts the row as neither income nor expense, as for a wallet top-up.
+  'neutral',
   'verificationCode',
   'advertisement',
   'reminder',
