@@ -2,6 +2,8 @@ export interface RecognizedLine {
   text: string;
   /** The mean probability of the characters, from 0 to 1. */
   confidence: number;
+  /** The probability of the least certain digit, or 1 without digits. */
+  digitConfidence: number;
 }
 
 const BLANK_INDEX = 0;
@@ -35,6 +37,7 @@ export function decodeCtc(probabilities: Float32Array, alphabet: string[]): Reco
   let text = '';
   let previousIndex = BLANK_INDEX;
   let spaceProbability = 0;
+  let digitConfidence = 1;
 
   for (let offset = 0; offset < probabilities.length; offset += alphabet.length) {
     const step = probabilities.subarray(offset, offset + alphabet.length);
@@ -44,7 +47,9 @@ export function decodeCtc(probabilities: Float32Array, alphabet: string[]): Reco
     } else if (index !== previousIndex) {
       const character = alphabet[index] ?? '';
       text += isWordBoundary(spaceProbability, character) ? ` ${character}` : character;
-      scores.push(step[index] ?? 0);
+      const probability = step[index] ?? 0;
+      scores.push(probability);
+      if (/\d/.test(character)) digitConfidence = Math.min(digitConfidence, probability);
       spaceProbability = 0;
     }
     previousIndex = index;
@@ -54,5 +59,6 @@ export function decodeCtc(probabilities: Float32Array, alphabet: string[]): Reco
     // NFKC maps the model's full-width digits and punctuation to ASCII.
     text: text.normalize('NFKC').trim(),
     confidence: scores.reduce((sum, score) => sum + score, 0) / Math.max(1, scores.length),
+    digitConfidence,
   };
 }

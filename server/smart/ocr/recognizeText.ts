@@ -18,7 +18,13 @@ const MAX_DETECTION_PIXEL_COUNT = 2_500_000;
 /** Below this confidence, a region is usually a logo, a barcode or texture. */
 const MIN_CONFIDENCE = 0.5;
 
-function toTextBox({ text, confidence, center, width, height }: LineRegion & RecognizedLine): TextBox {
+/** A confidence of 1 is reserved for a PDF's text layer. */
+const MAX_CONFIDENCE = 0.999;
+
+function toTextBox(line: LineRegion & RecognizedLine): TextBox {
+  const { text, center, width, height } = line;
+  // One wrong digit changes an amount or a date, and the mean of a long line would hide it.
+  const confidence = Math.min(line.confidence, line.digitConfidence, MAX_CONFIDENCE);
   return { text, confidence, left: center.x - width / 2, top: center.y - height / 2, width, height };
 }
 

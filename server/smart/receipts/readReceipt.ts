@@ -1,0 +1,72 @@
+import type { DraftWarning, ParsedDraft, ParseOptions } from '@/core/api/smart';
+
+import { createDraft } from '../common/createDraft';
+import { InputError } from '../common/InputError';
+import { createKeywordClassifier } from '../common/text';
+import type { TextPage } from '../documents/positionedText';
+import { RECEIPT_CATEGORY_KEYWORDS, REFUND_KEYWORDS } from '../vocabulary/receiptDetails';
+
+import { findAmountFields, type AmountField } from './amountFields';
+import { findCurrency } from './findCurrency';
+import { findMerchant } from './findMerchant';
+import { findPurchaseTime } from './findPurchaseTime';
+import { findTotal, type ReceiptTotal } from './findTotal';
+import { toReceiptLines, type ReceiptLine } from './receiptLines';
+import { removeTipSuggestions } from './tipSuggestions';
+
+const TITLE_LINE_COUNT = 12;
+
+/** Of a longer invoice, only the start and the end are read: they hold the header and the totals. */
+const MAX_LINE_COUNT = 600;
+
+const findRefundKeyword = createKeywordClassifier({ refund: REFUND_KEYWORDS });
+const findReceiptCategory = createKeywordClassifier(RECEIPT_CATEGORY_KEYWORDS);
+
+function joinText(lines: ReceiptLine[]): string {
+  return lines.map(({ text }) => text).join('\n');
+}
+
+/** A return policy also mentions refunds, so the keyword must be a title, or the total must be negative. */
+function isRefund(lines: ReceiptLine[], total: ReceiptTotal): boolean {
+  const hasRefundTitle = lines.slice(0, TITLE_LINE_COUNT).some(({ text }) => findRefundKeyword(text)?.isExact);
+  return hasRefundTitle || (total.isNegative && findRefundKeyword(joinText(lines)) !== null);
+}
+
+function getItemText(lines: ReceiptLine[], fields: AmountField[]): string {
+  return joinText(fields.filter(({ role }) => role === null).flatMap(({ lineIndex }) => lines[lineIndex] ?? []));
+}
+
+/** Builds the draft of one receipt or invoice. Throws InputError if `pages` do not show one. */
+export function readReceipt(pages: TextPage[], options: ParseOptions): ParsedDraft {
+  const allLines = toReceiptLines(pages);
+  const lines = allLines.toSpliced(MAX_LINE_COUNT / 2, Math.max(0, allLines.length - MAX_LINE_COUNT));
+  const { currency, isGuess: isCurrencyGuess } = findCurrency(lines, options);
+  const fields = removeTipSuggestions(findAmountFields(lines, { currency, locale: options.locale }), lines);
+  const total = findTotal(fields);
+  const purchaseTime = findPurchaseTime(lines, currency, options);
+
+  // A menu or a price tag has amounts too, but no total, and no date with a payment or a tax.
+  const isDatedPayment = purchaseTime !== null && fields.some(({ role }) => role !== null && role !== 'unrelated');
+  if (!total || (total.isGuess && !total.isLabelled && !isDatedPayment)) {
+    throw new InputError('no_receipt', 'the input has no total');
+  }
+
+  const type = isRefund(lines, total) ? 'income' : 'expense';
+  const warnings: DraftWarning[] = [];
+  if (total.isGuess) warnings.push('amount');
+  if (total.isNegative !== (type === 'income')) warnings.push('type');
+  if (!purchaseTime || purchaseTime.isGuess) warnings.push('date');
+  if (isCurrencyGuess) warnings.push('currency');
+
+  const draft = createDraft({
+    type,
+    amountMinor: total.amountMinor,
+    currency,
+    occurredAt: purchaseTime?.occurredAt ?? options.now,
+    merchant: findMerchant(lines),
+    warnings,
+    context: getItemText(lines, fields),
+  });
+  const expenseCategoryKey = draft.categoryKey ?? findReceiptCategory(joinText(lines))?.label ?? null;
+  return { ...draft, categoryKey: type === 'income' ? 'refunds' : expenseCategoryKey, isTransfer: false };
+}
