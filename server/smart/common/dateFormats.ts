@@ -142,6 +142,11 @@ export const DATE_FORMATS: readonly DateFormat[] = [
     read: ([name, day, fullYear, shortYear], options) => readNamed(fullYear ?? shortYear, name, day, options),
   },
   {
+    // Mar 04 15:30:00 UTC 2026
+    pattern: /\b([A-Za-z]{3}) +(\d{1,2})(?= \d\d:\d\d:\d\d (?:\S{1,9} )?(\d{4})\b)/g,
+    read: ([name, day, year], options) => readNamed(year, name, day, options),
+  },
+  {
     // 04-Mar-26, 04MAR26, 4 Mar '26; not the two dates "12 Mar 14 Mar"
     pattern: compilePattern(START, DAY, '([-/. ]?) ?', MONTH_NAME, String.raw`[.,]?(?:\2| ?')(\d\d)(?! \3)`, END),
     read: ([day, , name, year], options) => readNamed(year, name, day, options),

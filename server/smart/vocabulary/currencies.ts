@@ -15,6 +15,7 @@ export const CURRENCY_MARKERS: Readonly<Record<string, string>> = {
   'SEK NOK DKK ISK': 'kr, kr., kronor, kroner',
   'INR PKR LKR NPR MUR': 'rs, rs., rupee, rupees',
   'CHF XOF XAF': 'fr., sfr, franken, francs',
+  'XOF XAF': 'fcfa, f cfa, cfa',
   USD: 'us$, u$s, u$, 美元, 美金, ドル, 달러',
   EUR: '€, euro, euros, 欧元, ユーロ, евро',
   GBP: '英镑',
@@ -22,7 +23,7 @@ export const CURRENCY_MARKERS: Readonly<Record<string, string>> = {
   CNY: 'rmb, yuan, cn¥, 人民币, 人民幣',
   INR: '₹, रु, रुपये',
   KRW: '₩, 원',
-  CAD: 'c$, ca$, can$',
+  CAD: 'c$, ca$, can$, cdn',
   AUD: 'a$, au$',
   NZD: 'nz$',
   SGD: 's$, sg$',
@@ -57,6 +58,8 @@ export const CURRENCY_MARKERS: Readonly<Record<string, string>> = {
   'AED MAD': 'dirham, dirhams, درهم',
   'SAR QAR OMR': 'ر.س, ريال, riyal, riyals',
   EGP: 'e£, ج.م, جنيه',
+  JOD: 'jd, د.أ, د.ا',
+  OMR: 'ر.ع',
   GEL: '₾',
   AZN: '₼',
   CRC: '₡',
@@ -74,6 +77,8 @@ export const LOCAL_CURRENCY_MARKERS: Readonly<Record<string, string>> = {
   QAR: 'qr',
   RUB: 'р',
   KRW: 'won',
+  'XOF XAF': 'f',
+  OMR: 'ro',
 };
 
 /** ISO 4217 codes that are more often a word or an abbreviation. They count under the same condition. */

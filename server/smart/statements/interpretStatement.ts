@@ -1,0 +1,147 @@
+import {
+  SMART_LIMITS,
+  type DraftWarning,
+  type ParsedDraft,
+  type ParseOptions,
+  type ParseResult,
+} from '@/core/api/smart';
+
+import { createDraft } from '../common/createDraft';
+import type { CurrencyMatch } from '../common/currencies';
+import { buildOccurredAt, type DateToken } from '../common/dates';
+import { InputError } from '../common/InputError';
+import { createKeywordMatcher } from '../common/text';
+import { CARD_HEADERS, CARD_TITLES } from '../vocabulary/statementHeaders';
+
+import { createCellParser, type CellParser } from './cells';
+import { findMaxBy } from './collections';
+import { mapColumns, type ColumnMapping } from './columns/mapColumns';
+import { interpretHeader, isDescriptionHeader } from './headers';
+import { inferNumberFormat } from './rows/numberFormat';
+import { readRows } from './rows/readRows';
+import { createDayResolver, type DayResolver } from './rows/resolveDays';
+import { createTypeResolver } from './rows/resolveTypes';
+import { checkRunningBalance, includeSeparateFees } from './rows/runningBalance';
+import { findStatementCurrency } from './rows/statementCurrency';
+import { createRowLimitError, createSkippedRow, type Statement, type Table } from './statement';
+
+interface StatementContext {
+  options: ParseOptions;
+  parser: CellParser;
+  resolveDay: DayResolver['resolveDay'];
+  defaultCurrency: CurrencyMatch;
+  hasCardTitle: boolean;
+  isReconstructed: boolean;
+}
+
+/** The period, the currency and the kind of account are named near the start. */
+const MAX_CONTEXT_LINE_COUNT = 300;
+
+const hasCardHeaderWord = createKeywordMatcher(CARD_HEADERS);
+const hasCardTitleWord = createKeywordMatcher(CARD_TITLES);
+
+/** Maps the tables that list transactions. Beside one with descriptions, a table without them is a summary. */
+function mapTransactionTables(tables: readonly Table[], parser: CellParser): Map<Table, ColumnMapping> {
+  const candidates = tables.flatMap((table) => {
+    const mapping = mapColumns(table, parser);
+    const isDescribed =
+      table.header.map(interpretHeader).some(isDescriptionHeader) || table.rows.some(({ sectionType }) => sectionType);
+    return mapping ? { table, mapping, isDescribed } : [];
+  });
+  const largest = findMaxBy(candidates, ({ mapping, isDescribed }) => mapping.transactionCount + Number(isDescribed));
+  return new Map(
+    candidates
+      .filter((candidate) => candidate === largest || candidate.isDescribed)
+      .map(({ table, mapping }) => [table, mapping])
+  );
+}
+
+function listDateTokens(mappings: readonly ColumnMapping[], parser: CellParser): DateToken[] {
+  const cells = new Set(mappings.flatMap(({ dates }) => dates.flatMap((column) => column.cells)));
+  return [...cells].flatMap((cell) => parser.parseDate(cell)?.token ?? []);
+}
+
+function readTable(table: Table, mapping: ColumnMapping, context: StatementContext): ParseResult {
+  const { options, parser, defaultCurrency } = context;
+  const { balanceRows, skipped } = readRows(table.rows, {
+    mapping,
+    parser,
+    numberFormat: inferNumberFormat(mapping.amounts, parser, options.locale),
+    defaultCurrency,
+  });
+  const rows = includeSeparateFees(balanceRows);
+  const transactions = rows.flatMap(({ transaction }) => transaction ?? []);
+  const { signs, mismatches } = checkRunningBalance(rows);
+  const misreadTransactions = new Set(context.isReconstructed && signs.size >= mismatches.length ? mismatches : []);
+  const resolveType = createTypeResolver(transactions, {
+    isCard: context.hasCardTitle || hasCardHeaderWord(table.header.join(' ')),
+    hasBalance: mapping.amounts.balance !== undefined,
+    balanceSigns: signs,
+  });
+
+  const drafts = transactions.map((transaction): ParsedDraft => {
+    const { date, amountMinor, currency, merchants, description } = transaction;
+    const { type, isGuess: isTypeGuess } = resolveType(transaction);
+    const { day, isGuess: isDateGuess } = context.resolveDay(date.token);
+    const warnings: DraftWarning[] = [...transaction.warnings];
+    if (isTypeGuess) warnings.push('type');
+    if (isDateGuess) warnings.push('date');
+    if (misreadTransactions.has(transaction)) warnings.push('amount');
+    const occurredAt = buildOccurredAt(day, date.time, options.now);
+    return createDraft({
+      type,
+      amountMinor,
+      currency,
+      occurredAt,
+      merchant: merchants[type],
+      context: description,
+      warnings,
+    });
+  });
+  return { drafts, skipped };
+}
+
+/** Turns the tables of a file of any format into drafts. Throws InputError when none of them lists transactions. */
+export function interpretStatement(
+  statement: Statement,
+  ledgerParser: CellParser,
+  ledgerOptions: ParseOptions
+): ParseResult {
+  const contextLines = statement.contextLines.slice(0, MAX_CONTEXT_LINE_COUNT);
+  const defaultCurrency = findStatementCurrency(contextLines, ledgerOptions) ?? {
+    currency: ledgerOptions.currency,
+    isGuess: false,
+  };
+  // On a statement in Canadian dollars, "$" means CAD whatever the ledger's currency is.
+  const isForeign = defaultCurrency.currency !== ledgerOptions.currency && !defaultCurrency.isGuess;
+  const options = isForeign ? { ...ledgerOptions, currency: defaultCurrency.currency } : ledgerOptions;
+  const parser = isForeign ? createCellParser(options) : ledgerParser;
+
+  const mappingsByTable = mapTransactionTables(statement.tables, parser);
+  const mappings = [...mappingsByTable.values()];
+  if (mappings.length === 0) throw new InputError('no_table', 'file has no table with a date and an amount column');
+  if (mappings.reduce((count, { transactionCount }) => count + transactionCount, 0) > SMART_LIMITS.maxRowCount) {
+    throw createRowLimitError();
+  }
+
+  const contextText = contextLines.join(' ');
+  const { resolveDay, assumedDateOrder } = createDayResolver(listDateTokens(mappings, parser), contextText, options);
+  const context = {
+    options,
+    parser,
+    resolveDay,
+    defaultCurrency,
+    hasCardTitle: hasCardTitleWord(contextText),
+    isReconstructed: statement.isReconstructed,
+  };
+  const results = statement.tables.map((table): ParseResult => {
+    const mapping = mappingsByTable.get(table);
+    if (mapping) return readTable(table, mapping, context);
+    return { drafts: [], skipped: table.rows.map(({ cells }) => createSkippedRow(cells, 'summary')) };
+  });
+  return {
+    drafts: results.flatMap(({ drafts }) => drafts),
+    skipped: [...statement.skipped, ...results.flatMap(({ skipped }) => skipped)],
+    ...(assumedDateOrder && { assumedDateOrder }),
+  };
+}
