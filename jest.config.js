@@ -1,0 +1,27 @@
+// These dependencies are published as ES modules or JSX, so Babel must transform them.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  '@sentry/react-native',
+  '@shopify/flash-list',
+  'country-to-currency',
+  'gifted-charts-core',
+  'uuid',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/phone'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/react-native-(reanimated|worklets)/plugin/',
+    ],
+  })),
+};

@@ -1,0 +1,18 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+/** The Metro configuration that the release project and the development project share. */
+function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+  // expo-sqlite loads SQLite as WebAssembly in the browser.
+  config.resolver.assetExts.push('wasm');
+  // Inline requires evaluate a module at its first use, so start-up runs only the code of the first screen.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  // A release build inlines these variables, so its cached modules are valid only for the same values.
+  config.cacheVersion = [process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_SENTRY_DSN].join();
+  return config;
+}
+
+module.exports = { createMetroConfig };

@@ -1,0 +1,58 @@
+import { useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { formatAmountInput } from '@/core/money/formatMoney';
+import { parseAmount } from '@/core/money/parseAmount';
+import { IconButton, Text, TextField } from '@/src/components/ui';
+import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
+
+import type { FormTextFieldProps } from './FormTextField';
+
+/** An amount in the current ledger's currency, bound to a form field. It accepts sums and shows their result. */
+export function AmountField<Values extends FieldValues, Output>({
+  control,
+  name,
+  hint,
+  ...textFieldProps
+}: FormTextFieldProps<Values, Output>): ReactNode {
+  const { t } = useTranslation();
+  const format = useMoneyFormat();
+  const { field, fieldState } = useController({ control, name });
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(field.ref, () => inputRef.current);
+
+  const text: string = field.value;
+  const sum = /.[+-]/.test(text) ? parseAmount(text, format) : undefined;
+
+  // The decimal keypad has no plus key.
+  function appendPlusSign(): void {
+    field.onChange(`${text}+`);
+    inputRef.current?.focus();
+  }
+
+  return (
+    <TextField
+      inputMode="decimal"
+      autoComplete="off"
+      placeholder={formatAmountInput(0, format)}
+      {...textFieldProps}
+      ref={inputRef}
+      value={text}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      hint={sum?.ok ? `= ${format.formatMoney(sum.amountMinor)}` : hint}
+      leading={
+        <Text variant="label" color="muted" style={{ flexShrink: 0 }}>
+          {format.currency}
+        </Text>
+      }
+      trailing={
+        textFieldProps.editable !== false &&
+        /\d$/.test(text) && <IconButton icon="add-circle-outline" label={t('common.plus')} onPress={appendPlusSign} />
+      }
+    />
+  );
+}

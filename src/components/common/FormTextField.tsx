@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from '@/src/components/ui';
+
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'ref' | 'value' | 'onChangeText' | 'onBlur' | 'error'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A text field bound to a react-hook-form field. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...textFieldProps
+}: FormTextFieldProps<Values, Output>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      {...textFieldProps}
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatMoney } from '@/core/money/formatMoney';
+import { CurrencyField } from '@/src/components/currencies/CurrencyField';
+import { Button, Card, Text } from '@/src/components/ui';
+import { useCreateLedger } from '@/src/hooks/useLedgerActions';
+import { useLocale } from '@/src/hooks/useLocale';
+import { getDeviceCurrency } from '@/src/utils/currencies';
+
+import { StepPage } from './StepPage';
+
+const PREVIEW_AMOUNT_MINOR = 123_450;
+
+export function CurrencyStep({ onContinue }: { onContinue: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { numberLocale } = useLocale();
+  const createLedger = useCreateLedger();
+  const [currency, setCurrency] = useState(getDeviceCurrency);
+
+  async function createPersonalLedger(): Promise<void> {
+    await createLedger.mutateAsync({ name: t('onboarding.ledgerName'), currency });
+    onContinue();
+  }
+
+  return (
+    <StepPage
+      step={2}
+      title={t('onboarding.currency.title')}
+      description={t('onboarding.currency.description')}
+      footer={<Button label={t('common.continue')} onPress={createPersonalLedger} />}
+    >
+      <CurrencyField value={currency} onChange={setCurrency} />
+      <Card align="center" gap="xs">
+        <Text color="muted">{t('onboarding.currency.preview')}</Text>
+        <Text variant="title" tabular>
+          {formatMoney(PREVIEW_AMOUNT_MINOR, { locale: numberLocale, currency })}
+        </Text>
+      </Card>
+    </StepPage>
+  );
+}

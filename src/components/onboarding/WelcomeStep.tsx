@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ListRow, RowGroup } from '@/src/components/ui';
+
+import { StepPage } from './StepPage';
+
+const HIGHLIGHTS = [
+  { key: 'log', icon: 'flash-outline', color: 'orange' },
+  { key: 'progress', icon: 'trending-up-outline', color: 'violet' },
+  { key: 'offline', icon: 'shield-checkmark-outline', color: 'teal' },
+] as const;
+
+export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StepPage
+      step={1}
+      title={t('onboarding.welcome.title')}
+      description={t('onboarding.welcome.description')}
+      footer={<Button label={t('onboarding.welcome.start')} onPress={onContinue} />}
+    >
+      <RowGroup>
+        {HIGHLIGHTS.map(({ key, icon, color }) => (
+          <ListRow
+            key={key}
+            icon={icon}
+            iconColor={color}
+            label={t(`onboarding.welcome.${key}.label`)}
+            caption={t(`onboarding.welcome.${key}.caption`)}
+          />
+        ))}
+      </RowGroup>
+    </StepPage>
+  );
+}

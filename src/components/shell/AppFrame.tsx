@@ -1,0 +1,24 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { Box, KeyboardProvider } from '@/src/components/ui';
+import { SIZES } from '@/src/constants/theme';
+
+import { AppearanceProvider } from './AppearanceProvider';
+import { LocaleProvider } from './LocaleProvider';
+
+/** Provides everything that needs no database, and limits the app to a phone's width in a wide window. */
+export function AppFrame({ children }: PropsWithChildren): ReactNode {
+  return (
+    <LocaleProvider>
+      <AppearanceProvider>
+        <KeyboardProvider>
+          <Box fill background="inset" align="center">
+            <Box fill background="page" style={{ width: '100%', maxWidth: SIZES.maxContentWidth }}>
+              {children}
+            </Box>
+          </Box>
+        </KeyboardProvider>
+      </AppearanceProvider>
+    </LocaleProvider>
+  );
+}

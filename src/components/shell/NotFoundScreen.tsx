@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Screen } from '@/src/components/ui';
+
+/** For an unknown route, and for a link to a record that does not exist. */
+export function NotFoundScreen(): ReactNode {
+  const { t } = useTranslation();
+  const action = { label: t('shell.notFound.action'), onPress: () => router.dismissTo('/') };
+  return (
+    <Screen title={t('shell.notFound.title')}>
+      <EmptyState icon="compass-outline" message={t('shell.notFound.message')} action={action} />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { Redirect, Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+
+import { useLedgerList } from '@/src/hooks/useCurrentLedger';
+import { useReducedMotion } from '@/src/hooks/useReducedMotion';
+
+const ROUTES_WITHOUT_LEDGER = ['onboarding/index'];
+
+function LedgerGuard({ routeName, children }: PropsWithChildren<{ routeName: string }>): ReactNode {
+  const hasLedger = useLedgerList().length > 0;
+  return hasLedger || ROUTES_WITHOUT_LEDGER.includes(routeName) ? children : <Redirect href="/onboarding" />;
+}
+
+export function RootNavigator(): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <>
+      <StatusBar style="light" />
+      <Stack
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        screenLayout={({ route, children }) => <LedgerGuard routeName={route.name}>{children}</LedgerGuard>}
+      />
+    </>
+  );
+}

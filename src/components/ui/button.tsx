@@ -1,0 +1,78 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { SIZES, type ColorToken } from '@/src/constants/theme';
+import { useAppTheme } from '@/src/hooks/useAppTheme';
+import { showActionError } from '@/src/services/actionErrors';
+
+import { Box } from './box';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+type ButtonAppearance = 'primary' | 'secondary' | 'plain' | 'danger' | 'dangerSecondary';
+
+const APPEARANCES: Record<ButtonAppearance, { color: ColorToken; background?: ColorToken; tint?: ColorToken }> = {
+  primary: { color: 'onFill', background: 'primary' },
+  secondary: { color: 'primary', tint: 'primary' },
+  plain: { color: 'primary' },
+  danger: { color: 'onFill', background: 'danger' },
+  dangerSecondary: { color: 'danger', tint: 'danger' },
+};
+
+export interface ButtonAction {
+  label: string;
+  /** While a returned promise is pending, further presses are ignored. A rejection is shown in the snackbar. */
+  onPress: () => unknown;
+}
+
+interface ButtonProps extends ButtonAction {
+  variant?: ButtonAppearance;
+  icon?: IconName;
+  disabled?: boolean;
+}
+
+export function Button({ label, onPress, variant = 'primary', icon, disabled }: ButtonProps): ReactNode {
+  const { colors } = useAppTheme();
+  const { color, background, tint } = APPEARANCES[variant];
+  const [isPending, setIsPending] = useState(false);
+  // The second press of a double tap can arrive before the state update has rendered.
+  const isPendingRef = useRef(false);
+
+  function handlePress(): void {
+    if (isPendingRef.current) return;
+    const result = onPress();
+    if (!(result instanceof Promise)) return;
+    isPendingRef.current = true;
+    setIsPending(true);
+    result.catch(showActionError).finally(() => {
+      isPendingRef.current = false;
+      setIsPending(false);
+    });
+  }
+
+  return (
+    <Touchable onPress={handlePress} disabled={disabled} aria-label={label} aria-busy={isPending}>
+      <Box
+        row
+        justify="center"
+        gap="sm"
+        paddingHorizontal="lg"
+        paddingVertical="sm"
+        radius="control"
+        background={background}
+        tint={tint}
+        style={{ minHeight: SIZES.control }}
+      >
+        {isPending ? (
+          <ActivityIndicator color={colors[color]} aria-hidden />
+        ) : (
+          icon && <Icon name={icon} color={color} />
+        )}
+        <Text variant="label" color={color} align="center">
+          {label}
+        </Text>
+      </Box>
+    </Touchable>
+  );
+}

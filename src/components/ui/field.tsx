@@ -1,0 +1,66 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { SIZES } from '@/src/constants/theme';
+import { useAppTheme } from '@/src/hooks/useAppTheme';
+
+import { Box } from './box';
+import { Text } from './text';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  /** Shown below the control while there is no error. */
+  hint?: string;
+}
+
+/** Places a label above a control, and its error or hint below. */
+export function Field({ label, error, hint, children }: PropsWithChildren<FieldProps>): ReactNode {
+  // The alert role has no announcement of its own on phones.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
+  return (
+    <Box gap="sm">
+      <Text color="muted" bold>
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text color="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? <Text color="muted">{hint}</Text> : null}
+    </Box>
+  );
+}
+
+interface InputFrameProps extends PropsWithChildren {
+  hasError: boolean;
+  isFocused?: boolean;
+}
+
+/** The outlined container of a text input or a picker. */
+export function InputFrame({ hasError, isFocused, children }: InputFrameProps): ReactNode {
+  const { colors } = useAppTheme();
+  const activeColor = hasError ? colors.danger : colors.primary;
+  return (
+    <Box
+      row
+      gap="sm"
+      paddingHorizontal="md"
+      radius="control"
+      background="card"
+      style={{
+        minHeight: SIZES.control,
+        borderWidth: 1,
+        borderColor: hasError || isFocused ? activeColor : colors.outline,
+        boxShadow: isFocused ? `0 0 0 1px ${activeColor}` : undefined,
+      }}
+    >
+      {children}
+    </Box>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import { Box } from './box';
+import type { ButtonAction } from './button';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const DEFAULT_ICONS = {
+  primary: 'information-circle-outline',
+  positive: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  danger: 'alert-circle-outline',
+} satisfies Record<string, IconName>;
+
+interface NoticeProps {
+  message: string;
+  /** A second line, such as the cause of an error. */
+  detail?: string;
+  color?: keyof typeof DEFAULT_ICONS;
+  icon?: IconName;
+  action?: ButtonAction;
+}
+
+/** An inline message on a tinted background. */
+export function Notice({
+  message,
+  detail,
+  color = 'primary',
+  icon = DEFAULT_ICONS[color],
+  action,
+}: NoticeProps): ReactNode {
+  return (
+    <Box
+      row
+      align="flex-start"
+      gap="md"
+      padding="md"
+      radius="card"
+      tint={color}
+      role={color === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      style={action && { paddingBottom: 0 }}
+    >
+      <Icon name={icon} color={color} />
+      <Box fill>
+        <Text>{message}</Text>
+        {detail ? <Text color="muted">{detail}</Text> : null}
+        {action && (
+          <Touchable onPress={() => action.onPress()}>
+            <Text color={color} bold>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Box>
+    </Box>
+  );
+}

@@ -1,0 +1,18 @@
+export const defaultCategories = {
+  food: 'Food',
+  transport: 'Transport',
+  shopping: 'Shopping',
+  housing: 'Housing',
+  bills: 'Bills',
+  health: 'Health',
+  entertainment: 'Entertainment',
+  travel: 'Travel',
+  education: 'Education',
+  otherExpense: 'Other',
+  salary: 'Salary',
+  freelance: 'Freelance',
+  investments: 'Investments',
+  gifts: 'Gifts',
+  refunds: 'Refunds',
+  otherIncome: 'Other income',
+};

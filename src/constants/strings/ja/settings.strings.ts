@@ -1,0 +1,3 @@
+import type { CatalogWithoutSingular } from '../types';
+
+export const settings: CatalogWithoutSingular['settings'] = {};

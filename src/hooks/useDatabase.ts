@@ -1,0 +1,59 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createContext } from 'react';
+
+import type { DataTopic, QueryBuilder } from '@/db/database';
+import { runWrite, type WriteContext, type Writer } from '@/db/write/writer';
+import { showActionError } from '@/src/services/actionErrors';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export const DatabaseContext = createContext<WriteContext | null>(null);
+
+export function useDatabaseContext(): WriteContext {
+  return useRequiredContext(DatabaseContext, 'DatabaseContext');
+}
+
+interface DatabaseQueryOptions<Data> {
+  queryKey: QueryKey;
+  /** The data that `query` reads. A commit that changes one of these topics runs it again. */
+  topics: readonly DataTopic[];
+  query: (db: QueryBuilder) => Promise<Data>;
+  enabled?: boolean;
+  /** Returns the previous key's data while a new key loads, so that the screen does not flicker. */
+  keepPrevious?: boolean;
+}
+
+export function useDatabaseQuery<Data>({
+  queryKey,
+  topics,
+  query,
+  enabled,
+  keepPrevious,
+}: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
+  const { database } = useDatabaseContext();
+  return useQuery({
+    queryKey,
+    queryFn: () => query(database.db),
+    meta: { topics },
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+/** Runs `write` in one transaction of the write path. A failure is shown in the snackbar. */
+export function useDatabaseWrite<Input = void, Result = void>(
+  write: (writer: Writer, input: Input) => Promise<Result>
+): UseMutationResult<Result, Error, Input> {
+  const context = useDatabaseContext();
+  return useMutation<Result, Error, Input>({
+    mutationFn: (input) => runWrite(context, (writer) => write(writer, input)),
+    onError: showActionError,
+  });
+}

@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+
+import type { Clock } from '@/core/clock';
+import type { SqlDriver } from '@/db/driver';
+
+import type { Billing } from './billing';
+
+/** The dependencies that differ between entry points. */
+export interface AppServices {
+  clock: Clock;
+  openSqlDriver(fileName: string): Promise<SqlDriver>;
+  /** Without it, the Paywall reports that subscriptions are unavailable. */
+  billing?: Billing;
+  /** Rendered at the end of Settings. */
+  SettingsExtension?: ComponentType;
+}

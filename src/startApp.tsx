@@ -1,0 +1,16 @@
+// Must be the first import for Fast Refresh to work in the browser.
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { AppRoot } from './AppRoot';
+import type { AppServices } from './services/appServices';
+import { startCrashReports } from './services/crashReports';
+
+/** Every entry point calls this once, with the services of its environment. */
+export function startApp(services: AppServices): void {
+  startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+  preventAutoHideAsync();
+  registerRootComponent(() => <AppRoot services={services} />);
+}
