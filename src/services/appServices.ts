@@ -4,6 +4,7 @@ import type { Clock } from '@/core/clock';
 import type { SqlDriver } from '@/db/driver';
 
 import type { Billing } from './billing';
+import type { Reminders } from './reminders/reminders';
 
 /** The dependencies that differ between entry points. */
 export interface AppServices {
@@ -11,6 +12,8 @@ export interface AppServices {
   openSqlDriver(fileName: string): Promise<SqlDriver>;
   /** Without it, the Paywall reports that subscriptions are unavailable. */
   billing?: Billing;
+  /** Without it, the daily reminder is not offered. */
+  reminders?: Reminders;
   /** Rendered at the end of Settings. */
   SettingsExtension?: ComponentType;
 }

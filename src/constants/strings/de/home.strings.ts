@@ -1,3 +1,9 @@
 import type { Catalog } from '../types';
 
-export const home: Catalog['home'] = {};
+export const home: Catalog['home'] = {
+  addEntry: 'Eintrag hinzufügen',
+  recentEntries: 'Letzte Einträge',
+  noEntries: 'Noch keine Einträge – erfasse deinen ersten.',
+  spentToday: 'Heute ausgegeben',
+  monthIncome: 'Einnahmen im Monat',
+};

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Box, Icon, Touchable } from '@/src/components/ui';
+import { RADII, SHADOWS, SIZES, SPACE } from '@/src/constants/theme';
+
+/** The bottom padding that lets a list's last row scroll clear of the button. */
+export const ADD_BUTTON_CLEARANCE = SIZES.floatingButton + SPACE.gutter * 2;
+
+export function AddEntryButton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable aria-label={t('home.addEntry')} onPress={() => router.navigate('/entry/new')} style={styles.position}>
+      <Box background="primary" radius="pill" align="center" justify="center" style={styles.circle}>
+        <Icon name="add" size="xl" color="onFill" />
+      </Box>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { position: 'absolute', right: SPACE.gutter, bottom: SPACE.gutter, borderRadius: RADII.pill },
+  circle: { width: SIZES.floatingButton, height: SIZES.floatingButton, boxShadow: SHADOWS.raised },
+});
