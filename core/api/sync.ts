@@ -17,6 +17,12 @@ export const SYNC_LIMITS = {
 
 const timestampSchema = z.iso.datetime();
 
+/** Any JSON object. Unlike z.record, this does not copy the object, which is measurable in a page of 1,000 records. */
+export const recordDataSchema = z.custom<Record<string, unknown>>(
+  (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
+  'must be an object'
+);
+
 /** A record as the server returns it. Use `RECORD_SCHEMAS[kind]` to parse `data`. */
 export const syncRecordSchema = z.object({
   /** A string, because a newer server can return kinds that this version of the app does not have. */
@@ -25,7 +31,7 @@ export const syncRecordSchema = z.object({
   updatedAt: timestampSchema,
   deletedAt: timestampSchema.nullable(),
   /** Null only for a tombstone: one that was purged, or pushed without valid content. */
-  data: z.record(z.string(), z.unknown()).nullable(),
+  data: recordDataSchema.nullable(),
 });
 
 const cursorSchema = z.string().max(128);

@@ -12,6 +12,7 @@ import { computeSha256 } from '@/server/hashes';
 import { ApiError } from '@/server/http/ApiError';
 
 type StoredSession = typeof sessions.$inferSelect;
+type SessionContext = Pick<ServerContext, 'database' | 'clock' | 'settings'>;
 
 const TOKEN_BYTES = 32;
 const SESSION_DECORATOR = 'session';
@@ -19,11 +20,11 @@ const SESSION_DECORATOR = 'session';
 /** Use extends a session, but at most once in this interval, so that most requests write nothing. */
 const RENEWAL_INTERVAL_MS = HOUR_MS;
 
-function computeExpiry({ clock, settings }: ServerContext): Date {
+function computeExpiry({ clock, settings }: SessionContext): Date {
   return new Date(clock.now() + settings.SESSION_LIFETIME_DAYS * DAY_MS);
 }
 
-export async function createSession(context: ServerContext, user: User): Promise<Session> {
+export async function createSession(context: SessionContext, user: User): Promise<Session> {
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
   await context.database
     .insert(sessions)
@@ -31,18 +32,18 @@ export async function createSession(context: ServerContext, user: User): Promise
   return { token, userId: user.id, email: user.email };
 }
 
-export async function deleteSession({ database }: ServerContext, { tokenHash }: StoredSession): Promise<void> {
+export async function deleteSession({ database }: SessionContext, { tokenHash }: StoredSession): Promise<void> {
   await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
-async function renewSession(context: ServerContext, session: StoredSession): Promise<void> {
+async function renewSession(context: SessionContext, session: StoredSession): Promise<void> {
   const expiresAt = computeExpiry(context);
   if (expiresAt.getTime() - session.expiresAt.getTime() < RENEWAL_INTERVAL_MS) return;
   await context.database.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, session.tokenHash));
 }
 
 /** Requires a valid bearer token on every route of the plugin `app`. The check runs before the body is read. */
-export function requireSession(app: FastifyInstance, context: ServerContext): void {
+export function requireSession(app: FastifyInstance, context: SessionContext): void {
   const sessionQuery = context.database
     .select()
     .from(sessions)

@@ -81,7 +81,11 @@ export const records = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id, table.kind] }),
-    index().on(table.userId, table.sequence),
+    // Every row meets this condition. It reserves the index for pulls: if the statistics say that a user has one row,
+    // the planner would otherwise also use it to look up an id, and scan all of that user's rows for each id.
+    index()
+      .on(table.userId, table.sequence)
+      .where(sql`${table.sequence} > 0`),
     index()
       .on(table.userId, table.attachmentKey)
       .where(sql`${table.attachmentKey} is not null`),

@@ -31,10 +31,28 @@ function allowEmptyJsonBody(app: FastifyInstance): void {
   });
 }
 
-/** Without this, the keep-alive connection of a request that was in flight at shutdown delays the exit. */
+/**
+ * Closes all connections once the last response of a shutdown is sent. Fastify closes only those that are idle when
+ * the shutdown starts, and would wait for the others, including a preconnection that has not sent a request.
+ */
 function closeConnectionsOnShutdown(app: FastifyInstance): void {
-  app.addHook('onResponse', async () => {
-    if (!app.server.listening) app.server.closeIdleConnections();
+  let activeRequestCount = 0;
+  let isClosing = false;
+
+  function closeConnectionsIfDrained(): void {
+    if (isClosing && activeRequestCount === 0) app.server.closeAllConnections();
+  }
+
+  app.server.on('request', (_request, response) => {
+    activeRequestCount += 1;
+    response.once('close', () => {
+      activeRequestCount -= 1;
+      closeConnectionsIfDrained();
+    });
+  });
+  app.addHook('preClose', async () => {
+    isClosing = true;
+    closeConnectionsIfDrained();
   });
 }
 

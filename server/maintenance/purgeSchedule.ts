@@ -20,7 +20,7 @@ export const purgeSchedule: FastifyPluginAsync<ServerContext> = async (app, { da
     startPurge();
     timer = setInterval(startPurge, HOUR_MS);
   });
-  app.addHook('preClose', async () => {
+  app.addHook('onClose', async () => {
     clearInterval(timer);
     await latestRun;
   });

@@ -1,5 +1,5 @@
 import { formatFirstIssue } from '@/core/api/errors';
-import { type PushResult, SYNC_LIMITS } from '@/core/api/sync';
+import { type PushResult, recordDataSchema, SYNC_LIMITS } from '@/core/api/sync';
 import { idSchema, offsetDateTimeSchema } from '@/core/records/fields';
 import { RECORD_KINDS, RECORD_SCHEMAS } from '@/core/records/kinds';
 import type { RecordVersion } from '@/core/records/versions';
@@ -21,7 +21,7 @@ const recordSchema = z.object({
   id: idSchema,
   updatedAt: stampSchema,
   deletedAt: stampSchema.nullable().default(null),
-  data: z.record(z.string(), z.unknown()).nullable().default(null),
+  data: recordDataSchema.nullable().default(null),
 });
 
 const recordWithIdSchema = z.object({ id: z.string() });

@@ -18,7 +18,7 @@ export async function pullRecords(
   const startPosition = cursor?.epoch === epoch ? cursor.position : 0;
 
   // One additional row tells whether another page follows.
-  const versions = await listVersionsAfter(database, userId, startPosition, SYNC_LIMITS.pullPageSize + 1);
+  const versions = await listVersionsAfter(database, user, startPosition, SYNC_LIMITS.pullPageSize + 1);
   const page = versions.slice(0, SYNC_LIMITS.pullPageSize);
   const position = page.at(-1)?.sequence ?? startPosition;
 
