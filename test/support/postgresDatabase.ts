@@ -7,9 +7,6 @@ import { loadEnvironment } from '@/dev/server/environment';
 import { type Database, runTransaction } from '@/server/db/database';
 import * as schema from '@/server/db/schema';
 
-/** The rows of each table as JSON, by table name. */
-export type DatabaseBackup = Record<string, string>;
-
 // Other tables refer to `users`, so it is first.
 const TABLES = [...new Set([schema.users, ...Object.values(schema)])];
 
@@ -30,21 +27,20 @@ export async function createPostgresDatabase() {
   return database;
 }
 
-/** Copies all rows into memory, which is much faster than pg_dump. */
-export async function createBackup(database: Database): Promise<DatabaseBackup> {
-  const columns = TABLES.map(
-    (table) => sql`(select json_agg(t)::text from ${table} t) as ${sql.identifier(getTableName(table))}`
-  );
-  const { rows } = await database.execute<DatabaseBackup>(sql`select ${sql.join(columns, sql`, `)}`);
-  return { ...rows[0] };
+/** Returns the rows of all tables as JSON, which is much faster than pg_dump. */
+export async function createBackup(database: Database) {
+  const entries = TABLES.map((table) => sql`${getTableName(table)}::text, (select json_agg(${table}) from ${table})`);
+  const { rows } = await database.execute(sql`select json_build_object(${sql.join(entries, sql`, `)})::text as backup`);
+  return String(rows[0]?.backup);
 }
 
-export function loadBackup(database: Database, backup: DatabaseBackup) {
+export function loadBackup(database: Database, backup: string) {
   return runTransaction(database, async (transaction) => {
     for (const table of TABLES) {
+      const rows = sql`(${backup}::json ->> ${getTableName(table)}::text)::json`;
       await transaction.delete(table);
       await transaction.execute(
-        sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${backup[getTableName(table)]})`
+        sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${rows})`
       );
     }
   });

@@ -1,0 +1,29 @@
+import { ratesQuerySchema } from '@/core/api/rates';
+import { ENTITLEMENT_HEADER, type ParseOptions, parseOptionsSchema, type ParseResult } from '@/core/api/smart';
+import { ApiError } from '@/server/http/ApiError';
+import { rebaseRates } from '@/server/rates/rebaseRates';
+
+import { type FakeRequest, type FakeRoutes, getFormPart, parseInput } from './fakeHttp';
+import { FAKE_EURO_RATES, FAKE_PROOF } from './fixedData';
+
+function requireProof({ headers }: FakeRequest) {
+  if (headers.get(ENTITLEMENT_HEADER) !== FAKE_PROOF) {
+    throw new ApiError('entitlement_required', 'X-Entitlement must be FAKE_PROOF');
+  }
+}
+
+export function createSmartRoutes(createParseResult: (options: ParseOptions) => ParseResult): FakeRoutes {
+  return {
+    'POST /smart/parse'(request) {
+      requireProof(request);
+      const fields = Object.keys(parseOptionsSchema.shape).map((name) => [name, getFormPart(request, name)]);
+      const options = parseInput(parseOptionsSchema, Object.fromEntries(fields));
+      if ((getFormPart(request, 'text') ?? getFormPart(request, 'file')) === undefined) {
+        throw new ApiError('invalid_request', 'the body has no "text" or "file" part');
+      }
+      return createParseResult(options);
+    },
+
+    'GET /rates': ({ query }) => rebaseRates(FAKE_EURO_RATES, parseInput(ratesQuerySchema, query).base),
+  };
+}
