@@ -21,3 +21,8 @@ export function deriveCategoryLimitId(budgetId: string, categoryId: string): str
 export function deriveOccurrenceId(repeatRuleId: string, day: LocalDay): string {
   return uuidV5(`occurrence/${repeatRuleId}/${day}`, UUID_NAMESPACE);
 }
+
+/** The id of the rule that replaces `repeatRuleId` when the user changes it. */
+export function deriveSuccessorRuleId(repeatRuleId: string): string {
+  return uuidV5(`successorRule/${repeatRuleId}`, UUID_NAMESPACE);
+}

@@ -87,6 +87,8 @@ const repeatRuleSchema = entrySchema
     frequency: z.enum(REPEAT_FREQUENCIES),
     /** The first occurrence. Later occurrences are computed from it, not from each other. */
     startsAt: offsetDateTimeSchema,
+    /** An earlier day to compute occurrences from, so that a rule starting on 28 February can return to the 31st. */
+    anchorDay: localDaySchema.nullable().default(null),
     endDay: localDaySchema.nullable(),
   });
 

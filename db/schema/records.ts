@@ -58,6 +58,9 @@ export const entries = sqliteTable(
     index('entries_by_attachment')
       .on(table.attachmentKey)
       .where(sql`attachment_key is not null`),
+    index('entries_by_repeat_rule')
+      .on(table.repeatRuleId, table.occurredAt)
+      .where(sql`repeat_rule_id is not null`),
   ]
 );
 
@@ -92,6 +95,7 @@ export const repeatRules = sqliteTable('repeat_rules', {
   ...paymentColumns,
   frequency: text('frequency').$type<RepeatFrequency>().notNull(),
   startsAt: text('starts_at').notNull(),
+  anchorDay: text('anchor_day'),
   endDay: text('end_day'),
 });
 

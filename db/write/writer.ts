@@ -76,6 +76,16 @@ export class Writer implements Transaction {
     await this.writeRecords(kind, records, []);
   }
 
+  /** Deletes generated records with the lowest stamp that replaces them, so a user's edit on any device still wins. */
+  retractRecords<Kind extends RecordKind>(kind: Kind, storedRecords: readonly StoredRecord<Kind>[]): Promise<void> {
+    const records = storedRecords.map((record) => ({
+      ...record,
+      updatedAt: record.updatedAt + 1,
+      deletedAt: this.serverNowMs,
+    }));
+    return this.writeRecords(kind, records, storedRecords);
+  }
+
   async updateRecord<Kind extends RecordKind>(
     kind: Kind,
     id: string,

@@ -1,0 +1,96 @@
+import { and, desc, eq, type SQL } from 'drizzle-orm';
+
+import type { EntrySummary } from '@/core/entries';
+import type { Entry } from '@/core/records/kinds';
+import type { RepeatSchedule } from '@/core/repeats';
+
+import type { QueryBuilder } from '../database';
+import { entries } from '../schema/records';
+import type { Writer } from '../write/writer';
+
+import { deleteUnreferencedAttachments, storeAttachment, type AttachmentInput } from './attachments';
+import { isEntryInLedger } from './entryConditions';
+
+const RECENT_ENTRY_COUNT = 20;
+
+/** The fields that the Entry Editor owns. */
+export type EntryFields = Pick<Entry, 'type' | 'amountMinor' | 'categoryId' | 'occurredAt' | 'note' | 'attachmentKey'>;
+
+export interface EntryInput<Fields = EntryFields> {
+  id: string;
+  ledgerId: string;
+  fields: Fields;
+  /** The photo that `fields.attachmentKey` names, unless it is already stored. */
+  photo?: AttachmentInput;
+  /** Starts a rule that repeats the entry. */
+  schedule?: RepeatSchedule;
+}
+
+/** Returns the newest entries that match `condition`, in the order of the `entries_by_time` index. */
+export function listEntrySummaries(
+  db: QueryBuilder,
+  condition: SQL | undefined,
+  limit: number
+): Promise<EntrySummary[]> {
+  const { id, type, amountMinor, categoryId, occurredAt, note, attachmentKey, repeatRuleId } = entries;
+  return db
+    .select({ id, type, amountMinor, categoryId, occurredAt, note, attachmentKey, repeatRuleId })
+    .from(entries)
+    .where(condition)
+    .orderBy(desc(occurredAt), desc(id))
+    .limit(limit);
+}
+
+export function listRecentEntries(db: QueryBuilder, ledgerId: string): Promise<EntrySummary[]> {
+  return listEntrySummaries(db, isEntryInLedger(ledgerId), RECENT_ENTRY_COUNT);
+}
+
+/** Returns null for an entry that is deleted or belongs to another ledger. */
+export async function findEntry(db: QueryBuilder, ledgerId: string, id: string): Promise<Entry | null> {
+  const entry = await db
+    .select()
+    .from(entries)
+    .where(and(eq(entries.id, id), isEntryInLedger(ledgerId)))
+    .get();
+  return entry ?? null;
+}
+
+/** Returns the id of the new rule. */
+async function createRepeatRule(
+  writer: Writer,
+  ledgerId: string,
+  { type, amountMinor, categoryId, note }: EntryFields,
+  schedule: RepeatSchedule
+): Promise<string> {
+  const id = writer.createId();
+  await writer.saveRecords('repeatRule', [{ id, ledgerId, type, amountMinor, categoryId, note, ...schedule }]);
+  return id;
+}
+
+/** Idempotent: a second call with the same `id` changes nothing. */
+export async function createEntry(
+  writer: Writer,
+  { id, ledgerId, fields, photo, schedule }: EntryInput
+): Promise<void> {
+  if (await findEntry(writer.db, ledgerId, id)) return;
+
+  const repeatRuleId = schedule ? await createRepeatRule(writer, ledgerId, fields, schedule) : null;
+  await writer.saveRecords('entry', [{ ...fields, id, ledgerId, source: 'manual', repeatRuleId, isAutomatic: false }]);
+  if (photo) await storeAttachment(writer, photo);
+}
+
+/** Changes only the given fields, and marks an occurrence as confirmed. It restores an entry that sync has deleted since the editor opened. */
+export async function updateEntry(
+  writer: Writer,
+  { id, ledgerId, fields, photo, schedule }: EntryInput<Partial<EntryFields>>
+): Promise<void> {
+  await writer.updateRecord('entry', id, { ...fields, isAutomatic: false, deletedAt: null });
+  if (photo) await storeAttachment(writer, photo);
+  if (fields.attachmentKey !== undefined) await deleteUnreferencedAttachments(writer);
+  if (!schedule) return;
+
+  const entry = await findEntry(writer.db, ledgerId, id);
+  if (entry?.repeatRuleId === null) {
+    await writer.updateRecord('entry', id, { repeatRuleId: await createRepeatRule(writer, ledgerId, entry, schedule) });
+  }
+}

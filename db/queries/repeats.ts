@@ -1,0 +1,90 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+
+import { toLocalDay, type LocalDay } from '@/core/calendar/day';
+import { isLedgerReadOnly } from '@/core/plans';
+import { deriveOccurrenceId, deriveSuccessorRuleId } from '@/core/records/derivedIds';
+import type { Entry, RepeatRule } from '@/core/records/kinds';
+import { buildOccurrence, continueSchedule, listDueDays, type ScheduleChanges } from '@/core/repeats';
+
+import { isInList } from '../bulk';
+import type { QueryBuilder } from '../database';
+import { entries, repeatRules } from '../schema/records';
+import type { Writer } from '../write/writer';
+
+import { listLedgers } from './ledgers';
+import { findRecords } from './records';
+
+export type RepeatRuleChanges = ScheduleChanges & Pick<RepeatRule, 'amountMinor' | 'categoryId' | 'note'>;
+
+/** Includes rules that have ended. `listOccurrenceDays` returns no days after a rule's end. */
+export function listRepeatRules(db: QueryBuilder, ledgerId: string): Promise<RepeatRule[]> {
+  return db
+    .select()
+    .from(repeatRules)
+    .where(and(eq(repeatRules.ledgerId, ledgerId), isNull(repeatRules.deletedAt)));
+}
+
+/** Ends the rule today. It is not deleted, because a device that was offline needs to learn its last day. */
+export function stopRepeatRule(writer: Writer, rule: RepeatRule): Promise<void> {
+  const today = toLocalDay(writer.nowMs);
+  const endDay = rule.endDay !== null && rule.endDay < today ? rule.endDay : today;
+  return writer.updateRecord('repeatRule', rule.id, { endDay });
+}
+
+/**
+ * Ends `rule` today and starts a successor. Editing it in place would let a device that still has the old version
+ * generate the same occurrence id with different content.
+ */
+export async function changeRepeatRule(writer: Writer, rule: RepeatRule, changes: RepeatRuleChanges): Promise<void> {
+  const { amountMinor, categoryId, note, nextDay } = changes;
+  if (nextDay <= toLocalDay(writer.nowMs)) throw new RangeError(`nextDay ${nextDay} must be after today`);
+
+  await stopRepeatRule(writer, rule);
+  await writer.saveRecords('repeatRule', [
+    { ...rule, ...continueSchedule(rule, changes), id: deriveSuccessorRuleId(rule.id), amountMinor, categoryId, note },
+  ]);
+}
+
+/** Occurrences are generated in one transaction, so a rule whose latest due occurrence exists has no missing one. */
+async function seedDueOccurrences(writer: Writer, rule: RepeatRule, today: LocalDay): Promise<void> {
+  const dueDays = listDueDays(rule, today);
+  const latestDueDay = dueDays.at(-1);
+  if (latestDueDay === undefined) return;
+  const storedOccurrences = await findRecords(writer.db, 'entry', [deriveOccurrenceId(rule.id, latestDueDay)]);
+  if (storedOccurrences.size > 0) return;
+
+  const occurrences = dueDays.map((day) => buildOccurrence(rule, day));
+  await writer.seedRecords('entry', occurrences);
+}
+
+/** Finds unconfirmed occurrences that a device generated before it received a change to their rule. */
+async function listOutdatedOccurrences(db: QueryBuilder, ruleIds: string[]): Promise<Entry[]> {
+  const day = sql`substr(${entries.occurredAt}, 1, 10)`;
+  const rows = await db
+    .select({ entry: entries })
+    .from(repeatRules)
+    .innerJoin(entries, eq(entries.repeatRuleId, repeatRules.id))
+    .where(
+      and(
+        isInList(repeatRules.id, ruleIds),
+        sql`(${day} > ${repeatRules.endDay} or ${day} < substr(${repeatRules.startsAt}, 1, 10))`,
+        eq(entries.isAutomatic, true),
+        isNull(entries.deletedAt)
+      )
+    );
+  return rows.map(({ entry }) => entry);
+}
+
+/** Brings the occurrences of every writable ledger up to today. It writes nothing if they are up to date. */
+export async function catchUpRepeats(writer: Writer): Promise<void> {
+  const today = toLocalDay(writer.nowMs);
+  const writableLedgers = (await listLedgers(writer.db)).filter((ledger) => !isLedgerReadOnly(ledger, writer.plan));
+
+  for (const ledger of writableLedgers) {
+    const rules = await listRepeatRules(writer.db, ledger.id);
+    if (rules.length === 0) continue;
+    for (const rule of rules) await seedDueOccurrences(writer, rule, today);
+    const ruleIds = rules.map(({ id }) => id);
+    await writer.retractRecords('entry', await listOutdatedOccurrences(writer.db, ruleIds));
+  }
+}

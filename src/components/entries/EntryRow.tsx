@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
+
+import { getDay, getTime } from '@/core/calendar/dateTime';
+import { getSignedAmount, type EntrySummary } from '@/core/entries';
+import { useDayLabel } from '@/src/hooks/useDayLabel';
+import { useLocale } from '@/src/hooks/useLocale';
+import type { CategoryAppearance } from '@/src/utils/categoryList';
+
+import { PaymentRow, type RowMark } from './PaymentRow';
+
+interface EntryRowProps {
+  entry: EntrySummary;
+  /** The result of `CategoryList.getAppearance(entry.categoryId)`. */
+  category: CategoryAppearance;
+  /** Shows the time instead of the day, for a list that is grouped by day. */
+  showsTime?: boolean;
+}
+
+// A refetch returns new objects for rows that have only moved, so props are compared by value.
+function arePropsEqual(previous: EntryRowProps, next: EntryRowProps): boolean {
+  return (
+    previous.showsTime === next.showsTime &&
+    shallow(previous.entry, next.entry) &&
+    shallow(previous.category, next.category)
+  );
+}
+
+/** Opens the Entry Editor when pressed. */
+export const EntryRow = memo(function EntryRow({ entry, category, showsTime }: EntryRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useLocale();
+  const dayLabel = useDayLabel(getDay(entry.occurredAt), 'short');
+
+  const marks: RowMark[] = [];
+  if (entry.repeatRuleId !== null) marks.push({ icon: 'repeat-outline', label: t('entry.marks.repeat') });
+  if (entry.attachmentKey !== null) marks.push({ icon: 'image-outline', label: t('entry.marks.photo') });
+
+  return (
+    <PaymentRow
+      category={category}
+      note={entry.note}
+      detail={showsTime ? formatTime(getTime(entry.occurredAt)) : dayLabel}
+      signedAmountMinor={getSignedAmount(entry)}
+      marks={marks}
+      onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id: entry.id } })}
+    />
+  );
+}, arePropsEqual);

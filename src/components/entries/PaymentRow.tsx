@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Box, Icon, IconTile, Text, Touchable, type IconName } from '@/src/components/ui';
+import { SPACE } from '@/src/constants/theme';
+import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
+import type { CategoryAppearance } from '@/src/utils/categoryList';
+
+export interface RowMark {
+  icon: IconName;
+  /** The text that screen readers announce for the icon. */
+  label: string;
+}
+
+interface PaymentRowProps {
+  category: CategoryAppearance;
+  /** Replaces the category's name as the label, which then moves to the caption. */
+  note: string;
+  detail: string;
+  signedAmountMinor: number;
+  marks?: RowMark[];
+  captionLineCount?: number;
+  onPress: () => void;
+}
+
+/** The layout that entries and repeat rules share. */
+export function PaymentRow({
+  category,
+  note,
+  detail,
+  signedAmountMinor,
+  marks = [],
+  captionLineCount = 1,
+  onPress,
+}: PaymentRowProps): ReactNode {
+  const amountText = useMoneyFormat().formatSignedMoney(signedAmountMinor);
+  const label = note || category.label;
+  const caption = note ? `${detail} · ${category.label}` : detail;
+
+  return (
+    <Touchable
+      aria-label={[label, amountText, caption, ...marks.map((mark) => mark.label)].join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <IconTile name={category.icon} color={category.color} />
+      <Box fill row wrap style={styles.content}>
+        <Box style={styles.description}>
+          <Text variant="label" numberOfLines={1}>
+            {label}
+          </Text>
+          <Box row gap="xs">
+            <Text variant="caption" color="muted" numberOfLines={captionLineCount}>
+              {caption}
+            </Text>
+            {marks.map(({ icon }) => (
+              <Icon key={icon} name={icon} size="sm" color="muted" />
+            ))}
+          </Box>
+        </Box>
+        <Text variant="label" color={signedAmountMinor > 0 ? 'positive' : 'text'} bold tabular>
+          {amountText}
+        </Text>
+      </Box>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  content: { columnGap: SPACE.sm },
+  // An amount that would leave the description less than its basis wraps below it.
+  description: { flexGrow: 1, flexBasis: '40%', minWidth: 0 },
+});
