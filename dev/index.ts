@@ -1,5 +1,16 @@
-import { systemClock } from '@/core/clock';
 import { openExpoDriver } from '@/db/expoDriver';
 import { startApp } from '@/src/startApp';
 
-startApp({ clock: systemClock, openSqlDriver: openExpoDriver });
+import { devBilling } from './app/devBilling';
+import { devClock, useDevSettings } from './app/devSettings';
+import { DevPanel } from './app/panel/DevPanel';
+
+// AsyncStorage answers in order, so these settings load before the app's own, which the first screen waits for.
+useDevSettings.persist.rehydrate();
+
+startApp({
+  clock: devClock,
+  openSqlDriver: openExpoDriver,
+  billing: devBilling,
+  SettingsExtension: DevPanel,
+});

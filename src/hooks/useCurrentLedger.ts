@@ -22,10 +22,11 @@ export function useLedgerList(): Ledger[] {
   return useRequiredContext(LedgerListContext, 'LedgerListContext');
 }
 
+/** Falls back to the default ledger if the selected one was archived, on this device or on another. */
 export function useCurrentLedger(): Ledger {
   const ledgers = useLedgerList();
   const selectedLedgerId = usePreferencesStore((preferences) => preferences.selectedLedgerId);
-  const ledger = ledgers.find(({ id }) => id === selectedLedgerId) ?? ledgers[0];
+  const ledger = ledgers.find(({ id, archived }) => id === selectedLedgerId && !archived) ?? ledgers[0];
   if (!ledger) throw new Error('useCurrentLedger was called before onboarding created a ledger');
   return ledger;
 }

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
+import { EntitlementRefresher } from '@/src/components/paywall/EntitlementRefresher';
 import { useLedgerList } from '@/src/hooks/useCurrentLedger';
 import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 
@@ -20,6 +21,7 @@ export function RootNavigator(): ReactNode {
   return (
     <>
       <StatusBar style="light" />
+      <EntitlementRefresher />
       <Stack
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
         screenLayout={({ route, children }) => <LedgerGuard routeName={route.name}>{children}</LedgerGuard>}

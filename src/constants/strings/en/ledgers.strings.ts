@@ -1,1 +1,37 @@
-export const ledgers = {};
+export const ledgers = {
+  title: 'Ledgers',
+  description: 'Each ledger has its own currency, entries, budgets and goals.',
+  switcher: {
+    label: 'Ledger: {{name}}',
+    readOnlyLabel: 'Ledger: {{name}}, read-only',
+    title: 'Switch ledger',
+    manage: 'Manage ledgers',
+  },
+  default: 'Default',
+  current: 'Open now',
+  readOnly: 'Read-only',
+  archived: 'Archived',
+  create: 'Create ledger',
+  newTitle: 'New ledger',
+  namePlaceholder: 'Travel, Household, Side job…',
+  nameTaken: 'Another ledger has this name.',
+  open: 'Open',
+  rename: 'Rename',
+  makeDefault: {
+    label: 'Make default',
+    caption: 'The default ledger stays editable without VIP.',
+  },
+  archiveCaption: 'Hides it from Home. Nothing is deleted.',
+  archivedMessage: '“{{name}}” was archived.',
+  limit: {
+    free: 'The free plan has one ledger. VIP has up to {{limit}}.',
+    lapsed: 'Without VIP, only the default ledger can be edited. You can still view and export the others.',
+    used: '{{used}} of {{limit}} ledgers used',
+    reached: 'You have reached the limit of {{limit}} ledgers. Archived ones count too.',
+  },
+  export: {
+    label: 'Export as CSV',
+    caption: 'This ledger, for a spreadsheet',
+    empty: 'This ledger has no entries to export yet.',
+  },
+};

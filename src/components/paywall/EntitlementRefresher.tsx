@@ -1,0 +1,6 @@
+import { useEntitlementRefresh } from '@/src/hooks/useSubscription';
+
+export function EntitlementRefresher(): null {
+  useEntitlementRefresh();
+  return null;
+}

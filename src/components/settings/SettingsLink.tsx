@@ -1,0 +1,26 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, type IconName } from '@/src/components/ui';
+import type { ColorToken } from '@/src/constants/theme';
+
+interface SettingsLinkProps {
+  /** The key of the row's label and caption in the settings strings. */
+  name: 'account' | 'categories' | 'goals' | 'repeats' | 'reminder' | 'themes' | 'backup';
+  href: Href;
+  icon: IconName;
+  iconColor: ColorToken;
+}
+
+export function SettingsLink({ name, href, ...iconProps }: SettingsLinkProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      {...iconProps}
+      label={t(`settings.${name}.label`)}
+      caption={t(`settings.${name}.caption`)}
+      onPress={() => router.navigate(href)}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup, Screen, Section, Text } from '@/src/components/ui';
+import { useServices } from '@/src/hooks/useServices';
+
+import { LanguageRow } from './LanguageRow';
+import { LedgerSection } from './LedgerSection';
+import { PlanRow } from './PlanRow';
+import { SettingsLink } from './SettingsLink';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { reminders, SettingsExtension } = useServices();
+
+  return (
+    <Screen isTab title={t('shell.tabs.settings')}>
+      <Section title={t('settings.sections.account')}>
+        <RowGroup>
+          <PlanRow />
+          <SettingsLink name="account" href="/settings/account" icon="person-outline" iconColor="cyan" />
+        </RowGroup>
+      </Section>
+      <LedgerSection />
+      <Section title={t('settings.sections.preferences')}>
+        <RowGroup>
+          {reminders && (
+            <SettingsLink name="reminder" href="/settings/reminder" icon="notifications-outline" iconColor="gold" />
+          )}
+          <SettingsLink name="themes" href="/settings/themes" icon="color-palette-outline" iconColor="violet" />
+          <LanguageRow />
+        </RowGroup>
+      </Section>
+      <Section title={t('settings.sections.data')}>
+        <RowGroup>
+          <SettingsLink name="backup" href="/settings/backup" icon="shield-checkmark-outline" iconColor="teal" />
+        </RowGroup>
+      </Section>
+      <Text variant="caption" color="muted" align="center">
+        {t('settings.version', { version: Constants.expoConfig?.version })}
+      </Text>
+      {SettingsExtension && <SettingsExtension />}
+    </Screen>
+  );
+}
