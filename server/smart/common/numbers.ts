@@ -34,8 +34,10 @@ export function findNumbers(text: string): NumberToken[] {
 }
 
 function splitNumber(numberText: string, separator: DecimalSeparator): { integer: string; fraction: string } | null {
-  const [integer = '', fraction = '', surplus] = numberText.split(separator);
-  if (surplus !== undefined || integer + fraction === '' || !INTEGER.test(integer) || /\D/.test(fraction)) return null;
+  const index = numberText.indexOf(separator);
+  const integer = index < 0 ? numberText : numberText.slice(0, index);
+  const fraction = numberText.slice(integer.length + 1);
+  if (integer + fraction === '' || !INTEGER.test(integer) || /\D/.test(fraction)) return null;
   return { integer: integer.replace(/\D/g, ''), fraction };
 }
 

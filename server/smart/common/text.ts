@@ -14,7 +14,7 @@ export interface KeywordMatch<Label extends string> {
 }
 
 const NON_ASCII = /[^\t\n\r -~]/;
-const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 // Thai, kana, Han and Hangul do not separate a keyword from its neighbors with spaces.
 const UNSPACED_RANGES = '\\u0e01-\\u0e3a\\u0e40-\\u0e4e\\u3041-\\u30fa\\u30fc\\u3400-\\u9fff\\uac00-\\ud7af';
 const UNSPACED_CHARACTER = new RegExp(`[${UNSPACED_RANGES}]`);

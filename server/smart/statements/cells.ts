@@ -39,6 +39,7 @@ const AMOUNT = /^(\D*?)(\d(?:[\d.,' ]*\d)?|(?<!\p{L})[.,]\d+)(?:[.,]-{1,2}|\.)?(
 const GARBLED_SYMBOL = /^[?\u0080-\u024f\u2010-\u20cf\ufffd]{1,3}$/;
 // Shift JIS has the yen sign at the code of the backslash.
 const AFFIX = /F CFA|[^-+()△▲*\\ ]+/g;
+const SCIENTIFIC_NUMBER = /^[+-]?\d(?:[.,]\d+e[+-]?|e[+-])\d{1,2}$/i;
 const EMPTY_CELL = /^(?:[-/.*_ ]*|n\/?a|null|none)$/i;
 const DATE_PREFIX = /^(?:[\p{L}-]{1,13}[., ]{1,2})?$/u;
 const DATE_SUFFIX = /^[., ]*(?:\(?\p{L}{1,9}\.?\)?|[+-]\d\d:\d\d|\*)?$/u;
@@ -65,6 +66,11 @@ export function hasMoneyFormat({ numberText, sign, markerType, currency }: Amoun
 function findSign(affixes: string): AmountCell['sign'] {
   if (/[-△▲]|\(.*\)/.test(affixes)) return '-';
   return affixes.includes('+') ? '+' : null;
+}
+
+/** Some programs write large amounts in scientific notation, as 1.25E7. */
+function expandExponent(cell: string): string {
+  return SCIENTIFIC_NUMBER.test(cell) ? String(Number(cell.replace(',', '.'))) : cell;
 }
 
 function parseAmount(cell: string, parseCurrency: CellParser['parseCurrency']): AmountCell | null {
@@ -113,7 +119,7 @@ export function createCellParser(options: ParseOptions): CellParser {
   return {
     parseCurrency,
     findCurrency: (text) => findCurrencies(text, options)[0] ?? null,
-    parseAmount: memoize((cell) => parseAmount(cell, parseCurrency)),
+    parseAmount: memoize((cell) => parseAmount(expandExponent(cell), parseCurrency)),
     parseDate: memoize(parseDate),
   };
 }

@@ -1,4 +1,4 @@
-import { createKeywordClassifier, createKeywordMatcher, foldText } from '../common/text';
+import { createKeywordClassifier, createKeywordMatcher } from '../common/text';
 import {
   AMOUNT_HEADERS,
   AUXILIARY_NUMBER_HEADERS,
@@ -13,7 +13,9 @@ import {
   PAYMENT_HEADERS,
 } from '../vocabulary/statementAmountHeaders';
 import {
+  CURRENCY_LABELS,
   DATE_HEADERS,
+  GENERIC_DESCRIPTION_HEADERS,
   TEXT_HEADERS,
   TRANSACTION_DATE_HEADERS,
   VALUE_DATE_HEADERS,
@@ -25,6 +27,7 @@ export type NumberColumnRole = 'amount' | 'debit' | 'credit' | 'balance' | 'fee'
 /** What a header means for each kind of content. "Valuta" is a date in German and a currency in Swedish. */
 export interface HeaderMeaning {
   isDate: boolean;
+  isCurrency: boolean;
   /** Higher for the column that is the better source of a row's date. */
   datePriority: number;
   numberRole: NumberColumnRole | null;
@@ -44,18 +47,20 @@ const hasDateWord = createKeywordMatcher(DATE_HEADERS);
 const hasDebitWord = createKeywordMatcher(DEBIT_HEADERS);
 const hasFeeWord = createKeywordMatcher(FEE_HEADERS);
 const hasForeignWord = createKeywordMatcher(FOREIGN_HEADERS);
+const hasGenericDescriptionWord = createKeywordMatcher(GENERIC_DESCRIPTION_HEADERS);
 const hasIdentifierWord = createKeywordMatcher(IDENTIFIER_HEADERS);
 const hasPaymentWord = createKeywordMatcher(PAYMENT_HEADERS);
 const hasTransactionDateWord = createKeywordMatcher(TRANSACTION_DATE_HEADERS);
 const hasValueDateWord = createKeywordMatcher(VALUE_DATE_HEADERS);
 const findTextRole = createKeywordClassifier(TEXT_HEADERS);
 
+export const hasCurrencyLabel = createKeywordMatcher(CURRENCY_LABELS);
+
 function findNumberRole(label: string): NumberColumnRole | null {
   if (hasBalanceWord(label)) return 'balance';
   if (hasAuxiliaryWord(label)) return 'auxiliary';
   const isDebit = hasDebitWord(label);
-  const isCredit =
-    hasCreditWord(label) || CREDIT_HEADER_SUFFIX.test(foldText(label.replace(/\(.*\)/, '').replace(/\p{Sc}/u, 'x')));
+  const isCredit = hasCreditWord(label) || CREDIT_HEADER_SUFFIX.test(label);
   if (isDebit !== isCredit) return isDebit ? 'debit' : 'credit';
   if (hasFeeWord(label) && !hasBilledWord(label)) return 'fee';
   if (isDebit || hasAmountWord(label)) return 'amount';
@@ -68,10 +73,13 @@ export function interpretHeader(header: string): HeaderMeaning {
   const label = header.length > MAX_HEADER_LENGTH ? '' : header.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2');
   return {
     isDate: hasDateWord(label),
+    isCurrency: hasCurrencyLabel(label),
     datePriority: Number(hasTransactionDateWord(label)) - Number(hasValueDateWord(label)),
     numberRole: findNumberRole(label),
     amountPriority: Number(hasBilledWord(label)) - Number(hasForeignWord(label)),
-    textRole: findTextRole(label)?.label ?? null,
+    textRole:
+      findTextRole(label)?.label ??
+      (hasGenericDescriptionWord(label) && !hasIdentifierWord(label) ? 'description' : null),
   };
 }
 

@@ -73,8 +73,9 @@ function readTable(table: Table, mapping: ColumnMapping, context: StatementConte
   const transactions = rows.flatMap(({ transaction }) => transaction ?? []);
   const { signs, mismatches } = checkRunningBalance(rows);
   const misreadTransactions = new Set(context.isReconstructed && signs.size >= mismatches.length ? mismatches : []);
+  const isCard = context.hasCardTitle || hasCardHeaderWord(table.header.join(' '));
   const resolveType = createTypeResolver(transactions, {
-    isCard: context.hasCardTitle || hasCardHeaderWord(table.header.join(' ')),
+    isCard,
     hasBalance: mapping.amounts.balance !== undefined,
     balanceSigns: signs,
   });
@@ -84,7 +85,8 @@ function readTable(table: Table, mapping: ColumnMapping, context: StatementConte
     const { type, isGuess: isTypeGuess } = resolveType(transaction);
     const { day, isGuess: isDateGuess } = context.resolveDay(date.token);
     const warnings: DraftWarning[] = [...transaction.warnings];
-    if (isTypeGuess) warnings.push('type');
+    const contradictsBalance = !isCard && signs.get(transaction) === (type === 'income' ? -1 : 1);
+    if (isTypeGuess || (context.isReconstructed && contradictsBalance)) warnings.push('type');
     if (isDateGuess) warnings.push('date');
     if (misreadTransactions.has(transaction)) warnings.push('amount');
     const occurredAt = buildOccurredAt(day, date.time, options.now);
@@ -108,10 +110,7 @@ export function interpretStatement(
   ledgerOptions: ParseOptions
 ): ParseResult {
   const contextLines = statement.contextLines.slice(0, MAX_CONTEXT_LINE_COUNT);
-  const defaultCurrency = findStatementCurrency(contextLines, ledgerOptions) ?? {
-    currency: ledgerOptions.currency,
-    isGuess: false,
-  };
+  const defaultCurrency = findStatementCurrency(contextLines, ledgerOptions);
   // On a statement in Canadian dollars, "$" means CAD whatever the ledger's currency is.
   const isForeign = defaultCurrency.currency !== ledgerOptions.currency && !defaultCurrency.isGuess;
   const options = isForeign ? { ...ledgerOptions, currency: defaultCurrency.currency } : ledgerOptions;

@@ -49,7 +49,7 @@ export const CREDIT_HEADERS: Vocabulary = {
 };
 
 /** Money in only as the last word of a header: "Amount in", but not "Amount in EUR". */
-export const CREDIT_HEADER_SUFFIX = /(?:^| )in$|\bin out\b/;
+export const CREDIT_HEADER_SUFFIX = /(?:^|[ _])in(?: ?\(.*\))?$|\bin ?\/ ?out\b/i;
 
 export const BALANCE_HEADERS: Vocabulary = {
   en: '*balance*, bal, running total',

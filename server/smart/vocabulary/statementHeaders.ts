@@ -3,7 +3,7 @@ import type { Vocabulary } from '../common/text';
 export const DATE_HEADERS: Vocabulary = {
   en: 'date, dates, dt, datetime, timestamp, created, posted, day, transactiondate, valuedate, postdate, bookingdate',
   european:
-    '*datum*, buchungstag, buchung, wertstellung, horodatage, fecha, data, *dato, *dag, *päivä*, tarih*, ημερομηνία, kuupäev, дата',
+    '*datum*, buchungstag, buchung, bu tag, wertstellung, horodatage, fecha, data, *dato, *dag, *päivä*, tarih*, ημερομηνία, kuupäev, дата',
   other: 'tanggal, tgl, tarikh, ngày, วันที่, תאריך, *تاريخ, दिनांक',
   cjk: '日, 时间, 時間, 일자, 일시, 날짜, 거래일, 이용일',
 };
@@ -68,9 +68,9 @@ export const TEXT_HEADERS: Record<TextColumnRole, Vocabulary> = {
     cjk: '收 支, 收支, 借贷, 借 贷, 入払, 入出金, 구분',
   },
   type: {
-    en: 'type, transaction, action, activity, category',
-    european: `umsatzart, umsatztyp, buchungsart, vorgang, typ, kategorie, opération, nature, catégorie, tipo, categoría,
-      movimiento, mutatiesoort, tapahtumalaji, тип, категория`,
+    en: 'type, action, activity, category',
+    european: `umsatzart, umsatztyp, buchungsart, vorgang, typ, kategorie, nature, catégorie, tipo, categoría,
+      mutatiesoort, tapahtumalaji, тип, категория`,
     cjk: '类型, 分类, 種別, 区分, 유형',
   },
   status: {
@@ -85,6 +85,11 @@ export const TEXT_HEADERS: Record<TextColumnRole, Vocabulary> = {
     european: 'kontoname, kontotyp, auftraggeberkonto, kartentyp, type de compte, tipo de cuenta, tipo de tarjeta',
     cjk: '方式, 账号',
   },
+};
+
+/** These head a description only when no other word gives the role, as "type" does in "Transaction type". */
+export const GENERIC_DESCRIPTION_HEADERS: Vocabulary = {
+  all: 'transaction, transactions, opération*, movimiento*, operazione, transactie',
 };
 
 /** Words of a header or a title that mark a card statement, whose charges are often positive. */

@@ -1,16 +1,17 @@
 import type { Vocabulary } from '../common/text';
 
-/** A row whose description begins with one of these reports a balance, even when it has a date. */
+/** A row whose description begins with one of these reports a balance or a total, even when it has a date. */
 export const BALANCE_PHRASES: Vocabulary = {
   en: `opening balance, closing balance, beginning balance, starting balance, start balance, end balance, ending balance,
     previous balance, previous statement balance, last month's balance, balance brought, balance carried, balance forward,
     brought forward, carried forward, balance b/f, balance c/f, balance as of, balance as at, balance from previous,
     available balance, current balance, statement balance, daily balance, final balance, initial balance, total balance,
-    statement opening balance, statement closing balance, new balance total, outstanding balance, account balance`,
+    statement opening balance, statement closing balance, new balance total, outstanding balance, account balance,
+    total debits, total credits, total deposits, total withdrawals, total amount, total for the, daily total`,
   de: 'kontostand, alter kontostand, neuer kontostand, alter saldo, neuer saldo, anfangssaldo, endsaldo, schlusssaldo, saldovortrag',
   fr: 'ancien solde, nouveau solde, solde précédent, solde initial, solde final, solde au, solde créditeur, solde débiteur, solde d’ouverture, solde de clôture',
   es: 'saldo anterior, saldo inicial, saldo final, saldo actual, saldo disponible, saldo total',
-  pt: 'saldo do dia, saldo atual, saldo em, saldo disponível',
+  pt: 'total de entradas, total de saídas, saldo do dia, saldo atual, saldo em, saldo disponível',
   it: 'saldo iniziale, saldo contabile, saldo precedente',
   nl: 'beginsaldo, eindsaldo, vorig saldo, nieuw saldo, oud saldo',
   nordic: 'ingående saldo, utgående saldo, inngående saldo, alkusaldo, loppusaldo',

@@ -34,7 +34,10 @@ function detectContent(samples: readonly string[], meaning: HeaderMeaning, parse
   if (canBeDate && getFraction(samples, parser.parseDate) >= (meaning.isDate ? 0.5 : 0.8)) return 'date';
   if (isNumeric) return 'number';
   if (getFraction(samples, isTimeCell) > 0.8) return 'time';
-  return getFraction(samples, parser.parseCurrency) > 0.6 ? 'currency' : 'text';
+  // Under another header, "FT" and "KR" are a transaction code and a country, not forints and kronor.
+  const isCurrency = (cell: string): boolean =>
+    parser.parseCurrency(cell) !== null && (meaning.isCurrency || !/^[A-Z]{1,2}$/.test(cell));
+  return getFraction(samples, isCurrency) > 0.6 ? 'currency' : 'text';
 }
 
 /** Describes each column by its header and its content. `rows` are the rows that have a date and a number. */

@@ -1,8 +1,7 @@
 import { SMART_LIMITS } from '@/core/api/smart';
-import { detect } from 'chardet';
-import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
+import { decodeText } from '../../common/decodeText';
 import { InputError } from '../../common/InputError';
 import { normalizeText } from '../../common/text';
 import { hasDateAndAmount, type CellParser } from '../cells';
@@ -17,13 +16,6 @@ const SAMPLE_ROW_COUNT = 100;
 const MAX_LINE_COUNT = SMART_LIMITS.maxRowCount + 1000;
 const MAX_COLUMN_COUNT = 128;
 const MAX_CELL_LENGTH = 500;
-
-function decodeText(file: Uint8Array): string {
-  const encoding = detect(file) ?? 'UTF-8';
-  if (!iconv.encodingExists(encoding))
-    throw new InputError('unsupported_file', 'file has an unsupported text encoding');
-  return iconv.decode(file, encoding);
-}
 
 /** Removes the wrappers that keep a spreadsheet from reformatting a value: ="0012" and '0012. */
 function normalizeCell(cell: string): string {

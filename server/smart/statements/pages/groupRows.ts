@@ -1,31 +1,41 @@
-import type { EntryType } from '@/core/records/fields';
-
 import { countWhere, getFraction } from '../collections';
 import { hasTotalWord, isBalanceDescription } from '../descriptions';
+import { interpretHeader } from '../headers';
 
-import { getDescription, hasCell, type PageCell, type PageLine } from './pageLine';
-
-export interface SectionLine extends PageLine {
-  sectionType: EntryType | undefined;
-}
+import {
+  getDescription,
+  hasCell,
+  hasDateAndAmountCells,
+  MIN_AMOUNT_CONFIDENCE,
+  type PageCell,
+  type PageLine,
+  type PageTable,
+} from './pageLine';
 
 /** The lines of one transaction. */
 export interface LineGroup {
-  /** The line that has the amount. */
-  anchor: SectionLine;
-  lines: SectionLine[];
-  /** The date of an earlier row or heading, for a row that has none of its own. */
-  inheritedDate?: PageCell;
+  /** The first line that has an amount. */
+  anchor: PageLine;
+  lines: PageLine[];
+  /** The row's own date, or else that of an earlier row or heading. */
+  date: PageCell | undefined;
 }
 
-/** The largest gap between two lines of one row, in multiples of the line's height. */
+export interface GroupedLines {
+  groups: LineGroup[];
+  /** The lines that belong to no row. */
+  otherLines: PageLine[];
+}
+
+// Gaps are in multiples of the line's height.
 const MAX_LINE_GAP = 1.3;
 /** A larger gap ends a table, so the date of the row above it is not inherited. */
 const MAX_ROW_GAP = 6;
+const MIN_GAP_DIFFERENCE = 0.3;
 const MAX_LINE_COUNT_PER_ROW = 12;
 
-function findDate({ cells }: PageLine): PageCell | undefined {
-  return cells.find(({ kind }) => kind === 'date');
+export function findDateCell(lines: readonly PageLine[]): PageCell | undefined {
+  return lines.flatMap(({ cells }) => cells).find(({ kind }) => kind === 'date');
 }
 
 function isCloseToPrevious({ gapAbove, height }: PageLine): boolean {
@@ -33,104 +43,113 @@ function isCloseToPrevious({ gapAbove, height }: PageLine): boolean {
 }
 
 /** True when the gap above `line` is clearly smaller than `otherGap`. */
-function isTighterAbove(line: PageLine, otherGap: number): boolean {
-  return isCloseToPrevious(line) && line.gapAbove + 0.3 * line.height < otherGap;
+export function isTighterAbove(line: PageLine, otherGap: number): boolean {
+  return isCloseToPrevious(line) && line.gapAbove + MIN_GAP_DIFFERENCE * line.height < otherGap;
 }
 
-function isDateHeading(line: PageLine): boolean {
+export function isDateHeading(line: PageLine): boolean {
   return hasCell(line, 'date') && !hasCell(line, 'text');
 }
 
+function isSummaryLine(line: PageLine): boolean {
+  const description = getDescription(line);
+  return (
+    !hasCell(line, 'date') &&
+    hasCell(line, 'amount') &&
+    (hasTotalWord(description) || isBalanceDescription(description))
+  );
+}
+
+/** True for the total that ends a section. A balance carried to the next page does not end one. */
 export function isTotalLine(line: PageLine): boolean {
-  return !hasCell(line, 'date') && hasCell(line, 'amount') && hasTotalWord(getDescription(line));
+  return (
+    isSummaryLine(line) &&
+    hasTotalWord(getDescription(line)) &&
+    interpretHeader(getDescription(line)).numberRole !== 'balance'
+  );
 }
 
-/** For a payment app's list, whose rows are separated by more space than the lines within a row. */
-function groupBySpacing(lines: readonly SectionLine[]): SectionLine[][] {
-  const blocks: SectionLine[][] = [];
-  for (const line of lines) {
-    const block = blocks.at(-1);
-    const [firstLine] = block ?? [];
-    const outerGap = Math.max(
-      firstLine?.gapAbove === Infinity ? 0 : (firstLine?.gapAbove ?? 0),
-      line.gapBelow === Infinity ? 0 : line.gapBelow
-    );
-    if (block && firstLine && !isDateHeading(firstLine) && isTighterAbove(line, outerGap / 1.5)) block.push(line);
-    else blocks.push([line]);
+/** Decides whether `line` belongs to the row whose lines so far are `block`. */
+function continuesRow(
+  block: readonly PageLine[],
+  line: PageLine,
+  next: PageLine | undefined,
+  isAmountOnLastLine: boolean
+): boolean {
+  if (block.length >= MAX_LINE_COUNT_PER_ROW || !isCloseToPrevious(line)) return false;
+  const anchor = block.find((member) => hasCell(member, 'amount'));
+  if (anchor) {
+    const startsNextRow = isAmountOnLastLine || (next !== undefined && isTighterAbove(next, line.gapAbove));
+    return !hasCell(line, 'amount') && !hasCell(line, 'date') && !startsNextRow && !isSummaryLine(anchor);
   }
-  return blocks;
+  if (findDateCell(block)) return !hasCell(line, 'date') && !block.every(isDateHeading);
+  // Text above a dated line is a heading, unless the date is centered beside a wrapped description.
+  return hasCell(line, 'date') ? line.gapAbove < -MIN_GAP_DIFFERENCE * line.height : !isSummaryLine(line);
 }
 
-/** For a printed table, where a row starts at its date or its amount, and its description can wrap. */
-function groupByContent(lines: readonly SectionLine[]): SectionLine[][] {
+function splitIntoBlocks(lines: readonly PageLine[]): PageLine[][] {
   const datedLines = lines.filter((line) => hasCell(line, 'date') && hasCell(line, 'text'));
   const isAmountOnLastLine = getFraction(datedLines, (line) => !hasCell(line, 'amount')) > 0.25;
-  const blocks: SectionLine[][] = [];
+  const blocks: PageLine[][] = [];
   for (const [index, line] of lines.entries()) {
-    const block = blocks.at(-1) ?? [];
-    const [firstLine] = block;
-    const blockHasAmount = block.some((member) => hasCell(member, 'amount'));
-    const blockHasDate = block.some((member) => hasCell(member, 'date'));
-    const next = lines[index + 1];
-
-    let continuesBlock: boolean;
-    if (hasCell(line, 'amount'))
-      continuesBlock =
-        !blockHasAmount && !(blockHasDate && hasCell(line, 'date')) && (blockHasDate || !isTotalLine(line));
-    else if (hasCell(line, 'date')) continuesBlock = false;
-    else continuesBlock = !blockHasAmount || !(isAmountOnLastLine || (next && isTighterAbove(next, line.gapAbove)));
-    // Text above a dated line is a heading, unless the date is centered beside a wrapped description.
-    if (!blockHasAmount && hasCell(line, 'date') && line.gapAbove > 0) continuesBlock = false;
-    if (firstLine && (blockHasAmount ? isTotalLine(firstLine) : isDateHeading(firstLine))) continuesBlock = false;
-
-    if (firstLine && continuesBlock && isCloseToPrevious(line) && block.length < MAX_LINE_COUNT_PER_ROW)
-      block.push(line);
+    const block = blocks.at(-1);
+    if (block && continuesRow(block, line, lines[index + 1], isAmountOnLastLine)) block.push(line);
     else blocks.push([line]);
   }
   return blocks;
 }
 
-/** Returns the rows of a table, and the lines that belong to no row. */
-export function groupRows(
-  lines: readonly SectionLine[],
-  isList: boolean,
-  hasBalance: boolean
-): { groups: LineGroup[]; otherLines: PageLine[] } {
+/** Removes the value dates of a table that prints one beneath each booking date. */
+function removeStackedDates(lines: readonly PageLine[]): readonly PageLine[] {
+  const isStacked = (line: PageLine, index: number): boolean =>
+    hasCell(line, 'date') &&
+    !hasCell(line, 'amount') &&
+    isCloseToPrevious(line) &&
+    hasDateAndAmountCells(lines[index - 1] ?? line);
+  const amountLines = lines.filter((line) => hasCell(line, 'amount') && !isSummaryLine(line));
+  if (countWhere(lines, isStacked) < 0.7 * amountLines.length) return lines;
+  return lines.map((line, index) =>
+    isStacked(line, index) ? { ...line, cells: line.cells.filter(({ kind }) => kind !== 'date') } : line
+  );
+}
+
+/** Groups the lines of a printed table, where a row starts at its date or its amount and its description can wrap. */
+export function groupTableRows(lines: readonly PageLine[], hasBalance: boolean): GroupedLines {
   const groups: LineGroup[] = [];
   const otherLines: PageLine[] = [];
-  const hasDatedRows =
-    getFraction(
-      lines.filter((line) => hasCell(line, 'amount')),
-      (line) => hasCell(line, 'date')
-    ) > 0.6;
   let currentDate: PageCell | undefined;
 
-  for (const block of isList ? groupBySpacing(lines) : groupByContent(lines)) {
+  for (const block of splitIntoBlocks(removeStackedDates(lines))) {
     const anchor = block.find((line) => hasCell(line, 'amount'));
-    const ownDate = block.map(findDate).find(Boolean);
-    // A date heading can show the day's total.
-    const isHeading = block.every(isDateHeading) && (!anchor || isList);
-    const isTotal = anchor !== undefined && !ownDate && isTotalLine(anchor);
-    const isAfterTable =
-      !isList && block.some(({ gapAbove, height }) => gapAbove !== Infinity && gapAbove > MAX_ROW_GAP * height);
-
-    if (anchor && !isHeading)
-      groups.push({
-        anchor,
-        lines: block,
-        inheritedDate: ownDate || isTotal || isAfterTable ? undefined : currentDate,
-      });
+    const isDetached = block.some(({ gapAbove, height }) => gapAbove !== Infinity && gapAbove > MAX_ROW_GAP * height);
+    const ownDate = findDateCell(block);
+    currentDate = ownDate ?? currentDate;
+    if (anchor)
+      groups.push({ anchor, lines: block, date: isDetached || isSummaryLine(anchor) ? ownDate : currentDate });
     else otherLines.push(...block);
-    if (ownDate) currentDate = ownDate;
-    else if (isTotal && !isList && hasDatedRows && !isBalanceDescription(getDescription(anchor)))
-      currentDate = undefined;
   }
 
-  // Where nearly every row has its own date, the few without one are subtotals or notes.
-  const inheritedCount = countWhere(groups, ({ inheritedDate }) => inheritedDate);
-  const printsDateOncePerDay = isList || hasBalance || (inheritedCount >= 2 && inheritedCount >= 0.15 * groups.length);
-  return {
-    groups: printsDateOncePerDay ? groups : groups.map((group) => ({ ...group, inheritedDate: undefined })),
-    otherLines,
-  };
+  // Where nearly every row has its own date, the few without one are subtotals or notes. So are those after the last.
+  const lastDatedIndex = groups.findLastIndex((group) => findDateCell(group.lines));
+  const innerGroups = lastDatedIndex > 0 ? groups.slice(0, lastDatedIndex) : groups;
+  const isInherited = (group: LineGroup): boolean => group.date !== findDateCell(group.lines);
+  if (hasBalance || getFraction(innerGroups, isInherited) >= 0.15) return { groups, otherLines };
+  return { groups: groups.map((group) => (isInherited(group) ? { ...group, date: undefined } : group)), otherLines };
+}
+
+export function createPageTable(
+  header: string[],
+  { groups, otherLines }: GroupedLines,
+  readCells: (group: LineGroup) => string[]
+): PageTable {
+  const rows = groups.map((group) => ({
+    cells: readCells(group),
+    sectionType: group.anchor.sectionType,
+    isUncertain: group.anchor.cells.some(
+      ({ kind, confidence }) => kind === 'amount' && confidence < MIN_AMOUNT_CONFIDENCE
+    ),
+  }));
+  // A summary row can name the statement's period or currency.
+  const undatedLines = groups.flatMap(({ date, lines }) => (date ? [] : lines));
+  return { header, rows, otherLines: [...otherLines, ...undatedLines] };
 }

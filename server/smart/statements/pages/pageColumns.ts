@@ -1,7 +1,7 @@
 import { countWhere, findMaxBy } from '../collections';
 import { interpretHeader, isAmountHeader, isDescriptionHeader, type HeaderMeaning } from '../headers';
 
-import { getOverlap, hasCell, joinCells, type PageCell, type PageLine, type Span } from './pageLine';
+import { getOverlap, joinCells, type PageCell, type PageLine, type Span } from './pageLine';
 
 export interface PageColumn extends Span {
   label: string;
@@ -13,9 +13,11 @@ export interface PageColumn extends Span {
 }
 
 const MAX_LABEL_LENGTH = 48;
+const MAX_TITLE_LEFT = 0.4;
 /** The largest gap between the lines of a wrapped header, in multiples of the line's height. */
 const MAX_WRAP_GAP = 0.6;
-const MAX_INFERRED_COLUMN_COUNT = 8;
+/** How far a cell can be from a label to its right and still belong to it, in fractions of the page's width. */
+const MAX_LABEL_DISTANCE = 0.04;
 
 function isLabelLine({ cells }: PageLine): boolean {
   return cells.every(({ kind, text }) => kind === 'text' && text.length <= MAX_LABEL_LENGTH);
@@ -42,7 +44,9 @@ function mergeWrappedLine(labels: readonly PageCell[], line: PageLine, isAbove: 
   const mergedLabels = [...labels];
   for (const cell of line.cells) {
     const [label, secondLabel] = labels.filter((candidate) => getOverlap(candidate, cell) > 0);
-    if (secondLabel || (line.cells.length === 1 && cell.left < 0.4 && !interpretHeader(cell.text).isDate)) continue;
+    const { isDate, numberRole } = interpretHeader(cell.text);
+    const isTitle = line.cells.length === 1 && cell.left < MAX_TITLE_LEFT && !isDate && numberRole !== 'identifier';
+    if (secondLabel || isTitle) continue;
     if (label) mergedLabels[labels.indexOf(label)] = isAbove ? joinCells(cell, label) : joinCells(label, cell);
     else mergedLabels.push(cell);
   }
@@ -90,19 +94,5 @@ export function findColumn(columns: readonly PageColumn[], cell: PageCell): Page
   if (nearest && getOverlap(nearest, cell) > 0) return nearest;
   const leftColumn = columns.findLast(({ left }) => left <= cell.left);
   if (!leftColumn || leftColumn.kind === cell.kind) return leftColumn ?? nearest;
-  return nearest && getOverlap(nearest, cell) > -0.04 ? nearest : leftColumn;
-}
-
-/** For a table without a header: one amount column for each group of vertically aligned amounts. */
-export function inferAmountColumns(lines: readonly PageLine[]): PageColumn[] {
-  const isFullRow = (line: PageLine): boolean => hasCell(line, 'date') && hasCell(line, 'amount');
-  const tableLines = lines.slice(lines.findIndex(isFullRow), lines.findLastIndex(isFullRow) + 1);
-  const amounts = tableLines.flatMap(({ cells }) => cells.filter(({ kind }) => kind === 'amount'));
-  const columns: PageColumn[] = [];
-  for (const { left, right } of amounts) {
-    const isNew = columns.every((column) => getOverlap(column, { left, right }) <= 0);
-    if (isNew && columns.length < MAX_INFERRED_COLUMN_COUNT)
-      columns.push({ label: '', kind: 'amount', isKnown: false, hasTextRole: false, left, right });
-  }
-  return columns.sort((a, b) => a.left - b.left);
+  return nearest && getOverlap(nearest, cell) > -MAX_LABEL_DISTANCE ? nearest : leftColumn;
 }

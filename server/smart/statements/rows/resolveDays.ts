@@ -57,12 +57,13 @@ function chooseOrder(
 ): { order: DateFieldOrder; assumedDateOrder?: DateOrder; isDoubtful?: boolean } {
   const today = getDay(options.now);
   const provenOrder = inferDateOrder(tokens);
-  const order = provenOrder ?? options.dateOrder ?? inferDateOrder(contextTokens) ?? getLocaleDateOrder(options.locale);
+  const indicatedOrder = options.dateOrder ?? inferDateOrder(contextTokens);
+  const order = provenOrder ?? indicatedOrder ?? getLocaleDateOrder(options.locale);
   if (isYearFirst(tokens, order, options.locale, today)) return { order: 'yearFirst' };
   // A file whose rows prove both orders was probably edited in a spreadsheet with another locale.
   if (provenOrder) return { order, isDoubtful: tokens.some(({ readings }) => !readings[order]) };
   if (!tokens.some(isAmbiguousDate)) return { order };
-  if (options.dateOrder) return { order, assumedDateOrder: order };
+  if (indicatedOrder) return { order, assumedDateOrder: order };
 
   const otherOrder = OPPOSITE_ORDERS[order];
   const range = measureRange(tokens, order, today);

@@ -118,9 +118,11 @@ export function createTypeResolver(transactions: readonly Transaction[], evidenc
       isNegative
     );
   const areExpensesNegative = getNegativeRate('expense') > 0.5;
+  const hasPositiveCharges =
+    !areExpensesNegative && transactions.some(({ statedType, sign }) => statedType !== 'income' && sign !== '-');
   const isUsuallyNegative = {
     expense: areExpensesNegative,
-    income: !areExpensesNegative && getNegativeRate('income') > 0.5,
+    income: hasPositiveCharges && getNegativeRate('income') > 0.5,
   };
   const resolveUnstated = (transactions.some(isNegative) ? createSignResolver : createUnsignedResolver)(
     transactions,

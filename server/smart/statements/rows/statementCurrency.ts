@@ -1,41 +1,37 @@
 import { findCurrencies, type CurrencyContext, type CurrencyMatch, type CurrencyToken } from '../../common/currencies';
-import { createKeywordMatcher } from '../../common/text';
-import { CURRENCY_LABELS } from '../../vocabulary/statementHeaders';
 import { countWhere, findMaxBy } from '../collections';
+import { hasTotalWord, isBalanceDescription } from '../descriptions';
+import { hasCurrencyLabel } from '../headers';
 
 /** Longer lines are prose, which names currencies for other reasons, such as fees abroad. */
 const MAX_LINE_LENGTH = 100;
-
-const hasCurrencyLabel = createKeywordMatcher(CURRENCY_LABELS);
+const MAX_LABEL_DISTANCE = 20;
+const MIN_MENTION_COUNT = 3;
 
 function isBesideNumber(line: string, { start, end }: CurrencyToken): boolean {
-  return /\d[.,]\d{2,3} ?$/.test(line.slice(0, start)) || /^ ?-?\d+[.,']\d/.test(line.slice(end));
+  return /\d[.,]\d{2,3} ?$/.test(line.slice(0, start)) || /^(?: ?-?\d+[.,']\d|\))/.test(line.slice(end));
 }
 
-/** Finds the account's currency in the text around the tables: after a label, or else beside the most amounts. */
-export function findStatementCurrency(contextLines: readonly string[], context: CurrencyContext): CurrencyMatch | null {
+function followsLabel(line: string, previousLine: string, { start, end }: CurrencyToken): boolean {
+  const isWholeLine = end - start === line.length;
+  return hasCurrencyLabel(isWholeLine ? previousLine : line.slice(Math.max(0, start - MAX_LABEL_DISTANCE), start));
+}
+
+/** Finds the account's currency in the text around the tables: after a label, beside a balance, or beside most amounts. */
+export function findStatementCurrency(contextLines: readonly string[], context: CurrencyContext): CurrencyMatch {
   const lines = contextLines.map((line) => line.trim()).filter((line) => line.length <= MAX_LINE_LENGTH);
-  const matches: CurrencyMatch[] = [];
-  for (const [index, line] of lines.entries()) {
-    for (const token of findCurrencies(line, context)) {
-      const isWholeLine = token.end - token.start === line.length;
-      if (
-        hasCurrencyLabel(
-          isWholeLine ? (lines[index - 1] ?? '') : line.slice(Math.max(0, token.start - 20), token.start)
-        )
-      )
-        return token;
-      if (isBesideNumber(line, token) || line.charAt(token.end) === ')') matches.push(token);
-    }
-  }
-  const currencies = [...new Set(matches.map(({ currency }) => currency))];
-  const mostFrequent = findMaxBy(currencies, (candidate) =>
-    countWhere(matches, ({ currency }) => currency === candidate)
+  const mentions = lines.flatMap((line, index) =>
+    findCurrencies(line, context).map((token) => ({ token, line, previousLine: lines[index - 1] ?? '' }))
   );
-  return (
-    findMaxBy(
-      matches.filter(({ currency }) => currency === mostFrequent),
-      ({ isGuess }) => Number(!isGuess)
-    ) ?? null
-  );
+  const amounts = mentions.filter(({ token, line }) => isBesideNumber(line, token));
+  const stated =
+    mentions.find(({ token, line, previousLine }) => followsLabel(line, previousLine, token)) ??
+    amounts.find(({ line }) => isBalanceDescription(line) || hasTotalWord(line));
+  if (stated) return stated.token;
+
+  const countAmounts = (currency: string): number => countWhere(amounts, ({ token }) => token.currency === currency);
+  const currency =
+    findMaxBy([...new Set([context.currency, ...amounts.map(({ token }) => token.currency)])], countAmounts) ??
+    context.currency;
+  return { currency, isGuess: currency !== context.currency && countAmounts(currency) < MIN_MENTION_COUNT };
 }
