@@ -9,6 +9,9 @@ export const SIZES = {
   control: 48,
   iconTile: 40,
   largeIconTile: 64,
+  thumbnail: 96,
+  /** The width below which two fields in a row are stacked. */
+  minFieldWidth: 150,
   floatingButton: 60,
   progressBar: 10,
   heroOverlap: 32,
