@@ -20,7 +20,7 @@ export function useDatabaseContext(): WriteContext {
   return useRequiredContext(DatabaseContext, 'DatabaseContext');
 }
 
-interface DatabaseQueryOptions<Data> {
+export interface DatabaseQueryOptions<Data> {
   queryKey: QueryKey;
   /** The data that `query` reads. A commit that changes one of these topics runs it again. */
   topics: readonly DataTopic[];
@@ -28,6 +28,8 @@ interface DatabaseQueryOptions<Data> {
   enabled?: boolean;
   /** Returns the previous key's data while a new key loads, so that the screen does not flicker. */
   keepPrevious?: boolean;
+  /** While false, commits neither run the query nor render the caller. Pass `useIsFocused()` on a costly tab. */
+  subscribed?: boolean;
 }
 
 export function useDatabaseQuery<Data>({
@@ -36,6 +38,7 @@ export function useDatabaseQuery<Data>({
   query,
   enabled,
   keepPrevious,
+  subscribed,
 }: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
   const { database } = useDatabaseContext();
   return useQuery({
@@ -43,6 +46,7 @@ export function useDatabaseQuery<Data>({
     queryFn: () => query(database.db),
     meta: { topics },
     enabled,
+    subscribed,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }

@@ -18,6 +18,9 @@ const LIGHT_NEUTRALS = {
   positive: '#0B7043',
   warning: '#8F5200',
   danger: '#BE2333',
+  /** Status colors for bars and icons. They need only 3:1, so they are more saturated than those for text. */
+  warningFill: '#C77400',
+  dangerFill: '#DC2F3F',
   scrim: '#0B0E1799',
   /** A fill on top of a gradient. It is dark, so that it raises the contrast of white text. */
   gradientInset: '#0B0E1733',
@@ -36,6 +39,8 @@ const DARK_NEUTRALS: typeof LIGHT_NEUTRALS = {
   positive: '#56D99B',
   warning: '#F7BE55',
   danger: '#FF949B',
+  warningFill: '#F7B23B',
+  dangerFill: '#FF6670',
   scrim: '#000000B3',
   gradientInset: '#0B0E1747',
 };
