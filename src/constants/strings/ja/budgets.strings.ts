@@ -1,3 +1,46 @@
 import type { CatalogWithoutSingular } from '../types';
 
-export const budgets: CatalogWithoutSingular['budgets'] = {};
+export const budgets: CatalogWithoutSingular['budgets'] = {
+  total: '月の予算',
+  categoryLimits: 'カテゴリ別の上限',
+  withoutLimit: '上限なし',
+  setBudget: '予算を設定',
+  editTotal: '月の予算を編集',
+  setLimit: '{{name}}の上限を設定',
+  prompt: '毎日いくら使えるかがわかります。',
+  noTotal: '月の予算は未設定です。',
+  spent: '支出 {{amount}}',
+  spentOfLimit: '{{spent}} / {{limit}}',
+  remaining: '残り {{amount}}',
+  excess: '{{amount}} 超過',
+  status: {
+    nearLimit: '上限間近',
+    atLimit: '上限に到達',
+    overLimit: '上限超過',
+  },
+  safeToSpend: '今日使える金額',
+  upcomingRepeats: '今後の繰り返し分 {{amount}} を確保しています。',
+  paceMark: 'バーの印は、均等なペースで使った場合の今日の位置です。',
+  categoryOverLimit: '{{name}}が上限を超えています。',
+  categoryRunsOut: 'このペースだと{{name}}は{{day}}に上限に達します。',
+  totalRunsOut: 'このペースだと予算は{{day}}になくなります。',
+  dayOfMonth_ordinal_two: '{{count}}日',
+  dayOfMonth_ordinal_few: '{{count}}日',
+  dayOfMonth_ordinal_other: '{{count}}日',
+  inherited: '{{month}}の設定を引き継いでいます',
+  limitsExceedTotal: 'カテゴリ別の上限の合計（{{amount}}）が月の予算を超えています。',
+  sheet: {
+    limit: '月の上限',
+    appliesOnward: '{{month}}と、予算が未設定のそれ以降の月に適用されます。',
+    appliesOnce: '{{month}}にのみ適用されます。',
+    remove: '上限を削除',
+    removed: '上限を削除しました。',
+  },
+  alert: {
+    category: '{{name}}が今月の上限の{{percent}}に達しました。',
+    categoryInMonth: '{{name}}が{{month}}の上限の{{percent}}に達しました。',
+    total: '支出が今月の予算の{{percent}}に達しました。',
+    totalInMonth: '支出が{{month}}の予算の{{percent}}に達しました。',
+    more_other: 'ほか{{count, number}}件の上限も「予算」でご確認ください。',
+  },
+};

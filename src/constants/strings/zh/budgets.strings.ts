@@ -1,3 +1,46 @@
 import type { CatalogWithoutSingular } from '../types';
 
-export const budgets: CatalogWithoutSingular['budgets'] = {};
+export const budgets: CatalogWithoutSingular['budgets'] = {
+  total: '月度预算',
+  categoryLimits: '分类限额',
+  withoutLimit: '未设限额',
+  setBudget: '设置预算',
+  editTotal: '编辑月度预算',
+  setLimit: '为{{name}}设置限额',
+  prompt: '看看每天可以放心花多少。',
+  noTotal: '尚未设置月度预算。',
+  spent: '已支出 {{amount}}',
+  spentOfLimit: '{{spent}} / {{limit}}',
+  remaining: '剩余 {{amount}}',
+  excess: '超出 {{amount}}',
+  status: {
+    nearLimit: '接近限额',
+    atLimit: '已达限额',
+    overLimit: '已超限额',
+  },
+  safeToSpend: '今日可用',
+  upcomingRepeats: '已为待发生的周期记账预留 {{amount}}。',
+  paceMark: '进度条上的标记表示匀速支出时今天应在的位置。',
+  categoryOverLimit: '{{name}}已超出限额。',
+  categoryRunsOut: '照此速度，{{name}}的额度将在{{day}}用完。',
+  totalRunsOut: '照此速度，你的预算将在{{day}}用完。',
+  dayOfMonth_ordinal_two: '{{count}}日',
+  dayOfMonth_ordinal_few: '{{count}}日',
+  dayOfMonth_ordinal_other: '{{count}}日',
+  inherited: '沿用{{month}}的设置',
+  limitsExceedTotal: '分类限额合计 {{amount}}，超过了月度预算。',
+  sheet: {
+    limit: '每月限额',
+    appliesOnward: '适用于{{month}}及之后未单独设置预算的月份。',
+    appliesOnce: '仅适用于{{month}}。',
+    remove: '移除限额',
+    removed: '已移除限额。',
+  },
+  alert: {
+    category: '{{name}}已达本月限额的 {{percent}}。',
+    categoryInMonth: '{{name}}已达{{month}}限额的 {{percent}}。',
+    total: '总支出已达本月预算的 {{percent}}。',
+    totalInMonth: '总支出已达{{month}}预算的 {{percent}}。',
+    more_other: '另有 {{count, number}} 项限额请到“预算”中查看。',
+  },
+};

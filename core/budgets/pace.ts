@@ -1,0 +1,89 @@
+import { addDays, countDaysBetween, getMonth, getMonthRange, listDays, type LocalDay } from '../calendar/day';
+import { sumAmounts } from '../money/amount';
+
+/** An occurrence of a repeating expense that is due after today in the current month. */
+export interface UpcomingRepeat {
+  day: LocalDay;
+  amountMinor: number;
+}
+
+/** The expenses that count against one limit in the current month. */
+export interface PaceInput {
+  limitMinor: number;
+  spentMinor: number;
+  /** The part of `spentMinor` that repeat rules generated. It is never extrapolated. */
+  repeatSpentMinor: number;
+  /** The part of `spentMinor` that is dated today and that no repeat rule generated. */
+  variableSpentTodayMinor: number;
+  upcomingRepeats: readonly UpcomingRepeat[];
+}
+
+export interface Pace {
+  /** What can still be spent today while leaving an equal share for each later day. */
+  safeToSpendMinor: number;
+  /** What would be spent by the end of today if variable spending were spread evenly over the month. */
+  evenPaceMinor: number;
+  upcomingRepeatMinor: number;
+  /** The day on which the limit will be used up. Null if it already is, or if the month will end within it. */
+  runOutDay: LocalDay | null;
+}
+
+interface MonthPosition {
+  today: LocalDay;
+  endDay: LocalDay;
+  /** Includes today. */
+  elapsedDayCount: number;
+  /** Excludes today. */
+  laterDayCount: number;
+}
+
+/** With fewer elapsed days, one weekly purchase would be extrapolated as a daily one. */
+const MIN_EXTRAPOLATION_DAY_COUNT = 3;
+
+function sumRepeats(repeats: readonly UpcomingRepeat[]): number {
+  return sumAmounts(repeats.map(({ amountMinor }) => amountMinor));
+}
+
+function getSafeToSpend(input: PaceInput, { laterDayCount }: MonthPosition): number {
+  const { limitMinor, spentMinor, variableSpentTodayMinor, upcomingRepeats } = input;
+  const availableAtDayStartMinor = limitMinor - (spentMinor - variableSpentTodayMinor) - sumRepeats(upcomingRepeats);
+  const dailyShareMinor = Math.floor(availableAtDayStartMinor / (laterDayCount + 1));
+  return Math.max(0, dailyShareMinor - variableSpentTodayMinor);
+}
+
+function getEvenPace(input: PaceInput, { elapsedDayCount, laterDayCount }: MonthPosition): number {
+  const { limitMinor, repeatSpentMinor, upcomingRepeats } = input;
+  const variableLimitMinor = Math.max(0, limitMinor - repeatSpentMinor - sumRepeats(upcomingRepeats));
+  const variableShareMinor = Math.round((variableLimitMinor * elapsedDayCount) / (elapsedDayCount + laterDayCount));
+  return Math.min(limitMinor, repeatSpentMinor + variableShareMinor);
+}
+
+function findRunOutDay(input: PaceInput, { today, endDay, elapsedDayCount }: MonthPosition): LocalDay | null {
+  const { limitMinor, spentMinor, repeatSpentMinor, upcomingRepeats } = input;
+  const variableSpentMinor = elapsedDayCount < MIN_EXTRAPOLATION_DAY_COUNT ? 0 : spentMinor - repeatSpentMinor;
+
+  function projectSpending(day: LocalDay): number {
+    const extrapolatedMinor = Math.floor((variableSpentMinor * countDaysBetween(today, day)) / elapsedDayCount);
+    return spentMinor + extrapolatedMinor + sumRepeats(upcomingRepeats.filter((repeat) => repeat.day <= day));
+  }
+
+  if (spentMinor >= limitMinor || projectSpending(endDay) <= limitMinor) return null;
+  return listDays({ startDay: addDays(today, 1), endDay }).find((day) => projectSpending(day) >= limitMinor) ?? null;
+}
+
+/** Evaluates one limit for the month that contains `today`. */
+export function computePace(input: PaceInput, today: LocalDay): Pace {
+  const { startDay, endDay } = getMonthRange(getMonth(today));
+  const position = {
+    today,
+    endDay,
+    elapsedDayCount: countDaysBetween(startDay, today) + 1,
+    laterDayCount: countDaysBetween(today, endDay),
+  };
+  return {
+    safeToSpendMinor: getSafeToSpend(input, position),
+    evenPaceMinor: getEvenPace(input, position),
+    upcomingRepeatMinor: sumRepeats(input.upcomingRepeats),
+    runOutDay: findRunOutDay(input, position),
+  };
+}

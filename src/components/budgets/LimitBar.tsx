@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LimitStatus } from '@/core/budgets/limits';
+import type { LimitProgress } from '@/core/budgets/monthBudget';
+import { Box, Icon, ProgressBar, Text } from '@/src/components/ui';
+import type { ColorToken } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
+import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
+
+const STATUS_COLORS: Record<LimitStatus, { fill: ColorToken; text: ColorToken }> = {
+  withinLimit: { fill: 'primary', text: 'muted' },
+  nearLimit: { fill: 'warningFill', text: 'warning' },
+  overLimit: { fill: 'dangerFill', text: 'danger' },
+};
+
+interface LimitBarProps {
+  /** The bar's name for screen readers. */
+  label: string;
+  progress: LimitProgress;
+}
+
+/** A progress bar with today's pace mark, above its status and the remaining or excess amount. */
+export function LimitBar({ label, progress }: LimitBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatPercent } = useLocale();
+  const { formatMoney } = useMoneyFormat();
+  const { limitMinor, spentMinor, usedPercent, status, pace } = progress;
+  const colors = STATUS_COLORS[status];
+  const isOverLimit = status === 'overLimit';
+  const percentText = formatPercent(usedPercent / 100);
+
+  return (
+    <Box gap="sm">
+      <ProgressBar
+        label={label}
+        fraction={spentMinor / limitMinor}
+        markerFraction={pace ? pace.evenPaceMinor / limitMinor : undefined}
+        color={colors.fill}
+      />
+      <Box row wrap justify="space-between" gap="xs">
+        {status === 'withinLimit' ? (
+          <Text variant="caption" color={colors.text} tabular>
+            {percentText}
+          </Text>
+        ) : (
+          <Box row shrink gap="xs">
+            <Icon name={isOverLimit ? 'alert-circle' : 'warning'} size="sm" color={colors.fill} />
+            <Text variant="caption" color={colors.text} bold tabular>
+              {`${percentText} · ${t(`budgets.status.${spentMinor === limitMinor ? 'atLimit' : status}`)}`}
+            </Text>
+          </Box>
+        )}
+        <Text variant="caption" color={colors.text} tabular>
+          {t(isOverLimit ? 'budgets.excess' : 'budgets.remaining', {
+            amount: formatMoney(Math.abs(limitMinor - spentMinor)),
+          })}
+        </Text>
+      </Box>
+    </Box>
+  );
+}

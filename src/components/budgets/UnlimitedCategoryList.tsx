@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, ListRow, RowGroup, Section } from '@/src/components/ui';
+import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
+
+import type { CategorySectionProps } from './CategoryLimitList';
+
+/** Lists the expense categories that can be given a limit, the highest spending first. */
+export function UnlimitedCategoryList({ budget, categoryList, onEdit }: CategorySectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useMoneyFormat();
+  const isReadOnly = useIsLedgerReadOnly();
+
+  const limitedCategoryIds = new Set(budget.categories.map(({ categoryId }) => categoryId));
+  const categories = categoryList.categories
+    .filter(({ id, type, archived }) => type === 'expense' && !archived && !limitedCategoryIds.has(id))
+    .map((category) => ({ ...category, spentMinor: budget.spentMinorByCategory[category.id] ?? 0 }))
+    .sort((first, second) => second.spentMinor - first.spentMinor);
+  if (categories.length === 0) return null;
+
+  return (
+    <Section title={t('budgets.withoutLimit')}>
+      <RowGroup>
+        {categories.map(({ id, label, icon, color, spentMinor }) => {
+          const caption = t('budgets.spent', { amount: formatMoney(spentMinor) });
+          return (
+            <ListRow
+              key={id}
+              label={label}
+              caption={caption}
+              icon={icon}
+              iconColor={color}
+              aria-label={`${t('budgets.setLimit', { name: label })}, ${caption}`}
+              trailing={<Icon name="add-circle-outline" size="lg" color="primary" />}
+              disabled={isReadOnly}
+              onPress={() => onEdit(id)}
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { PieChart } from 'react-native-gifted-charts';
+
+import { Box, Text } from '@/src/components/ui';
+import { DONUT_CHART } from '@/src/constants/charts.config';
+import { SPACE, type ColorToken } from '@/src/constants/theme';
+import { useAppTheme } from '@/src/hooks/useAppTheme';
+
+interface DonutChartProps {
+  /** The text equivalent that screen readers announce in place of the chart. */
+  description: string;
+  slices: readonly { totalMinor: number; color: ColorToken }[];
+  centerCaption: string;
+  centerValue: string;
+}
+
+/** A longer value needs a smaller text style to fit inside the ring. */
+const MAX_LARGE_VALUE_LENGTH = 11;
+
+export function DonutChart({ description, slices, centerCaption, centerValue }: DonutChartProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <Box accessible role="img" aria-label={description} align="center" justify="center" style={styles.chart}>
+      <PieChart
+        donut
+        data={slices.map(({ totalMinor, color }) => ({ value: totalMinor, color: colors[color] }))}
+        radius={DONUT_CHART.radius}
+        innerRadius={DONUT_CHART.innerRadius}
+        innerCircleColor={colors.card}
+        strokeWidth={DONUT_CHART.gapWidth}
+        strokeColor={colors.card}
+        innerCircleBorderWidth={0}
+      />
+      <Box style={styles.center}>
+        <Text variant="caption" color="muted" align="center" allowFontScaling={false}>
+          {centerCaption}
+        </Text>
+        <Text
+          variant={centerValue.length > MAX_LARGE_VALUE_LENGTH ? 'caption' : 'section'}
+          align="center"
+          allowFontScaling={false}
+          bold
+          tabular
+        >
+          {centerValue}
+        </Text>
+      </Box>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { pointerEvents: 'none' },
+  center: { position: 'absolute', width: 2 * DONUT_CHART.innerRadius - SPACE.sm },
+});

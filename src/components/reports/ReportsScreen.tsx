@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { addDays } from '@/core/calendar/day';
+import { PERIOD_UNITS, type Period, type PeriodUnit } from '@/core/calendar/period';
+import { PeriodScreen } from '@/src/components/common/PeriodScreen';
+import { QueryFallback, SegmentedControl } from '@/src/components/ui';
+import { useCategoryList } from '@/src/hooks/useCategoryList';
+import { useToday } from '@/src/hooks/useClock';
+import { useReport } from '@/src/hooks/useReport';
+import { useSelectedPeriod } from '@/src/hooks/useSelectedPeriod';
+
+import { ReportSections } from './ReportSections';
+
+function ReportContent({ period }: { period: Period }): ReactNode {
+  const reportQuery = useReport(period);
+  const { list: categoryList, query: categoryQuery } = useCategoryList();
+
+  if (!reportQuery.data) return <QueryFallback query={reportQuery} />;
+  if (!categoryList) return <QueryFallback query={categoryQuery} />;
+  return <ReportSections report={reportQuery.data} categoryList={categoryList} />;
+}
+
+export function ReportsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [unit, setUnit] = useState<PeriodUnit>('month');
+  const selection = useSelectedPeriod(unit);
+  const latestEntryDay = addDays(useToday(), 1);
+  const unitOptions = PERIOD_UNITS.map((value) => ({ value, label: t(`reports.units.${value}`) }));
+
+  return (
+    <PeriodScreen
+      title={t('shell.tabs.reports')}
+      selection={selection}
+      maxDay={latestEntryDay}
+      unitControl={
+        <SegmentedControl label={t('reports.period')} options={unitOptions} value={unit} onChange={setUnit} />
+      }
+    >
+      <ReportContent period={selection.period} />
+    </PeriodScreen>
+  );
+}
