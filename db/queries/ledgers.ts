@@ -41,3 +41,23 @@ export async function createLedger(
   );
   return ledgerId;
 }
+
+export function renameLedger(writer: Writer, { id, name }: Pick<Ledger, 'id' | 'name'>): Promise<void> {
+  return writer.updateRecord('ledger', id, { name });
+}
+
+export async function setLedgerArchived(
+  writer: Writer,
+  { id, archived }: Pick<Ledger, 'id' | 'archived'>
+): Promise<void> {
+  const isDefault = (await listLedgers(writer.db)).some((ledger) => ledger.id === id && ledger.isDefault);
+  if (archived && isDefault) throw new Error(`ledger ${id} is the default ledger and cannot be archived`);
+  await writer.updateRecord('ledger', id, { archived });
+}
+
+/** Requires VIP, because it edits a ledger that is not yet the default. */
+export async function setDefaultLedger(writer: Writer, ledgerId: string): Promise<void> {
+  const previousDefaults = (await listLedgers(writer.db)).filter(({ id, isDefault }) => isDefault && id !== ledgerId);
+  await writer.updateRecord('ledger', ledgerId, { isDefault: true, archived: false });
+  for (const { id } of previousDefaults) await writer.updateRecord('ledger', id, { isDefault: false });
+}

@@ -1,4 +1,4 @@
-import { combineDayAndTime, getDay, toOffsetDateTime } from '@/core/calendar/dateTime';
+import { toOffsetDateTime } from '@/core/calendar/dateTime';
 import {
   addDays,
   addMonths,
@@ -10,8 +10,9 @@ import {
   type DayRange,
   type LocalDay,
 } from '@/core/calendar/day';
-import { deriveOccurrenceId } from '@/core/records/derivedIds';
 import type { RecordData } from '@/core/records/kinds';
+import type { RepeatSchedule } from '@/core/repeats';
+import { catchUpRepeats } from '@/db/queries/repeats';
 import type { Writer } from '@/db/write/writer';
 
 import { saveDemoBudget } from './demoBudgets';
@@ -61,36 +62,12 @@ function generateDailyEntries(createEntry: EntryFactory, random: RandomSource, r
 }
 
 async function saveMonthlyRent(writer: Writer, createEntry: EntryFactory, startDay: LocalDay): Promise<void> {
-  const repeatRuleId = writer.createId();
-  const rent = createEntry(RENT, startDay);
-  const { ledgerId, type, amountMinor, categoryId, note } = rent;
-  const getOccurredAt = (monthIndex: number): string => combineDayAndTime(addMonths(startDay, monthIndex), '00:00');
-
+  const { ledgerId, type, amountMinor, categoryId, note, occurredAt } = createEntry(RENT, startDay);
+  const schedule: RepeatSchedule = { frequency: 'monthly', startsAt: occurredAt, anchorDay: null, endDay: null };
   await writer.saveRecords('repeatRule', [
-    {
-      id: repeatRuleId,
-      ledgerId,
-      type,
-      amountMinor,
-      categoryId,
-      note,
-      frequency: 'monthly',
-      startsAt: getOccurredAt(0),
-      endDay: null,
-      anchorDay: null,
-    },
+    { id: writer.createId(), ledgerId, type, amountMinor, categoryId, note, ...schedule },
   ]);
-  const occurrences = Array.from({ length: PAST_MONTH_COUNT + 1 }, (_, monthIndex) => {
-    const occurredAt = getOccurredAt(monthIndex);
-    return {
-      ...rent,
-      id: deriveOccurrenceId(repeatRuleId, getDay(occurredAt)),
-      occurredAt,
-      repeatRuleId,
-      isAutomatic: true,
-    };
-  });
-  await writer.seedRecords('entry', occurrences);
+  await catchUpRepeats(writer);
 }
 
 /** Adds several months of entries up to now, a monthly repeat, this month's budget and a goal in progress. */

@@ -2,7 +2,9 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportRow } from '@/src/components/ledgers/ExportRow';
 import { RowGroup, Screen, Section, Text } from '@/src/components/ui';
+import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
 import { useServices } from '@/src/hooks/useServices';
 
 import { LanguageRow } from './LanguageRow';
@@ -13,6 +15,7 @@ import { SettingsLink } from './SettingsLink';
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { reminders, SettingsExtension } = useServices();
+  const ledger = useCurrentLedger();
 
   return (
     <Screen isTab title={t('shell.tabs.settings')}>
@@ -34,6 +37,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <Section title={t('settings.sections.data')}>
         <RowGroup>
+          <ExportRow ledger={ledger} />
           <SettingsLink name="backup" href="/settings/backup" icon="shield-checkmark-outline" iconColor="teal" />
         </RowGroup>
       </Section>

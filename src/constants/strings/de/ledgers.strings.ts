@@ -24,7 +24,6 @@ export const ledgers: Catalog['ledgers'] = {
     caption: 'Das Standardbuch bleibt auch ohne VIP bearbeitbar.',
   },
   archiveCaption: 'Blendet es auf der Startseite aus. Nichts wird gelöscht.',
-  archivedMessage: '„{{name}}“ wurde archiviert.',
   limit: {
     free: 'Im Gratis-Tarif gibt es ein Buch, mit VIP bis zu {{limit}}.',
     lapsed: 'Ohne VIP lässt sich nur das Standardbuch bearbeiten. Die anderen kannst du ansehen und exportieren.',

@@ -22,7 +22,6 @@ export const ledgers = {
     caption: 'The default ledger stays editable without VIP.',
   },
   archiveCaption: 'Hides it from Home. Nothing is deleted.',
-  archivedMessage: '“{{name}}” was archived.',
   limit: {
     free: 'The free plan has one ledger. VIP has up to {{limit}}.',
     lapsed: 'Without VIP, only the default ledger can be edited. You can still view and export the others.',

@@ -24,7 +24,6 @@ export const ledgers: Catalog['ledgers'] = {
     caption: 'El libro predeterminado se puede editar sin VIP.',
   },
   archiveCaption: 'Lo oculta en Inicio. No se borra nada.',
-  archivedMessage: 'Se archivó «{{name}}».',
   limit: {
     free: 'El plan gratuito incluye un libro. VIP incluye hasta {{limit}}.',
     lapsed: 'Sin VIP solo se puede editar el libro predeterminado. Puedes ver y exportar los demás.',

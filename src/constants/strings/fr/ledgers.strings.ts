@@ -24,7 +24,6 @@ export const ledgers: Catalog['ledgers'] = {
     caption: 'Le carnet par défaut reste modifiable sans VIP.',
   },
   archiveCaption: 'Le masque de l’accueil. Rien n’est supprimé.',
-  archivedMessage: '« {{name}} » a été archivé.',
   limit: {
     free: 'La formule gratuite comprend un carnet, VIP jusqu’à {{limit}}.',
     lapsed: 'Sans VIP, seul le carnet par défaut est modifiable. Vous pouvez consulter et exporter les autres.',

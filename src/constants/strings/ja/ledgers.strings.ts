@@ -24,7 +24,6 @@ export const ledgers: CatalogWithoutSingular['ledgers'] = {
     caption: 'デフォルトの帳簿はVIPでなくても編集できます。',
   },
   archiveCaption: 'ホームに表示されなくなります。データは残ります。',
-  archivedMessage: '「{{name}}」をアーカイブしました。',
   limit: {
     free: '無料プランの帳簿は1冊、VIPなら{{limit}}冊まで作れます。',
     lapsed: 'VIPでない場合、編集できるのはデフォルトの帳簿だけです。ほかの帳簿も閲覧とエクスポートはできます。',

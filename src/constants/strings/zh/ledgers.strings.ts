@@ -24,7 +24,6 @@ export const ledgers: CatalogWithoutSingular['ledgers'] = {
     caption: '默认账本在没有 VIP 时也能编辑。',
   },
   archiveCaption: '不再显示在首页，数据不会删除。',
-  archivedMessage: '已归档“{{name}}”。',
   limit: {
     free: '免费版可用 1 个账本，VIP 最多 {{limit}} 个。',
     lapsed: '没有 VIP 时只能编辑默认账本，其他账本仍可查看和导出。',

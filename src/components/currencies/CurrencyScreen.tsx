@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LockNotice } from '@/src/components/common/LockNotice';
+import { Button, QueryFallback, Screen, Text } from '@/src/components/ui';
+import { useCurrentLedger, useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useChangeLedgerCurrency, useRelabelPreview } from '@/src/hooks/useLedgerActions';
+import { playSaveHaptic } from '@/src/services/haptics';
+import { showSnackbar } from '@/src/services/snackbar';
+import { navigateBack } from '@/src/utils/navigation';
+
+import { CurrencyField } from './CurrencyField';
+import { RelabelPreviewSection } from './RelabelPreviewSection';
+
+export function CurrencyScreen(): ReactNode {
+  const { t } = useTranslation();
+  const ledger = useCurrentLedger();
+  const isReadOnly = useIsLedgerReadOnly();
+  const changeCurrency = useChangeLedgerCurrency();
+  const [currency, setCurrency] = useState(ledger.currency);
+  const previewQuery = useRelabelPreview(ledger, currency);
+
+  const preview = previewQuery.data;
+  const isChanged = currency !== ledger.currency;
+  const hasAmounts = preview !== undefined && preview.amounts.count > 0;
+  const canSave = isChanged && !isReadOnly && preview?.blockedAmounts.count === 0;
+
+  async function saveCurrency(): Promise<void> {
+    await changeCurrency.mutateAsync({ id: ledger.id, currency });
+    playSaveHaptic();
+    showSnackbar({ text: t('currencies.changed', { currency }) });
+    navigateBack();
+  }
+
+  const saveLabel = isChanged && hasAmounts ? t('currencies.relabel', { currency }) : t('common.save');
+  return (
+    <Screen
+      title={t('common.currency')}
+      subtitle={ledger.name}
+      footer={<Button label={saveLabel} disabled={!canSave} onPress={saveCurrency} />}
+    >
+      <LockNotice />
+      <CurrencyField value={currency} onChange={setCurrency} disabled={isReadOnly} />
+      {preview ? (
+        <Text color="muted">{t(hasAmounts ? 'currencies.notConverted' : 'currencies.noAmounts')}</Text>
+      ) : (
+        <QueryFallback query={previewQuery} />
+      )}
+      {isChanged && hasAmounts && <RelabelPreviewSection preview={preview} currency={currency} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import type { Ledger } from '@/core/records/kinds';
+import { Icon, ListRow } from '@/src/components/ui';
+import { useAppTheme } from '@/src/hooks/useAppTheme';
+import { useHasEntries, useLedgerExport } from '@/src/hooks/useLedgerExport';
+
+export function ExportRow({ ledger }: { ledger: Ledger }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { mutate: exportLedger, isPending } = useLedgerExport();
+  const isEmpty = useHasEntries(ledger.id).data === false;
+  const content = { icon: 'document-text-outline', iconColor: 'green', label: t('ledgers.export.label') } as const;
+
+  if (isEmpty) return <ListRow {...content} caption={t('ledgers.export.empty')} />;
+  return (
+    <ListRow
+      {...content}
+      caption={t('ledgers.export.caption')}
+      disabled={isPending}
+      trailing={
+        isPending ? (
+          <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+        ) : (
+          <Icon name="share-outline" color="muted" />
+        )
+      }
+      onPress={() => exportLedger(ledger)}
+    />
+  );
+}

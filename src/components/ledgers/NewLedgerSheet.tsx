@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '@/src/components/common/FormTextField';
+import { CurrencyField } from '@/src/components/currencies/CurrencyField';
+import { Button, Sheet, type SheetProps } from '@/src/components/ui';
+import { useCurrentLedger, useLedgerList } from '@/src/hooks/useCurrentLedger';
+import { useCreateLedger } from '@/src/hooks/useLedgerActions';
+import { playSaveHaptic } from '@/src/services/haptics';
+import { updatePreferences } from '@/src/store/preferencesStore';
+import { createLedgerFormSchema, type LedgerFormValues } from '@/src/validation/ledgerForm';
+
+/** Keeps what was typed when it is closed without saving. */
+export function NewLedgerSheet({ visible, onClose }: Pick<SheetProps, 'visible' | 'onClose'>): ReactNode {
+  const { t } = useTranslation();
+  const ledgers = useLedgerList();
+  const { currency } = useCurrentLedger();
+  const createLedger = useCreateLedger();
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(createLedgerFormSchema(t, ledgers)),
+    defaultValues: { name: '', currency },
+  });
+
+  async function saveLedger(values: LedgerFormValues): Promise<void> {
+    updatePreferences({ selectedLedgerId: await createLedger.mutateAsync(values) });
+    playSaveHaptic();
+    onClose();
+    reset();
+  }
+
+  return (
+    <Sheet
+      title={t('ledgers.newTitle')}
+      visible={visible}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={handleSubmit(saveLedger)} />}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        placeholder={t('ledgers.namePlaceholder')}
+        autoFocus
+      />
+      <Controller
+        control={control}
+        name="currency"
+        render={({ field }) => <CurrencyField value={field.value} onChange={field.onChange} />}
+      />
+    </Sheet>
+  );
+}
