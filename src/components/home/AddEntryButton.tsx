@@ -12,7 +12,7 @@ export const ADD_BUTTON_CLEARANCE = SIZES.floatingButton + SPACE.gutter * 2;
 export function AddEntryButton(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Touchable aria-label={t('home.addEntry')} onPress={() => router.navigate('/entry/new')} style={styles.position}>
+    <Touchable aria-label={t('entry.add')} onPress={() => router.navigate('/entry/new')} style={styles.position}>
       <Box background="primary" radius="pill" align="center" justify="center" style={styles.circle}>
         <Icon name="add" size="xl" color="onFill" />
       </Box>

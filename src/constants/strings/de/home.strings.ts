@@ -1,9 +1,8 @@
 import type { Catalog } from '../types';
 
 export const home: Catalog['home'] = {
-  addEntry: 'Eintrag hinzufügen',
   recentEntries: 'Letzte Einträge',
   noEntries: 'Noch keine Einträge – erfasse deinen ersten.',
-  spentToday: 'Heute ausgegeben',
+  monthNet: 'Saldo im Monat',
   monthIncome: 'Einnahmen im Monat',
 };

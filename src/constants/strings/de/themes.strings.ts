@@ -1,3 +1,41 @@
 import type { Catalog } from '../types';
 
-export const themes: Catalog['themes'] = {};
+export const themes: Catalog['themes'] = {
+  title: 'Designs',
+  appearance: 'Darstellung',
+  schemes: {
+    system: 'System',
+    light: 'Hell',
+    dark: 'Dunkel',
+  },
+  theme: 'App-Design',
+  background: 'Hintergrund der Zielkarte',
+  goal: 'Ziel auswählen',
+  preview: 'Vorschau: {{theme}} mit {{background}}',
+  previewGoal: 'Dein nächstes Ziel',
+  vipOption: '{{name}} (VIP)',
+  apply: 'Übernehmen',
+  unlock: 'Mit VIP übernehmen',
+  applied: 'Dein neuer Look ist aktiv.',
+  remembered: 'Deine VIP-Auswahl bleibt gespeichert und kehrt mit VIP zurück.',
+  names: {
+    indigo: 'Indigo',
+    ocean: 'Ozean',
+    forest: 'Wald',
+    sunset: 'Abendrot',
+    blossom: 'Blüte',
+    graphite: 'Graphit',
+  },
+  backgrounds: {
+    daybreak: 'Morgenrot',
+    mountains: 'Berge',
+    sea: 'Meer',
+    night: 'Nacht',
+    city: 'Stadt',
+    forest: 'Tannen',
+    desert: 'Wüste',
+    aurora: 'Polarlicht',
+    balloons: 'Ballons',
+    cottage: 'Häuschen',
+  },
+};

@@ -1,7 +1,6 @@
 export const home = {
-  addEntry: 'Add entry',
   recentEntries: 'Recent entries',
   noEntries: 'No entries yet — log your first one.',
-  spentToday: 'Spent today',
+  monthNet: 'Net this month',
   monthIncome: 'Income this month',
 };

@@ -1,9 +1,8 @@
 import type { Catalog } from '../types';
 
 export const home: Catalog['home'] = {
-  addEntry: 'Añadir movimiento',
   recentEntries: 'Últimos movimientos',
   noEntries: 'Aún no hay movimientos: anota el primero.',
-  spentToday: 'Gastado hoy',
+  monthNet: 'Neto del mes',
   monthIncome: 'Ingresos del mes',
 };

@@ -1,3 +1,41 @@
 import type { Catalog } from '../types';
 
-export const themes: Catalog['themes'] = {};
+export const themes: Catalog['themes'] = {
+  title: 'Temas',
+  appearance: 'Apariencia',
+  schemes: {
+    system: 'Sistema',
+    light: 'Claro',
+    dark: 'Oscuro',
+  },
+  theme: 'Tema de la app',
+  background: 'Fondo de la tarjeta de meta',
+  goal: 'Meta que cambiar',
+  preview: 'Vista previa: {{theme}} con {{background}}',
+  previewGoal: 'Tu próxima meta',
+  vipOption: '{{name}} (VIP)',
+  apply: 'Aplicar',
+  unlock: 'Aplicar con VIP',
+  applied: 'Tu nuevo estilo está listo.',
+  remembered: 'Tus elecciones VIP se guardan y vuelven con VIP.',
+  names: {
+    indigo: 'Índigo',
+    ocean: 'Océano',
+    forest: 'Bosque',
+    sunset: 'Atardecer',
+    blossom: 'Flor',
+    graphite: 'Grafito',
+  },
+  backgrounds: {
+    daybreak: 'Amanecer',
+    mountains: 'Montañas',
+    sea: 'Mar',
+    night: 'Noche',
+    city: 'Ciudad',
+    forest: 'Pinos',
+    desert: 'Desierto',
+    aurora: 'Aurora',
+    balloons: 'Globos',
+    cottage: 'Casita',
+  },
+};

@@ -1,3 +1,41 @@
 import type { Catalog } from '../types';
 
-export const themes: Catalog['themes'] = {};
+export const themes: Catalog['themes'] = {
+  title: 'Thèmes',
+  appearance: 'Apparence',
+  schemes: {
+    system: 'Système',
+    light: 'Clair',
+    dark: 'Sombre',
+  },
+  theme: 'Thème de l’app',
+  background: 'Fond de la carte d’objectif',
+  goal: 'Objectif à modifier',
+  preview: 'Aperçu : {{theme}} avec {{background}}',
+  previewGoal: 'Votre prochain objectif',
+  vipOption: '{{name}} (VIP)',
+  apply: 'Appliquer',
+  unlock: 'Appliquer avec VIP',
+  applied: 'Votre nouveau style est appliqué.',
+  remembered: 'Vos choix VIP sont conservés et reviendront avec VIP.',
+  names: {
+    indigo: 'Indigo',
+    ocean: 'Océan',
+    forest: 'Forêt',
+    sunset: 'Couchant',
+    blossom: 'Floraison',
+    graphite: 'Graphite',
+  },
+  backgrounds: {
+    daybreak: 'Aube',
+    mountains: 'Montagnes',
+    sea: 'Mer',
+    night: 'Nuit',
+    city: 'Ville',
+    forest: 'Sapins',
+    desert: 'Désert',
+    aurora: 'Aurore',
+    balloons: 'Ballons',
+    cottage: 'Maison',
+  },
+};

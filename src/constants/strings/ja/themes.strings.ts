@@ -1,3 +1,41 @@
 import type { CatalogWithoutSingular } from '../types';
 
-export const themes: CatalogWithoutSingular['themes'] = {};
+export const themes: CatalogWithoutSingular['themes'] = {
+  title: 'テーマ',
+  appearance: '外観',
+  schemes: {
+    system: '自動',
+    light: 'ライト',
+    dark: 'ダーク',
+  },
+  theme: 'アプリのテーマ',
+  background: '目標カードの背景',
+  goal: '変更する目標',
+  preview: 'プレビュー：{{theme}}と{{background}}',
+  previewGoal: '次の目標',
+  vipOption: '{{name}}（VIP）',
+  apply: '適用',
+  unlock: 'VIPで適用',
+  applied: '新しいデザインを適用しました。',
+  remembered: 'VIPで選んだ設定は保存されており、VIPを再開すると戻ります。',
+  names: {
+    indigo: 'インディゴ',
+    ocean: 'オーシャン',
+    forest: 'フォレスト',
+    sunset: 'サンセット',
+    blossom: 'ブロッサム',
+    graphite: 'グラファイト',
+  },
+  backgrounds: {
+    daybreak: '夜明け',
+    mountains: '山',
+    sea: '海',
+    night: '夜空',
+    city: '街',
+    forest: '針葉樹',
+    desert: '砂漠',
+    aurora: 'オーロラ',
+    balloons: '気球',
+    cottage: '小さな家',
+  },
+};

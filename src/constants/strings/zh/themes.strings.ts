@@ -1,3 +1,41 @@
 import type { CatalogWithoutSingular } from '../types';
 
-export const themes: CatalogWithoutSingular['themes'] = {};
+export const themes: CatalogWithoutSingular['themes'] = {
+  title: '主题',
+  appearance: '外观',
+  schemes: {
+    system: '跟随系统',
+    light: '浅色',
+    dark: '深色',
+  },
+  theme: '应用主题',
+  background: '目标卡片背景',
+  goal: '要更改的目标',
+  preview: '预览：{{theme}}搭配{{background}}',
+  previewGoal: '你的下一个目标',
+  vipOption: '{{name}}（VIP）',
+  apply: '应用',
+  unlock: '开通 VIP 并应用',
+  applied: '新外观已应用。',
+  remembered: '你的 VIP 选择已保留，恢复 VIP 后即可继续使用。',
+  names: {
+    indigo: '靛蓝',
+    ocean: '海洋',
+    forest: '森林',
+    sunset: '日落',
+    blossom: '繁花',
+    graphite: '石墨',
+  },
+  backgrounds: {
+    daybreak: '破晓',
+    mountains: '群山',
+    sea: '大海',
+    night: '夜空',
+    city: '城市',
+    forest: '松林',
+    desert: '沙漠',
+    aurora: '极光',
+    balloons: '热气球',
+    cottage: '小屋',
+  },
+};

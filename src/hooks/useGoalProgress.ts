@@ -1,0 +1,34 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { GoalWithProgress } from '@/core/goals/progress';
+import { findGoalDetail, listGoalsWithProgress, type GoalDetail } from '@/db/queries/goals';
+
+import { useToday } from './useClock';
+import { useCurrentLedger } from './useCurrentLedger';
+import { useDatabaseQuery } from './useDatabase';
+
+export type { GoalDetail };
+
+/** Every goal of the current ledger, including archived ones. */
+export function useGoalList(): UseQueryResult<GoalWithProgress[]> {
+  const ledgerId = useCurrentLedger().id;
+  const today = useToday();
+  return useDatabaseQuery({
+    queryKey: ['goalList', ledgerId, today],
+    topics: ['goal', 'entry'],
+    query: (db) => listGoalsWithProgress(db, ledgerId, today),
+  });
+}
+
+/** The data is null if the current ledger has no goal with `goalId`. */
+export function useGoalDetail(goalId: string): UseQueryResult<GoalDetail | null> {
+  const ledgerId = useCurrentLedger().id;
+  const today = useToday();
+  return useDatabaseQuery({
+    queryKey: ['goalDetail', ledgerId, goalId, today],
+    topics: ['goal', 'entry'],
+    query: (db) => findGoalDetail(db, ledgerId, goalId, today),
+    // A loading state at midnight would unmount an open editor.
+    keepPrevious: true,
+  });
+}
