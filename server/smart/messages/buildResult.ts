@@ -1,0 +1,81 @@
+import {
+  DRAFT_WARNINGS,
+  type DraftWarning,
+  type ParsedDraft,
+  type ParseOptions,
+  type ParseResult,
+  type SkipReason,
+} from '@/core/api/smart';
+import { MAX_AMOUNT_MINOR } from '@/core/money/amount';
+import { getFractionDigits } from '@/core/money/currency';
+import { truncateText } from '@/core/records/fields';
+
+import { createDraft } from '../common/createDraft';
+import { getLocaleDecimalSeparator, inferDecimalSeparator, isAmbiguousNumber, toMinorUnits } from '../common/numbers';
+import { collapseWhitespace } from '../common/text';
+
+import { readOccurredAt } from './readOccurredAt';
+import { getText, listMoney, type MoneyToken, type Passage, type Token } from './tokens';
+
+/** What the alert reader or the note reader has found in a passage. */
+export interface Transaction extends Pick<ParsedDraft, 'type' | 'merchant'> {
+  passage: Passage;
+  money: MoneyToken;
+  /** The tokens that can give the day and the time, from the most to the least likely. */
+  dateTokens: readonly Token[];
+  guesses: Partial<Record<DraftWarning, boolean>>;
+}
+
+const MAX_SKIPPED_TEXT_LENGTH = 160;
+
+export function buildSkippedResult(passage: Passage, reason: SkipReason): ParseResult {
+  const text = truncateText(collapseWhitespace(getText(passage)), MAX_SKIPPED_TEXT_LENGTH);
+  return { drafts: [], skipped: [{ text, reason }] };
+}
+
+export function mergeResults(results: readonly ParseResult[]): ParseResult {
+  return { drafts: results.flatMap(({ drafts }) => drafts), skipped: results.flatMap(({ skipped }) => skipped) };
+}
+
+/** "1.250" has decimals only in a currency with three. Otherwise it is 1250, which is a guess in an English locale. */
+function readAmount(
+  { money, passage }: Transaction,
+  currency: string,
+  locale: string
+): { amountMinor: number | null; isGuess: boolean } {
+  const { numberText, multiplier } = money;
+  if (multiplier > 1) {
+    const value = Number(numberText.replace(',', '.')) * multiplier;
+    return { amountMinor: toMinorUnits(value.toFixed(0), currency), isGuess: false };
+  }
+  if (!isAmbiguousNumber(numberText)) return { amountMinor: toMinorUnits(numberText, currency), isGuess: false };
+
+  const numberTexts = listMoney(passage.tokens).map((token) => token.numberText);
+  const separator = inferDecimalSeparator(numberTexts) ?? getLocaleDecimalSeparator(locale);
+  const fractionDigits = getFractionDigits(currency);
+  return {
+    amountMinor: toMinorUnits(numberText, currency, fractionDigits === 3 ? separator : null),
+    isGuess: fractionDigits === 2 && numberText.includes(separator),
+  };
+}
+
+/** Returns one draft, or one skipped row when the amount is out of range. */
+export function buildDraftResult(transaction: Transaction, options: ParseOptions): ParseResult {
+  const { passage, money, type, merchant, guesses } = transaction;
+  const currency = money.currency?.currency ?? options.currency;
+  const { amountMinor, isGuess: isAmountGuess } = readAmount(transaction, currency, options.locale);
+  if (amountMinor === null) return buildSkippedResult(passage, 'missingAmount');
+  if (amountMinor === 0) return buildSkippedResult(passage, 'zeroAmount');
+  if (amountMinor > MAX_AMOUNT_MINOR) return buildSkippedResult(passage, 'amountTooLarge');
+
+  const { occurredAt, isGuess: isDateGuess } = readOccurredAt(transaction.dateTokens, options);
+  const allGuesses = {
+    ...guesses,
+    amount: guesses.amount || isAmountGuess,
+    date: isDateGuess,
+    currency: money.currency?.isGuess,
+  };
+  const warnings = DRAFT_WARNINGS.filter((warning) => allGuesses[warning]);
+  const draft = createDraft({ type, amountMinor, currency, occurredAt, merchant, warnings, context: getText(passage) });
+  return { drafts: [draft], skipped: [] };
+}

@@ -1,0 +1,106 @@
+import { hasRole, listNoteWords } from './noteWords';
+import { listCandidates } from './selectAmount';
+import { countWords, splitAfter } from './spans';
+import {
+  getText,
+  hasKind,
+  hasLabel,
+  isFormattedAsMoney,
+  isKind,
+  listMoney,
+  NOTICE_KINDS,
+  TOTAL_KINDS,
+  TRANSACTION_KINDS,
+  type Passage,
+} from './tokens';
+
+/**
+ * - `note`: short items with prices, which can also be the items of an order.
+ * - `alert`: a sentence that reports a transaction, a code, a bill or an offer.
+ * - `total`: the total or subtotal of an order.
+ * - `heading`: a few words that have nothing to do with banking.
+ * - `other`: a field, a footer or any other text.
+ */
+export type LineKind = 'note' | 'alert' | 'total' | 'heading' | 'other';
+
+export interface Line extends Passage {
+  kind: LineKind;
+  startsParagraph: boolean;
+}
+
+const MIN_ALERT_LENGTH = 20;
+const MIN_REFERENCE_LENGTH = 3;
+const MAX_HEADING_WORDS = 4;
+const MAX_WORDS_PER_PRICE = 14;
+const MAX_WORDS_PER_LIST_ITEM = 2.5;
+
+/** True when a line uses a word such as "debited" or "transaction", as opposed to "paid" or "salary". */
+function hasBankWording(line: Passage): boolean {
+  const keywords = line.tokens.filter((token) =>
+    isKind(token, [...TRANSACTION_KINDS, 'card', 'amount', 'confirmation'])
+  );
+  if (keywords.length === 0) return false;
+  const noteKeywords = listNoteWords(line).filter((word) => hasRole(word, 'expenseVerb', 'incomeVerb', 'incomeNoun'));
+  const noteKeywordEnds = new Set(noteKeywords.map(({ end }) => end));
+  return keywords.some(({ end }) => !noteKeywordEnds.has(end));
+}
+
+function isNote(line: Passage): boolean {
+  const { tokens } = line;
+  const money = listMoney(tokens);
+  const wordsPerPrice = countWords(getText(line)) / money.length;
+  if (money.length === 0 || wordsPerPrice > MAX_WORDS_PER_PRICE) return false;
+  if (tokens.some(({ kind, start, end }) => kind === 'reference' && end - start >= MIN_REFERENCE_LENGTH)) return false;
+  if (money.some((token) => hasLabel(token, ['balance', 'amountDue', 'amount', ...TOTAL_KINDS]))) return false;
+  if (hasKind(tokens, ['declined', 'verificationCode', 'reminder'])) return false;
+
+  const isShort = wordsPerPrice <= MAX_WORDS_PER_LIST_ITEM;
+  if (hasKind(tokens, ['advertisement']) && !isShort) return false;
+  if (!money.some(({ currency }) => currency !== null)) return isShort || !hasBankWording(line);
+  const hasFee =
+    money.some(({ label }) => label === 'adjustment') &&
+    (hasKind(tokens, TRANSACTION_KINDS) || getText(line).includes(':'));
+  const isList = isShort && money.filter(isFormattedAsMoney).length > 1 && getText(line).includes(', ');
+  return !hasFee && (isList || !hasBankWording(line));
+}
+
+function isHeading(line: Passage): boolean {
+  const isAboutBanking = hasKind(line.tokens, [
+    ...TRANSACTION_KINDS,
+    ...NOTICE_KINDS,
+    'reference',
+    'balance',
+    'card',
+    'amount',
+    'money',
+  ]);
+  return !isAboutBanking && countWords(getText(line)) <= MAX_HEADING_WORDS;
+}
+
+function classifyLine(line: Passage): LineKind {
+  const [firstMoney] = listMoney(line.tokens).filter((money) => isFormattedAsMoney(money) || money.label !== null);
+  if (firstMoney && hasLabel(firstMoney, [...TOTAL_KINDS, 'subtotal'])) return 'total';
+  if (isNote(line)) return 'note';
+  if (isHeading(line)) return 'heading';
+  const reportsTransaction =
+    listCandidates(line.tokens).some(isFormattedAsMoney) &&
+    hasKind(line.tokens, [...TRANSACTION_KINDS, 'card', 'reference']);
+  const isSentence = line.end - line.start >= MIN_ALERT_LENGTH;
+  return isSentence && (reportsTransaction || hasKind(line.tokens, NOTICE_KINDS)) ? 'alert' : 'other';
+}
+
+/** Returns the lines of `paste` that are not blank. */
+export function classifyLines({ source, tokens }: Passage): Line[] {
+  const tokensByLine = splitAfter(tokens, ({ kind }) => kind === 'lineEnd');
+  const lines: Line[] = [];
+  let start = 0;
+  let startsParagraph = true;
+  for (const [index, text] of source.split('\n').entries()) {
+    const line = { source, start, end: start + text.length + 1, tokens: tokensByLine[index] ?? [] };
+    const isBlank = !/[\p{L}\d]/u.test(text);
+    if (!isBlank) lines.push({ ...line, kind: classifyLine(line), startsParagraph });
+    startsParagraph = isBlank;
+    start = line.end;
+  }
+  return lines;
+}

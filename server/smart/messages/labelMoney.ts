@@ -1,0 +1,83 @@
+import { countWords, hasLetters } from './spans';
+import {
+  BOUNDARY_KINDS,
+  DIRECTION_KINDS,
+  isFormattedAsMoney,
+  isKind,
+  SECONDARY_KINDS,
+  TOTAL_KINDS,
+  TRANSACTION_KINDS,
+  type MoneyToken,
+  type Token,
+  type TokenKind,
+} from './tokens';
+
+const FIELD_KINDS: readonly TokenKind[] = [...SECONDARY_KINDS, ...TOTAL_KINDS];
+const LABEL_KINDS: readonly TokenKind[] = [...FIELD_KINDS, ...TRANSACTION_KINDS, 'amount'];
+const NUMBERED_KINDS: readonly TokenKind[] = ['identifier', 'card', 'verificationCode', 'instruction'];
+const MAX_LABEL_DISTANCE = 16;
+
+/** True for the number in "card 1234" and "Ref: 5678". */
+function isIdentifierValue(text: string, token: MoneyToken, previous: Token | undefined): boolean {
+  if (!previous || !isKind(previous, NUMBERED_KINDS) || isFormattedAsMoney(token)) return false;
+  // "birthday card 5" is a purchase.
+  if (previous.kind === 'card' && token.numberText.length !== 4) return false;
+  return !hasLetters(text.slice(previous.end, token.start));
+}
+
+function isAloneOnLine(text: string, tokens: readonly Token[], index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (previous?.kind !== 'lineEnd' || (next && next.kind !== 'lineEnd')) return false;
+  return !hasLetters(text.slice(previous.end, token?.start) + text.slice(token?.end, next?.start));
+}
+
+function isScopeBoundary(token: Token): boolean {
+  return (
+    isKind(token, BOUNDARY_KINDS) || (token.kind === 'money' && (token.label !== null || isFormattedAsMoney(token)))
+  );
+}
+
+/** Returns the tokens since the previous amount or sentence. A table cell takes those of the line above it. */
+function listPrecedingTokens(text: string, tokens: readonly Token[], index: number): Token[] {
+  const precedingTokens = tokens.slice(Math.max(0, index - MAX_LABEL_DISTANCE), index);
+  if (isAloneOnLine(text, tokens, index)) {
+    while (precedingTokens.at(-1)?.kind === 'lineEnd') precedingTokens.pop();
+  }
+  return precedingTokens.slice(precedingTokens.findLastIndex(isScopeBoundary) + 1);
+}
+
+function findLeadingLabel(text: string, money: MoneyToken, precedingTokens: readonly Token[]): Token | undefined {
+  const keywords = precedingTokens.filter((token) => isKind(token, LABEL_KINDS));
+  // "Total (incl. tax)" is a total.
+  if (isKind(keywords[0], TOTAL_KINDS) && keywords.at(-1)?.kind === 'adjustment') return keywords[0];
+  // A general word does not replace a specific one: "available amount", "balance after this transaction".
+  const keyword = keywords.findLast((token) => isKind(token, [...FIELD_KINDS, ...DIRECTION_KINDS])) ?? keywords.at(-1);
+  const isNearby =
+    isFormattedAsMoney(money) || countWords(text.slice(keywords.at(-1)?.end ?? money.start, money.start)) <= 1;
+  return isNearby ? keyword : undefined;
+}
+
+/** Finds the label in "a $20.00 balance", unless it has its own number, as in "$5.00 Balance $20.00". */
+function findTrailingLabel(text: string, money: MoneyToken, followingTokens: readonly Token[]): Token | undefined {
+  const [keyword] = followingTokens;
+  if (!keyword || !isKind(keyword, FIELD_KINDS) || text.slice(money.end, keyword.start) !== ' ') return undefined;
+  const nextToken = followingTokens.find((token) => isKind(token, [...BOUNDARY_KINDS, 'money']));
+  return nextToken?.kind === 'money' ? undefined : keyword;
+}
+
+/** Sets the label of each money token from the keywords around it, and turns numbered identifiers into references. */
+export function labelMoney(text: string, unlabeledTokens: readonly Token[]): Token[] {
+  const tokens = [...unlabeledTokens];
+  for (const [index, token] of tokens.entries()) {
+    if (token.kind !== 'money') continue;
+    if (isIdentifierValue(text, token, tokens[index - 1])) {
+      tokens[index] = { kind: 'reference', start: token.start, end: token.end };
+      continue;
+    }
+    const keyword =
+      findLeadingLabel(text, token, listPrecedingTokens(text, tokens, index)) ??
+      findTrailingLabel(text, token, tokens.slice(index + 1, index + MAX_LABEL_DISTANCE));
+    tokens[index] = { ...token, label: keyword?.kind ?? null };
+  }
+  return tokens;
+}

@@ -1,0 +1,69 @@
+import {
+  COMPLETION_KINDS,
+  DIRECTION_KINDS,
+  hasKind,
+  hasLabel,
+  isFormattedAsMoney,
+  listMoney,
+  SECONDARY_KINDS,
+  TOTAL_KINDS,
+  TRANSACTION_KINDS,
+  type MoneyToken,
+  type Token,
+  type TokenKind,
+} from './tokens';
+
+export interface AmountSelection {
+  money: MoneyToken;
+  isGuess: boolean;
+}
+
+const AMOUNT_LABELS: readonly TokenKind[] = [...TRANSACTION_KINDS, 'amount'];
+
+/** Returns the numbers that can be the amount of a transaction. */
+export function listCandidates(tokens: readonly Token[]): MoneyToken[] {
+  return listMoney(tokens).filter(
+    (money) => !hasLabel(money, SECONDARY_KINDS) && (isFormattedAsMoney(money) || money.label !== null)
+  );
+}
+
+function isExplicitAmount(money: MoneyToken): boolean {
+  return money.currency !== null || (/[.,]/.test(money.numberText) && (money.label ?? money.sign) !== null);
+}
+
+function findOrderTotal(tokens: readonly Token[], candidates: readonly MoneyToken[]): MoneyToken | undefined {
+  const total =
+    candidates.find((money) => money.label === 'grandTotal') ??
+    candidates.findLast((money) => money.label === 'total' && isFormattedAsMoney(money)) ??
+    candidates.find((money) => money.label === 'total');
+  if (!total || hasKind(tokens, ['subtotal', 'grandTotal'])) return total;
+  // After "debited 100.00", a total is the amount with its fees, or a balance.
+  const [first] = candidates.filter(isExplicitAmount);
+  return first && hasLabel(first, AMOUNT_LABELS) ? undefined : total;
+}
+
+/** True when `other` is as likely to be the amount as `money`. The same amount in another currency is a conversion. */
+function isRival(money: MoneyToken, other: MoneyToken): boolean {
+  if (other.numberText === money.numberText || other.currency?.currency !== money.currency?.currency) return false;
+  if (hasLabel(other, [...TOTAL_KINDS, 'creditFlag'])) return false;
+  return money.label === null || hasLabel(other, COMPLETION_KINDS);
+}
+
+/** Selects the amount of the transaction among the numbers of one message. */
+export function selectAmount(tokens: readonly Token[]): AmountSelection | null {
+  const candidates = listCandidates(tokens);
+  const total = findOrderTotal(tokens, candidates);
+  if (total) return { money: total, isGuess: false };
+
+  const [money, ...others] = candidates.filter(isExplicitAmount);
+  if (money) return { money, isGuess: others.some((other) => isRival(money, other)) };
+
+  // A fee is the transaction when the message reports nothing else.
+  const fee = listMoney(tokens).find(({ label, currency }) => label === 'adjustment' && currency !== null);
+  const labeledNumber = candidates.find(({ label, sign }) => (label ?? sign) !== null);
+  if (fee && !labeledNumber && hasKind(tokens, DIRECTION_KINDS)) return { money: fee, isGuess: false };
+
+  const number = labeledNumber ?? candidates[0];
+  if (!number || (number.sign === null && !hasKind(tokens, [...AMOUNT_LABELS, 'card']))) return null;
+  return { money: number, isGuess: candidates.length > 1 || !hasLabel(number, [...DIRECTION_KINDS, 'amount']) };
+}

@@ -1,0 +1,70 @@
+import { hasRole, isDescriptive, type NoteWord } from './noteWords';
+import { splitAfter } from './spans';
+import { isFormattedAsMoney, listMoney, type MoneyToken } from './tokens';
+
+const MAX_QUANTITY_DIGITS = 2;
+
+export function listItemMoney(words: readonly NoteWord[]): MoneyToken[] {
+  return listMoney(words.flatMap(({ token }) => token ?? []));
+}
+
+function isSeparator(word: NoteWord): boolean {
+  return hasRole(word, 'comma', 'conjunction', 'sentenceEnd', 'lineEnd');
+}
+
+/** True when the first number counts what the second one pays for: "2 coffees 7", but not "5 metro 40 lunch". */
+function startsWithQuantity(clause: readonly NoteWord[]): boolean {
+  const [first, second] = listItemMoney(clause);
+  if (!first || !second || first.numberText.length > MAX_QUANTITY_DIGITS) return false;
+  if (clause.some((word) => word.start < first.start && isDescriptive(word))) return false;
+  const wordBeforePrice = clause.findLast(({ start }) => start < second.start);
+  const lastWord = clause.findLast((word) => isDescriptive(word) || word.role === 'number');
+  return hasRole(wordBeforePrice, 'pricePreposition') || hasRole(lastWord, 'number');
+}
+
+/** Turns the numbers of a clause that are not prices into text: "2 tickets $28", "bus 42 2.50", "5 kg rice 9". */
+function markQuantities(clause: readonly NoteWord[]): NoteWord[] {
+  const numbers = listItemMoney(clause);
+  const hasCurrency = numbers.some(({ currency }) => currency !== null);
+  const leadingQuantity = startsWithQuantity(clause) ? numbers[0] : undefined;
+  return clause.map((word, index) => {
+    if (word.token?.kind !== 'money' || word.token.currency !== null) return word;
+    const nextWord = clause[index + 1];
+    const isCount =
+      hasCurrency ||
+      word.token === leadingQuantity ||
+      hasRole(nextWord, 'number') ||
+      (hasRole(clause[index - 1], 'pricePreposition', 'filler') && hasRole(clause[index - 2], 'number'));
+    const isQuantity = hasRole(nextWord, 'unit') || (isCount && !isFormattedAsMoney(word.token));
+    return isQuantity ? { role: 'text', start: word.start, end: word.end } : word;
+  });
+}
+
+/** Returns how many of the words between two prices belong to the first one. */
+function countTrailingWords(words: readonly NoteWord[], isPriceFirst: boolean): number {
+  const separatorIndex = [
+    words.findIndex((word) => hasRole(word, 'sentenceEnd')),
+    words.findIndex((word) => hasRole(word, 'comma')),
+    isPriceFirst ? words.findLastIndex(isSeparator) : words.findIndex(isSeparator),
+    words.findIndex((word) => hasRole(word, 'expenseVerb', 'incomeVerb', 'receivingVerb') && isPriceFirst),
+  ].find((index) => index >= 0);
+  if (separatorIndex !== undefined) return separatorIndex;
+  if (isPriceFirst) return words.length;
+  return hasRole(words[0], 'dateOrTime') ? 1 : 0;
+}
+
+/** Splits the words of one line into items with one price each. A line without a price is one item. */
+export function splitNoteItems(line: readonly NoteWord[]): NoteWord[][] {
+  const words = splitAfter(line, isSeparator).flatMap(markQuantities);
+  const priceIndexes = words.flatMap(({ role }, index) => (role === 'number' ? index : []));
+  const items: NoteWord[][] = [];
+  let startIndex = 0;
+  for (const [position, priceIndex] of priceIndexes.slice(0, -1).entries()) {
+    const isPriceFirst = !words.slice(startIndex, priceIndex).some(isDescriptive);
+    const wordsBetween = words.slice(priceIndex + 1, priceIndexes[position + 1]);
+    const endIndex = priceIndex + 1 + countTrailingWords(wordsBetween, isPriceFirst);
+    items.push(words.slice(startIndex, endIndex));
+    startIndex = endIndex;
+  }
+  return [...items, words.slice(startIndex)];
+}

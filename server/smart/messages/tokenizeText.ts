@@ -1,0 +1,68 @@
+import type { ParseOptions } from '@/core/api/smart';
+import { getDay } from '@/core/calendar/dateTime';
+
+import { findDates, findTimes } from '../common/dates';
+import { normalizeText } from '../common/text';
+import { ABBREVIATIONS } from '../vocabulary/messageFields';
+
+import { findMoney } from './findMoney';
+import { findRelativeDays } from './findRelativeDays';
+import { createKeywordFinder, foldWithIndexes, listVocabularies } from './keywordFinder';
+import { labelMoney } from './labelMoney';
+import { findSpans, removeOverlaps, type Span } from './spans';
+import { MESSAGE_KEYWORDS, type Passage, type Token } from './tokens';
+
+const LINK = /https?:\/\/\S+/g;
+const SENTENCE_END = new RegExp(
+  String.raw`[!?;|。]|(?<!(?<![\p{L}\d])(?:\p{L}|${ABBREVIATIONS.join('|')})|\.)\.(?![\d.]|com\b)`,
+  'giu'
+);
+// "03/04", or "03.04" and "03-04" before a time. Without the time, those two are an amount and a range.
+const DATE_WITHOUT_YEAR =
+  /(?<![\w/.,*-])(?:\d\d?\/\d\d?(?![\w/]|[.,]\d)|\d\d[.-]\d\d\.?(?= \d\d:\d\d)|(?<=\bam )\d\d?\.\d\d?\.(?!\d))/g;
+const MASK_CHARACTER = '~';
+
+const findKeywords = createKeywordFinder(listVocabularies(MESSAGE_KEYWORDS));
+
+function findAllDates(text: string, locale: string): Token[] {
+  const datesWithoutYear = findSpans(text, DATE_WITHOUT_YEAR).flatMap((span) =>
+    findDates(text.slice(span.start, span.end), { isLenient: true }).map((date) => ({ ...date, ...span }))
+  );
+  return [...findDates(text, { locale }), ...datesWithoutYear].map((date) => ({ ...date, kind: 'date' }));
+}
+
+function maskSpans(text: string, sortedSpans: readonly Span[]): string {
+  let maskedText = '';
+  for (const { start, end } of sortedSpans) {
+    maskedText += text.slice(maskedText.length, start) + MASK_CHARACTER.repeat(end - start);
+  }
+  return maskedText + text.slice(maskedText.length);
+}
+
+/** Finds the amounts, dates, references, keywords and boundaries of a text. Other words have no token. */
+export function tokenizeText(rawText: string, options: ParseOptions): Passage {
+  const text = normalizeText(rawText)
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/[^\S\n]+/g, ' ');
+  const foldedText = foldWithIndexes(text);
+  const nonMoneyTokens = removeOverlaps<Token>(
+    [
+      ...findSpans(text, LINK).map((span): Token => ({ ...span, kind: 'reference' })),
+      ...findRelativeDays(foldedText, getDay(options.now)),
+      ...findAllDates(text, options.locale),
+      ...findTimes(text).map((time): Token => ({ ...time, kind: 'time' })),
+    ],
+    text.length
+  );
+  const tokens = removeOverlaps<Token>(
+    [
+      ...nonMoneyTokens,
+      ...findMoney(maskSpans(text, nonMoneyTokens), options),
+      ...findKeywords(foldedText).map(({ label, start, end }) => ({ kind: label, start, end })),
+      ...findSpans(text, SENTENCE_END).map((span): Token => ({ ...span, kind: 'sentenceEnd' })),
+      ...findSpans(text, /\n/g).map((span): Token => ({ ...span, kind: 'lineEnd' })),
+    ],
+    text.length
+  );
+  return { source: text, start: 0, end: text.length, tokens: labelMoney(text, tokens) };
+}

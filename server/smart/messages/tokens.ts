@@ -1,0 +1,95 @@
+import type { LocalDay } from '@/core/calendar/day';
+
+import type { CurrencyMatch } from '../common/currencies';
+import type { DateToken, TimeToken } from '../common/dates';
+import { DIRECTION_KEYWORDS } from '../vocabulary/messageDirections';
+import { FIELD_KEYWORDS, PARTY_KEYWORDS } from '../vocabulary/messageFields';
+import { NOTICE_KEYWORDS } from '../vocabulary/messageNotices';
+
+import type { Span } from './spans';
+
+export const MESSAGE_KEYWORDS = { ...PARTY_KEYWORDS, ...NOTICE_KEYWORDS, ...FIELD_KEYWORDS, ...DIRECTION_KEYWORDS };
+
+export type KeywordKind = keyof typeof MESSAGE_KEYWORDS;
+
+/** A number that can be money. The span includes its currency marker and its sign. */
+export interface MoneyToken extends Span {
+  kind: 'money';
+  numberText: string;
+  /** 1000 for "2k", otherwise 1. */
+  multiplier: number;
+  currency: CurrencyMatch | null;
+  sign: '+' | '-' | null;
+  /** The kind of the keyword that describes the number, such as `balance` in "Bal: 20.00". */
+  label: TokenKind | null;
+}
+
+export type Token =
+  | MoneyToken
+  | (DateToken & { kind: 'date' })
+  | (TimeToken & { kind: 'time' })
+  | (Span & { kind: 'relativeDay'; day: LocalDay })
+  // A reference is a link, or a card, account, phone or transaction number.
+  | (Span & { kind: KeywordKind | 'reference' | 'sentenceEnd' | 'lineEnd' });
+
+export type TokenKind =
+  KeywordKind | 'money' | 'date' | 'time' | 'relativeDay' | 'reference' | 'sentenceEnd' | 'lineEnd';
+
+/** A line, a message or a part of one. `source` is the whole pasted text, to which all spans refer. */
+export interface Passage extends Span {
+  source: string;
+  tokens: Token[];
+}
+
+export const BOUNDARY_KINDS: readonly TokenKind[] = ['sentenceEnd', 'lineEnd'];
+export const TOTAL_KINDS: readonly TokenKind[] = ['total', 'grandTotal'];
+/** Keywords which state that a transaction has taken place. */
+export const COMPLETION_KINDS: readonly TokenKind[] = ['debited', 'credited', 'sent', 'confirmation'];
+/** Keywords which state the direction of a transaction. */
+export const DIRECTION_KINDS: readonly TokenKind[] = ['debited', 'credited', 'sent', 'purchase', 'deposit', 'refund'];
+/** Keywords which show that a text is about a transaction. */
+export const TRANSACTION_KINDS: readonly TokenKind[] = [
+  ...DIRECTION_KINDS,
+  'debitFlag',
+  'creditFlag',
+  'payment',
+  'transfer',
+];
+/** Labels of money that is not the amount of the transaction. */
+export const SECONDARY_KINDS: readonly TokenKind[] = ['balance', 'amountDue', 'subtotal', 'adjustment'];
+export const NOTICE_KINDS = ['declined', 'verificationCode', 'reminder', 'advertisement'] as const;
+
+export function isKind(token: Token | undefined, kinds: readonly TokenKind[]): boolean {
+  return token !== undefined && kinds.includes(token.kind);
+}
+
+export function findKind(tokens: readonly Token[], kinds: readonly TokenKind[]): TokenKind | undefined {
+  return tokens.find((token) => isKind(token, kinds))?.kind;
+}
+
+export function hasKind(tokens: readonly Token[], kinds: readonly TokenKind[]): boolean {
+  return findKind(tokens, kinds) !== undefined;
+}
+
+export function hasLabel({ label }: MoneyToken, kinds: readonly TokenKind[]): boolean {
+  return label !== null && kinds.includes(label);
+}
+
+export function listMoney(tokens: readonly Token[]): MoneyToken[] {
+  return tokens.filter((token) => token.kind === 'money');
+}
+
+/** True when a currency, a sign or a separator sets the number apart from a count or a code. */
+export function isFormattedAsMoney({ currency, sign, numberText }: MoneyToken): boolean {
+  return currency !== null || sign !== null || /[.,]/.test(numberText);
+}
+
+export function getText({ source, start, end }: Passage): string {
+  return source.slice(start, end);
+}
+
+/** Joins consecutive passages, of which there is at least one. */
+export function joinPassages(passages: readonly Passage[]): Passage {
+  const { source = '', start = 0 } = passages[0] ?? {};
+  return { source, start, end: passages.at(-1)?.end ?? start, tokens: passages.flatMap(({ tokens }) => tokens) };
+}

@@ -1,0 +1,88 @@
+import tokenizer from 'llama-tokenizer-js';
+
+import { foldText } from '../common/text';
+
+import { SAMPLE_RATE } from './decodeClip';
+import { scoreWording } from './scoreWording';
+import { END_TOKEN_ID, startDecoding, type Continuation } from './speechModel';
+
+export interface Hypothesis {
+  text: string;
+  /** The model's natural log probability of the text. */
+  logProbability: number;
+  /** `logProbability` adjusted by `scoreWording`. */
+  score: number;
+}
+
+type Candidate = Hypothesis & Continuation;
+
+const BEAM_WIDTH = 6;
+const MAX_TOKENS_PER_SECOND = 8;
+const MAX_CONTINUATION_COUNT = 30;
+/** A token or a hypothesis this far below the best one, in log probability, is discarded. */
+const PRUNING_MARGIN = 8;
+
+/** The text of each token that can occur in an English entry, by token id. */
+const TOKEN_TEXTS = tokenizer.vocabById.map((piece, tokenId) => {
+  if (tokenId === END_TOKEN_ID) return ' ';
+  return /^▁?[a-z\d$£€.,:'?-]*$/i.test(piece) ? piece.replace('▁', ' ') : undefined;
+});
+
+function listLikelyTokens(logits: Float32Array): { tokenId: number; logProbability: number }[] {
+  const maxLogit = logits.reduce((a, b) => Math.max(a, b));
+  const tokens: { tokenId: number; weight: number }[] = [];
+  logits.forEach((logit, tokenId) => {
+    if (logit > maxLogit - PRUNING_MARGIN) tokens.push({ tokenId, weight: Math.exp(logit - maxLogit) });
+  });
+  const totalWeight = tokens.reduce((sum, { weight }) => sum + weight, 0);
+  return tokens
+    .sort((a, b) => b.weight - a.weight)
+    .slice(0, MAX_CONTINUATION_COUNT)
+    .map(({ tokenId, weight }) => ({ tokenId, logProbability: Math.log(weight / totalWeight) }));
+}
+
+function extendHypothesis(hypothesis: Hypothesis, rowIndex: number, logits: Float32Array): Candidate[] {
+  return listLikelyTokens(logits).flatMap(({ tokenId, logProbability: tokenLogProbability }) => {
+    const tokenText = TOKEN_TEXTS[tokenId];
+    // The model often prefers to end at once, although the segment contains speech.
+    if (tokenText === undefined || (tokenId === END_TOKEN_ID && foldText(hypothesis.text) === '')) return [];
+    const text = hypothesis.text + tokenText;
+    const logProbability = hypothesis.logProbability + tokenLogProbability;
+    return { text, logProbability, score: logProbability + scoreWording(text), rowIndex, tokenId };
+  });
+}
+
+/** Keeps the best of the candidates that differ only in case and commas, so that the beam holds real alternatives. */
+function selectBeam(candidates: readonly Candidate[]): Candidate[] {
+  const beam = new Map<string, Candidate>();
+  for (const candidate of candidates.toSorted((a, b) => b.score - a.score)) {
+    const key = candidate.text.toLowerCase().replace(/[,.]? |-(?=.)/g, ' ');
+    if (!beam.has(key) && beam.size < BEAM_WIDTH) beam.set(key, candidate);
+  }
+  return [...beam.values()];
+}
+
+/** Transcribes one speech segment by beam search, and returns the hypotheses from the best to the worst. */
+export async function transcribeSegment(samples: Float32Array): Promise<Hypothesis[]> {
+  const maxTokenCount = MAX_TOKENS_PER_SECOND * (samples.length / SAMPLE_RATE + 1);
+  const finished: Hypothesis[] = [];
+  let state = await startDecoding(samples);
+  let beam: Hypothesis[] = [{ text: '', logProbability: 0, score: 0 }];
+
+  for (let tokenCount = 0; tokenCount < maxTokenCount; tokenCount += 1) {
+    const candidates = state.logits.flatMap((logits, rowIndex) =>
+      beam[rowIndex] ? extendHypothesis(beam[rowIndex], rowIndex, logits) : []
+    );
+    const minScore = Math.max(...[...candidates, ...finished].map(({ score }) => score)) - PRUNING_MARGIN;
+    const likelyCandidates = candidates.filter(({ score }) => score > minScore);
+    finished.push(...likelyCandidates.filter(({ tokenId }) => tokenId === END_TOKEN_ID));
+
+    const nextBeam = selectBeam(likelyCandidates.filter(({ tokenId }) => tokenId !== END_TOKEN_ID));
+    if (nextBeam.length === 0) break;
+    state = await state.advance(nextBeam);
+    beam = nextBeam;
+  }
+  return (finished.length > 0 ? finished : beam)
+    .map((hypothesis) => ({ ...hypothesis, text: hypothesis.text.trim() }))
+    .sort((a, b) => b.score - a.score);
+}
