@@ -13,7 +13,16 @@ interface SegmentedControlProps<Value extends string> {
   value: Value;
   onChange: (value: Value) => void;
   disabled?: boolean;
+  isOnGradient?: boolean;
 }
+
+const PAGE_COLORS = { track: 'inset', text: 'muted', selection: 'primary', selectedText: 'onFill' } as const;
+const GRADIENT_COLORS = {
+  track: 'gradientInset',
+  text: 'onGradient',
+  selection: 'card',
+  selectedText: 'primary',
+} as const;
 
 export function SegmentedControl<Value extends string>({
   label,
@@ -21,9 +30,11 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   disabled,
+  isOnGradient,
 }: SegmentedControlProps<Value>): ReactNode {
+  const colors = isOnGradient ? GRADIENT_COLORS : PAGE_COLORS;
   return (
-    <Box row wrap role="radiogroup" aria-label={label} background="inset" radius="card" padding="xs">
+    <Box row wrap role="radiogroup" aria-label={label} background={colors.track} radius="card" padding="xs">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -39,10 +50,10 @@ export function SegmentedControl<Value extends string>({
               justify="center"
               paddingHorizontal="sm"
               radius="control"
-              background={isSelected ? 'primary' : undefined}
+              background={isSelected ? colors.selection : undefined}
               style={{ minHeight: SIZES.touchTarget }}
             >
-              <Text align="center" color={isSelected ? 'onFill' : 'muted'} bold>
+              <Text align="center" color={isSelected ? colors.selectedText : colors.text} bold>
                 {option.label}
               </Text>
             </Box>

@@ -19,7 +19,7 @@ const LIGHT_NEUTRALS = {
   warning: '#8F5200',
   danger: '#BE2333',
   /** Status colors for bars and icons. They need only 3:1, so they are more saturated than those for text. */
-  warningFill: '#C77400',
+  warningFill: '#CE8200',
   dangerFill: '#DC2F3F',
   scrim: '#0B0E1799',
   /** A fill on top of a gradient. It is dark, so that it raises the contrast of white text. */
