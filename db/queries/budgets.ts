@@ -81,8 +81,11 @@ export async function saveLimit(
   if (categoryId === null) return writer.updateRecord('budget', budgetId, { totalLimitMinor: limitMinor });
 
   const id = deriveCategoryLimitId(budgetId, categoryId);
-  if (limitMinor === null) return writer.deleteRecord('categoryLimit', id);
-  return writer.saveRecords('categoryLimit', [{ id, ledgerId, budgetId, categoryId, limitMinor }]);
+  if (limitMinor !== null) {
+    await writer.saveRecords('categoryLimit', [{ id, ledgerId, budgetId, categoryId, limitMinor }]);
+  } else if ((await findRecords(writer.db, 'categoryLimit', [id])).has(id)) {
+    await writer.deleteRecord('categoryLimit', id);
+  }
 }
 
 function listCategorySpending(

@@ -6,6 +6,7 @@ export const LINE_CHART = {
   dashedLineThickness: 2,
   dashPattern: [4, 5],
   endPointRadius: 4,
+  areaOpacity: 0.2,
 };
 
 export const DONUT_CHART = { radius: 96, innerRadius: 68, gapWidth: 2 };

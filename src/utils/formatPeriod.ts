@@ -1,4 +1,5 @@
 import type { DayRange, LocalDay, LocalMonth } from '@/core/calendar/day';
+import type { DayStyle } from '@/core/calendar/formatDate';
 import type { Period } from '@/core/calendar/period';
 
 import type { AppLocale } from './locale';
@@ -7,16 +8,14 @@ export function formatMonth(month: LocalMonth, { formatDay }: AppLocale): string
   return formatDay(`${month}-01`, 'monthYear');
 }
 
-/** Includes the year unless the whole range is in the year of `today`. */
-export function formatDayRange({ startDay, endDay }: DayRange, { formatDay }: AppLocale, today: LocalDay): string {
-  const currentYear = today.slice(0, 4);
-  const style = startDay.startsWith(currentYear) && endDay.startsWith(currentYear) ? 'monthDay' : 'medium';
-  return startDay === endDay
-    ? formatDay(startDay, style)
-    : `${formatDay(startDay, style)} – ${formatDay(endDay, style)}`;
+export function formatDayRange({ startDay, endDay }: DayRange, { formatDay }: AppLocale, style: DayStyle): string {
+  const startText = formatDay(startDay, style);
+  return startDay === endDay ? startText : `${startText} – ${formatDay(endDay, style)}`;
 }
 
+/** A week includes the year unless it ends in the year of `today`. */
 export function formatPeriod(period: Period, locale: AppLocale, today: LocalDay): string {
-  if (period.unit === 'week') return formatDayRange(period, locale, today);
-  return locale.formatDay(period.startDay, period.unit === 'month' ? 'monthYear' : 'year');
+  if (period.unit !== 'week') return locale.formatDay(period.startDay, period.unit === 'month' ? 'monthYear' : 'year');
+  const endsInCurrentYear = period.endDay.startsWith(today.slice(0, 4));
+  return formatDayRange(period, locale, endsInCurrentYear ? 'monthDay' : 'medium');
 }

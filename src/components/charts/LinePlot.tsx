@@ -101,6 +101,11 @@ export function LinePlot({ xLabels, series, width }: LinePlotProps): ReactNode {
           thickness1={firstLine?.thickness}
           strokeDashArray1={firstLine?.dashPattern}
           zIndex1={firstLine?.zIndex}
+          areaChart1={firstLine?.dashPattern === undefined}
+          startFillColor1={firstLine?.color}
+          endFillColor1={firstLine?.color}
+          startOpacity1={LINE_CHART.areaOpacity}
+          endOpacity1={0}
           data2={secondLine?.data}
           color2={secondLine?.color}
           dataPointsColor2={secondLine?.color}

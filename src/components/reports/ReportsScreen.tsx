@@ -34,7 +34,13 @@ export function ReportsScreen(): ReactNode {
       selection={selection}
       maxDay={latestEntryDay}
       unitControl={
-        <SegmentedControl label={t('reports.period')} options={unitOptions} value={unit} onChange={setUnit} />
+        <SegmentedControl
+          label={t('reports.period')}
+          options={unitOptions}
+          value={unit}
+          onChange={setUnit}
+          isOnGradient
+        />
       }
     >
       <ReportContent period={selection.period} />

@@ -22,8 +22,9 @@ function ComparisonCaption({ report: { period, comparisonRange, totals } }: { re
   const locale = useLocale();
   const today = useToday();
   const { isPartial } = comparisonRange;
+  const dayStyle = period.unit === 'year' ? 'medium' : 'monthDay';
   const range = isPartial
-    ? formatDayRange(comparisonRange, locale, today)
+    ? formatDayRange(comparisonRange, locale, dayStyle)
     : formatPeriod(shiftPeriod(period, -1), locale, today);
   const comparisonKey = isPartial ? 'partial' : 'whole';
 

@@ -18,7 +18,7 @@ export const budgets = {
   },
   safeToSpend: 'Safe to spend today',
   upcomingRepeats: '{{amount}} is set aside for repeats still due.',
-  paceMark: 'The mark on each bar shows where an even pace would be today.',
+  paceMark: 'The mark shows where an even pace would be today.',
   categoryOverLimit: '{{name}} is over its limit.',
   categoryRunsOut: 'At this pace {{name}} runs out on the {{day}}.',
   totalRunsOut: 'At this pace your budget runs out on the {{day}}.',

@@ -30,8 +30,8 @@ export const reports = {
   },
   comparison: {
     whole: 'Compared with {{range}}.',
-    partial: 'Still in progress, so compared with {{range}} only.',
-    unavailable: 'No entries to compare with ({{range}}).',
+    partial: 'Still in progress, so compared with {{range}}.',
+    unavailable: 'No entries from {{range}} to compare with.',
     increase: '{{change}} more',
     decrease: '{{change}} less',
     unchanged: 'No change',
