@@ -6,6 +6,11 @@ import type { RecordData, RepeatRule } from './records/kinds';
 
 export type RepeatSchedule = Pick<RepeatRule, 'frequency' | 'startsAt' | 'anchorDay' | 'endDay'>;
 
+export interface RunningRule {
+  rule: RepeatRule;
+  nextDay: LocalDay;
+}
+
 interface Interval {
   maxDayCount: number;
   addIntervals(day: LocalDay, intervalCount: number): LocalDay;
@@ -19,7 +24,7 @@ const INTERVALS: Record<RepeatFrequency, Interval> = {
 };
 
 /** Returns the first day after `afterDay` that is a whole number of intervals from `anchorDay`. */
-export function getNextIntervalDay(frequency: RepeatFrequency, anchorDay: LocalDay, afterDay: LocalDay): LocalDay {
+function getNextIntervalDay(frequency: RepeatFrequency, anchorDay: LocalDay, afterDay: LocalDay): LocalDay {
   const { maxDayCount, addIntervals } = INTERVALS[frequency];
   let intervalCount = Math.max(0, Math.floor(countDaysBetween(anchorDay, afterDay) / maxDayCount));
   while (addIntervals(anchorDay, intervalCount) <= afterDay) intervalCount += 1;
@@ -50,6 +55,16 @@ export function listDueDays(schedule: RepeatSchedule, today: LocalDay): LocalDay
   return listOccurrenceDays(schedule, { startDay: getDay(schedule.startsAt), endDay: today });
 }
 
+/** Returns the rules that have an occurrence after `today`, soonest first. */
+export function selectRunningRules(rules: readonly RepeatRule[], today: LocalDay): RunningRule[] {
+  return rules
+    .flatMap((rule) => {
+      const nextDay = getNextOccurrenceDay(rule, today);
+      return nextDay === null ? [] : [{ rule, nextDay }];
+    })
+    .sort((first, second) => first.nextDay.localeCompare(second.nextDay));
+}
+
 /** Keeps the time and the offset of `dateTime`, so the result does not depend on the device's time zone. */
 function replaceDay(dateTime: OffsetDateTime, day: LocalDay): OffsetDateTime {
   return day + dateTime.slice(day.length);
@@ -66,9 +81,11 @@ export function createSchedule(
   return { frequency, startsAt: replaceDay(occurredAt, startDay), anchorDay, endDay };
 }
 
-export interface ScheduleChanges extends Pick<RepeatSchedule, 'frequency' | 'endDay'> {
+interface ScheduleChanges extends Pick<RepeatSchedule, 'frequency' | 'endDay'> {
   nextDay: LocalDay;
 }
+
+export type RepeatRuleChanges = ScheduleChanges & Pick<RepeatRule, 'amountMinor' | 'categoryId' | 'note'>;
 
 /** Returns the schedule that continues `schedule` from `nextDay`. It keeps the anchor if `nextDay` still fits it. */
 export function continueSchedule(

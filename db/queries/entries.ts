@@ -1,6 +1,6 @@
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 
-import type { EntrySummary } from '@/core/entries';
+import type { EntryFields, EntrySummary } from '@/core/entries';
 import type { Entry } from '@/core/records/kinds';
 import type { RepeatSchedule } from '@/core/repeats';
 
@@ -12,9 +12,6 @@ import { deleteUnreferencedAttachments, storeAttachment, type AttachmentInput } 
 import { isEntryInLedger } from './entryConditions';
 
 const RECENT_ENTRY_COUNT = 20;
-
-/** The fields that the Entry Editor owns. */
-export type EntryFields = Pick<Entry, 'type' | 'amountMinor' | 'categoryId' | 'occurredAt' | 'note' | 'attachmentKey'>;
 
 export interface EntryInput<Fields = EntryFields> {
   id: string;

@@ -4,7 +4,7 @@ import { toLocalDay, type LocalDay } from '@/core/calendar/day';
 import { isLedgerReadOnly } from '@/core/plans';
 import { deriveOccurrenceId, deriveSuccessorRuleId } from '@/core/records/derivedIds';
 import type { Entry, RepeatRule } from '@/core/records/kinds';
-import { buildOccurrence, continueSchedule, listDueDays, type ScheduleChanges } from '@/core/repeats';
+import { buildOccurrence, continueSchedule, listDueDays, type RepeatRuleChanges } from '@/core/repeats';
 
 import { isInList } from '../bulk';
 import type { QueryBuilder } from '../database';
@@ -13,8 +13,6 @@ import type { Writer } from '../write/writer';
 
 import { listLedgers } from './ledgers';
 import { findRecords } from './records';
-
-export type RepeatRuleChanges = ScheduleChanges & Pick<RepeatRule, 'amountMinor' | 'categoryId' | 'note'>;
 
 /** Includes rules that have ended. `listOccurrenceDays` returns no days after a rule's end. */
 export function listRepeatRules(db: QueryBuilder, ledgerId: string): Promise<RepeatRule[]> {

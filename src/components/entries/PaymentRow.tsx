@@ -19,7 +19,8 @@ interface PaymentRowProps {
   detail: string;
   signedAmountMinor: number;
   marks?: RowMark[];
-  captionLineCount?: number;
+  /** A line below the caption. */
+  footnote?: string;
   onPress: () => void;
 }
 
@@ -30,7 +31,7 @@ export function PaymentRow({
   detail,
   signedAmountMinor,
   marks = [],
-  captionLineCount = 1,
+  footnote,
   onPress,
 }: PaymentRowProps): ReactNode {
   const amountText = useMoneyFormat().formatSignedMoney(signedAmountMinor);
@@ -39,7 +40,7 @@ export function PaymentRow({
 
   return (
     <Touchable
-      aria-label={[label, amountText, caption, ...marks.map((mark) => mark.label)].join(', ')}
+      aria-label={[label, amountText, caption, footnote, ...marks.map((mark) => mark.label)].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >
@@ -50,13 +51,18 @@ export function PaymentRow({
             {label}
           </Text>
           <Box row gap="xs">
-            <Text variant="caption" color="muted" numberOfLines={captionLineCount}>
+            <Text variant="caption" color="muted" numberOfLines={1}>
               {caption}
             </Text>
             {marks.map(({ icon }) => (
               <Icon key={icon} name={icon} size="sm" color="muted" />
             ))}
           </Box>
+          {footnote && (
+            <Text variant="caption" color="primary">
+              {footnote}
+            </Text>
+          )}
         </Box>
         <Text variant="label" color={signedAmountMinor > 0 ? 'positive' : 'text'} bold tabular>
           {amountText}

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
+import { EntryMaintenance } from '@/src/components/entries/EntryMaintenance';
 import { EntitlementRefresher } from '@/src/components/paywall/EntitlementRefresher';
 import { useLedgerList } from '@/src/hooks/useCurrentLedger';
 import { useReducedMotion } from '@/src/hooks/useReducedMotion';
@@ -22,6 +23,7 @@ export function RootNavigator(): ReactNode {
     <>
       <StatusBar style="light" />
       <EntitlementRefresher />
+      <EntryMaintenance />
       <Stack
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
         screenLayout={({ route, children }) => <LedgerGuard routeName={route.name}>{children}</LedgerGuard>}

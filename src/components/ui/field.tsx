@@ -9,13 +9,15 @@ import { Text } from './text';
 
 export interface FieldProps {
   label: string;
+  /** For a field whose icon and placeholder already name it, such as a search bar. Screen readers still get `label`. */
+  hidesLabel?: boolean;
   error?: string;
   /** Shown below the control while there is no error. */
   hint?: string;
 }
 
 /** Places a label above a control, and its error or hint below. */
-export function Field({ label, error, hint, children }: PropsWithChildren<FieldProps>): ReactNode {
+export function Field({ label, hidesLabel, error, hint, children }: PropsWithChildren<FieldProps>): ReactNode {
   // The alert role has no announcement of its own on phones.
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);
@@ -23,9 +25,11 @@ export function Field({ label, error, hint, children }: PropsWithChildren<FieldP
 
   return (
     <Box gap="sm">
-      <Text color="muted" bold>
-        {label}
-      </Text>
+      {!hidesLabel && (
+        <Text color="muted" bold>
+          {label}
+        </Text>
+      )}
       {children}
       {error ? (
         <Text color="danger" role="alert">

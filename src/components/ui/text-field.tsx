@@ -15,6 +15,7 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 
 export function TextField({
   label,
+  hidesLabel,
   error,
   hint,
   large,
@@ -29,7 +30,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <Field label={label} error={error} hint={hint}>
+    <Field label={label} hidesLabel={hidesLabel} error={error} hint={hint}>
       <InputFrame hasError={Boolean(error)} isFocused={isFocused}>
         {leading}
         <TextInput

@@ -1,1 +1,23 @@
-export const history = {};
+export const history = {
+  title: 'History',
+  searchPlaceholder: 'Note, category or amount',
+  clearSearch: 'Clear search',
+  clearFilters: 'Show all entries',
+  empty: 'No entries yet — log your first one.',
+  noMatch: 'No entries match.',
+  emptyDay: 'Nothing was logged on this day.',
+  addOnDay: 'Add an entry on {{day}}',
+  filters: {
+    dates: 'Dates',
+    allTypes: 'Expenses and income',
+    allCategories: 'All categories',
+    allDates: 'All dates',
+    week: 'This week',
+    month: 'This month',
+    year: 'This year',
+    from: 'From',
+    to: 'To',
+    apply: 'Show entries',
+    reversedRange: 'Choose a day on or after the start.',
+  },
+};

@@ -1,1 +1,38 @@
-export const repeats = {};
+export const repeats = {
+  title: 'Repeating entries',
+  label: 'Repeat',
+  frequencies: {
+    never: 'Never',
+    weekly: 'Weekly',
+    biweekly: 'Every two weeks',
+    monthly: 'Monthly',
+    yearly: 'Yearly',
+  },
+  new: 'New repeating entry',
+  editTitle: 'Edit repeat',
+  empty: 'Rent, salary, subscriptions: set them once and they log themselves.',
+  next: 'Next on {{day}}',
+  nextDay: 'Next date',
+  catchUp_one: 'Also adds {{count, number}} entry up to today.',
+  catchUp_other: 'Also adds {{count, number}} entries up to today.',
+  endDay: 'End date',
+  addEndDay: 'Add an end date',
+  removeEndDay: 'Remove the end date',
+  futureOnly: 'Changes apply from the next date. Past entries stay as they are.',
+  occurrence: {
+    message: 'This entry is part of a repeat. Changes here apply to this entry only.',
+    unconfirmed: 'It was added automatically. Confirm it to count it in your streak.',
+    confirm: 'Confirm',
+    manage: 'Manage repeats',
+  },
+  stop: {
+    action: 'Stop repeating',
+    title: 'Stop this repeat?',
+    message: 'No more entries will be added. Past entries stay.',
+    confirm: 'Stop',
+  },
+  errors: {
+    endBeforeNext: 'Choose {{day}} or later, or nothing will repeat.',
+    nextNotInFuture: 'Choose a day after today.',
+  },
+};

@@ -1,0 +1,1 @@
+export { EditRepeatScreen as default } from '@/src/components/repeats/EditRepeatScreen';

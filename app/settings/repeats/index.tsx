@@ -1,0 +1,1 @@
+export { RepeatsScreen as default } from '@/src/components/repeats/RepeatsScreen';

@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { EntryType } from '@/core/records/fields';
+import { FormTextField } from '@/src/components/common/FormTextField';
+import { Button, Sheet } from '@/src/components/ui';
+import { CATEGORY_ICONS } from '@/src/constants/categories.config';
+import { useCreateCategory, useUpdateCategory } from '@/src/hooks/useCategoryActions';
+import { playSaveHaptic } from '@/src/services/haptics';
+import type { CategoryList, DisplayCategory } from '@/src/utils/categoryList';
+import { createCategoryFormSchema, type CategoryFormValues } from '@/src/validation/categoryForm';
+
+import { CategoryActions } from './CategoryActions';
+import { IconPicker } from './IconPicker';
+
+interface CategorySheetProps {
+  list: CategoryList;
+  type: EntryType;
+  /** Omit it to add a category. */
+  category?: DisplayCategory;
+  onCreated?: (categoryId: string) => void;
+  onClose: () => void;
+}
+
+/** Adds or edits a category. It is visible for as long as it is mounted. */
+export function CategorySheet({ list, type, category, onCreated, onClose }: CategorySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const createMutation = useCreateCategory();
+  const updateMutation = useUpdateCategory();
+  const otherCategories = list.categories.filter((other) => other.type === type && other.id !== category?.id);
+  const { control, handleSubmit } = useForm<CategoryFormValues>({
+    resolver: zodResolver(createCategoryFormSchema(t, otherCategories)),
+    defaultValues: { name: category?.label ?? '', icon: category?.icon ?? CATEGORY_ICONS[0].name },
+  });
+
+  async function saveCategory({ name, icon }: CategoryFormValues): Promise<void> {
+    if (category) {
+      // A default category keeps following the language until it is renamed.
+      const storedName = name === category.label ? category.name : name;
+      await updateMutation.mutateAsync({ id: category.id, name: storedName, icon, archived: category.archived });
+    } else {
+      const categoryId = await createMutation.mutateAsync({ type, name, icon });
+      onCreated?.(categoryId);
+    }
+    playSaveHaptic();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t(category ? 'categories.edit' : 'categories.new')}
+      onClose={onClose}
+      footer={<Button label={t(category ? 'common.save' : 'categories.create')} onPress={handleSubmit(saveCategory)} />}
+    >
+      <FormTextField control={control} name="name" label={t('common.name')} autoFocus={!category} enterKeyHint="done" />
+      <Controller
+        control={control}
+        name="icon"
+        render={({ field }) => <IconPicker value={field.value} onChange={field.onChange} />}
+      />
+      {category && <CategoryActions category={category} onDone={onClose} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,112 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Controller, useForm, type FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import type { Entry } from '@/core/records/kinds';
+import { DiscardChangesGuard } from '@/src/components/common/DiscardChangesGuard';
+import { LockNotice } from '@/src/components/common/LockNotice';
+import { PhotoField } from '@/src/components/photos/PhotoField';
+import { OccurrenceNotice } from '@/src/components/repeats/OccurrenceNotice';
+import { Button, Screen } from '@/src/components/ui';
+import { useCurrentLedger, useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { usePhotoPicker } from '@/src/hooks/usePhotos';
+import { useValidationContext } from '@/src/hooks/useValidationContext';
+import { playSaveHaptic } from '@/src/services/haptics';
+import type { Photo } from '@/src/services/photos';
+import {
+  createEntryFormSchema,
+  createEntryFormValues,
+  type EntryFormOutput,
+  type EntryFormValues,
+  type InitialEntry,
+} from '@/src/validation/entryForm';
+
+import { DeleteEntryButton } from './DeleteEntryButton';
+import { EntryAmountFields } from './EntryAmountFields';
+import { EntryDateTimeFields } from './EntryDateTimeFields';
+import { EntryNoteField } from './EntryNoteField';
+import { EntryRepeatFields } from './EntryRepeatFields';
+
+export type EditedEntry = EntryFormOutput & { photo?: Photo };
+
+interface EntryEditorProps {
+  initialEntry: InitialEntry | Entry;
+  onSave: (editedEntry: EditedEntry) => Promise<void>;
+}
+
+/** The form focuses an invalid text field. Any other field's message could be behind the keyboard. */
+function revealErrors(errors: FieldErrors<EntryFormValues>): void {
+  if (!errors.amount && !errors.note) Keyboard.dismiss();
+}
+
+export function EntryEditor({ initialEntry, onSave }: EntryEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const ledger = useCurrentLedger();
+  const isReadOnly = useIsLedgerReadOnly();
+  const validationContext = useValidationContext();
+  const [isFinished, setIsFinished] = useState(false);
+  const [photo, setPhoto] = useState<Photo>();
+
+  const savedEntry = 'id' in initialEntry ? initialEntry : undefined;
+  const isNew = savedEntry === undefined;
+  const formContext = useMemo(
+    () => ({ ...validationContext, initialOccurredAt: initialEntry.occurredAt, isNew }),
+    [validationContext, initialEntry.occurredAt, isNew]
+  );
+  const resolver = useMemo(() => zodResolver(createEntryFormSchema(formContext)), [formContext]);
+  const form = useForm({ resolver, defaultValues: createEntryFormValues(initialEntry, formContext.format) });
+  const { isDirty } = form.formState;
+  const photoPicker = usePhotoPicker('attachment', changePhoto);
+
+  function changePhoto(nextPhoto?: Photo): void {
+    setPhoto(nextPhoto);
+    form.setValue('attachmentKey', nextPhoto?.key ?? null, { shouldDirty: true });
+  }
+
+  async function saveEntry(output: EntryFormOutput): Promise<void> {
+    // The button can still be pressed during the closing transition.
+    if (isFinished) return;
+    await onSave({ ...output, photo });
+    playSaveHaptic();
+    setIsFinished(true);
+  }
+
+  const saveLabel = t(savedEntry?.isAutomatic && !isDirty ? 'repeats.occurrence.confirm' : 'common.save');
+  return (
+    <Screen
+      title={t(isNew ? 'entry.newTitle' : 'entry.editTitle')}
+      subtitle={ledger.name}
+      headerActions={savedEntry && <DeleteEntryButton entryId={savedEntry.id} onDeleted={() => setIsFinished(true)} />}
+      footer={
+        <Button
+          label={saveLabel}
+          disabled={isReadOnly || photoPicker.isPending}
+          onPress={form.handleSubmit(saveEntry, revealErrors)}
+        />
+      }
+    >
+      <LockNotice />
+      {savedEntry?.repeatRuleId && <OccurrenceNotice isAutomatic={savedEntry.isAutomatic} />}
+      <EntryAmountFields form={form} disabled={isReadOnly} autoFocus={isNew} />
+      <EntryNoteField form={form} disabled={isReadOnly} />
+      <EntryDateTimeFields form={form} disabled={isReadOnly} />
+      {!savedEntry?.repeatRuleId && <EntryRepeatFields form={form} disabled={isReadOnly} formContext={formContext} />}
+      <Controller
+        control={form.control}
+        name="attachmentKey"
+        render={({ field }) => (
+          <PhotoField
+            attachmentKey={field.value}
+            unsavedUri={photo?.uri}
+            picker={photoPicker}
+            onRemove={changePhoto}
+            disabled={isReadOnly}
+          />
+        )}
+      />
+      <DiscardChangesGuard isDirty={isDirty} isFinished={isFinished} />
+    </Screen>
+  );
+}
