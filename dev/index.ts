@@ -1,4 +1,5 @@
 import { openExpoDriver } from '@/db/expoDriver';
+import { loadPhoneReminders } from '@/src/services/reminders/loadPhoneReminders';
 import { startApp } from '@/src/startApp';
 
 import { devBilling } from './app/devBilling';
@@ -12,5 +13,6 @@ startApp({
   clock: devClock,
   openSqlDriver: openExpoDriver,
   billing: devBilling,
+  reminders: loadPhoneReminders(),
   SettingsExtension: DevPanel,
 });

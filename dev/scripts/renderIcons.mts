@@ -19,6 +19,7 @@ await sharp(Buffer.from(BACKGROUND_SVG))
   .toFile('assets/icon.png');
 await sharp('assets/icon.png').resize(96).toFile('assets/favicon.png');
 await sharp(LOGO_PATH).resize(384).toFile('assets/logo.png');
+await sharp(LOGO_PATH).resize(96).toFile('assets/notification-icon.png');
 await sharp(LOGO_PATH)
   .resize(1024 - 2 * SAFE_ZONE_MARGIN)
   .extend({

@@ -1,19 +1,23 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 
-import { LockNotice } from '@/src/components/common/LockNotice';
-import { Box, Screen } from '@/src/components/ui';
+import { GoalCelebration } from '@/src/components/goals/celebration/GoalCelebration';
+import { Box, StatusBarBackdrop } from '@/src/components/ui';
 
 import { AddEntryButton } from './AddEntryButton';
+import { HomeSummary } from './HomeSummary';
+import { RecentEntryList } from './RecentEntryList';
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
-    <Box fill>
-      <Screen isTab title={t('shell.tabs.home')}>
-        <LockNotice />
-      </Screen>
+    <Box fill background="page">
+      <RecentEntryList
+        ListHeaderComponent={<HomeSummary />}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+      />
+      {isScrolled && <StatusBarBackdrop />}
       <AddEntryButton />
+      <GoalCelebration />
     </Box>
   );
 }

@@ -5,6 +5,7 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
 import { EntryMaintenance } from '@/src/components/entries/EntryMaintenance';
 import { EntitlementRefresher } from '@/src/components/paywall/EntitlementRefresher';
+import { ReminderScheduler } from '@/src/components/reminder/ReminderScheduler';
 import { useLedgerList } from '@/src/hooks/useCurrentLedger';
 import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 
@@ -28,6 +29,7 @@ export function RootNavigator(): ReactNode {
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
         screenLayout={({ route, children }) => <LedgerGuard routeName={route.name}>{children}</LedgerGuard>}
       />
+      <ReminderScheduler />
     </>
   );
 }

@@ -24,6 +24,8 @@ const LIGHT_NEUTRALS = {
   scrim: '#0B0E1799',
   /** A fill on top of a gradient. It is dark, so that it raises the contrast of white text. */
   gradientInset: '#0B0E1733',
+  /** The track of a bar on a goal background. */
+  coverTrack: '#FFFFFF33',
 };
 
 const DARK_NEUTRALS: typeof LIGHT_NEUTRALS = {
@@ -43,6 +45,7 @@ const DARK_NEUTRALS: typeof LIGHT_NEUTRALS = {
   dangerFill: '#FF6670',
   scrim: '#000000B3',
   gradientInset: '#0B0E1747',
+  coverTrack: '#FFFFFF33',
 };
 
 export const NEUTRAL_COLORS = { light: LIGHT_NEUTRALS, dark: DARK_NEUTRALS };
@@ -80,7 +83,7 @@ export const SERIES_COLORS = {
 
 export type SeriesColor = keyof typeof SERIES_COLORS.light;
 
-export type ColorToken = keyof typeof LIGHT_NEUTRALS | SeriesColor | 'primary';
+export type ColorToken = keyof typeof LIGHT_NEUTRALS | SeriesColor | 'primary' | 'secondary';
 
 /** Returns a six-digit hexadecimal `color` at 12% opacity. */
 export function getTint(color: string): string {

@@ -74,6 +74,7 @@ export const goals: Catalog['goals'] = {
     plan_one: '{{count, number}} Tag, heute mitgezählt · {{amount}} pro Tag',
     plan_other: '{{count, number}} Tage, heute mitgezählt · {{amount}} pro Tag',
     planEmpty: 'Gib einen Zielbetrag ein, um deinen Tagesplan zu sehen.',
+    planExpired: 'Diese Frist ist vorbei. Wähle eine neue, um einen Plan zu erhalten.',
     planReached: 'Dein Erspartes erreicht diesen Betrag bereits.',
     sharedCredit:
       'Jedes aktive Ziel erhält die ganze Tagesgutschrift. Sie wird nicht geteilt, dasselbe Geld zählt also für alle.',
@@ -84,7 +85,6 @@ export const goals: Catalog['goals'] = {
   detail: {
     savedOf: 'von {{target}} gespart',
     streak: 'Serie',
-    remaining: 'Noch zu sparen',
     calendar: 'Tag für Tag',
   },
   forecast: {

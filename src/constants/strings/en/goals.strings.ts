@@ -72,6 +72,7 @@ export const goals = {
     plan_one: '{{count, number}} day, today included · {{amount}} a day',
     plan_other: '{{count, number}} days, today included · {{amount}} a day',
     planEmpty: 'Enter a target to see your daily plan.',
+    planExpired: 'This deadline has passed. Pick a new one to get a plan.',
     planReached: 'What you have saved already reaches this target.',
     sharedCredit:
       'Each active goal gets a day’s whole credit. It isn’t split, so the same money counts toward all of them.',
@@ -82,7 +83,6 @@ export const goals = {
   detail: {
     savedOf: 'saved of {{target}}',
     streak: 'Logging streak',
-    remaining: 'Still to save',
     calendar: 'Day by day',
   },
   forecast: {

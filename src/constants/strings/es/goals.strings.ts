@@ -74,6 +74,7 @@ export const goals: Catalog['goals'] = {
     plan_one: '{{count, number}} día, hoy incluido · {{amount}} al día',
     plan_other: '{{count, number}} días, hoy incluido · {{amount}} al día',
     planEmpty: 'Escribe un objetivo para ver tu plan diario.',
+    planExpired: 'Este plazo ya pasó. Elige otro para obtener un plan.',
     planReached: 'Lo que has ahorrado ya alcanza este objetivo.',
     sharedCredit: 'Cada meta activa recibe todo el abono del día. No se reparte: el mismo dinero cuenta para todas.',
     deadlineInPast: 'Elige hoy o un día posterior.',
@@ -83,7 +84,6 @@ export const goals: Catalog['goals'] = {
   detail: {
     savedOf: 'ahorrados de {{target}}',
     streak: 'Racha de registro',
-    remaining: 'Falta por ahorrar',
     calendar: 'Día a día',
   },
   forecast: {

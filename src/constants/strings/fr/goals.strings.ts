@@ -74,6 +74,7 @@ export const goals: Catalog['goals'] = {
     plan_one: '{{count, number}} jour, aujourd’hui inclus · {{amount}} par jour',
     plan_other: '{{count, number}} jours, aujourd’hui inclus · {{amount}} par jour',
     planEmpty: 'Saisissez un montant pour voir votre plan quotidien.',
+    planExpired: 'Cette échéance est passée. Choisissez-en une autre pour obtenir un plan.',
     planReached: 'Votre épargne atteint déjà ce montant.',
     sharedCredit:
       'Chaque objectif en cours reçoit tout le crédit du jour. Il n’est pas partagé : le même argent compte pour tous.',
@@ -84,7 +85,6 @@ export const goals: Catalog['goals'] = {
   detail: {
     savedOf: 'épargnés sur {{target}}',
     streak: 'Série en cours',
-    remaining: 'Reste à épargner',
     calendar: 'Jour après jour',
   },
   forecast: {

@@ -71,6 +71,7 @@ export const goals: CatalogWithoutSingular['goals'] = {
     },
     plan_other: '今日を含めて{{count, number}}日 · 1日あたり{{amount}}',
     planEmpty: '目標金額を入力すると毎日のプランが表示されます。',
+    planExpired: '期限を過ぎています。新しい期限を選ぶとプランが表示されます。',
     planReached: 'すでにこの目標金額に達しています。',
     sharedCredit:
       '進行中の目標には、それぞれ1日の加算額が全額入ります。分割されないため、同じお金がすべての目標に数えられます。',
@@ -81,7 +82,6 @@ export const goals: CatalogWithoutSingular['goals'] = {
   detail: {
     savedOf: '目標 {{target}}',
     streak: '連続記録',
-    remaining: '残りの金額',
     calendar: '日ごとの記録',
   },
   forecast: {

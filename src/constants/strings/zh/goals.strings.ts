@@ -71,6 +71,7 @@ export const goals: CatalogWithoutSingular['goals'] = {
     },
     plan_other: '含今天共 {{count, number}} 天 · 每天 {{amount}}',
     planEmpty: '输入目标金额即可查看每日计划。',
+    planExpired: '此截止日期已过，请重新选择以生成计划。',
     planReached: '已存金额已达到此目标。',
     sharedCredit: '每个进行中的目标都会计入当天的全部结余，不会分摊，因此同一笔钱会计入所有目标。',
     deadlineInPast: '请选择今天或之后的日期。',
@@ -80,7 +81,6 @@ export const goals: CatalogWithoutSingular['goals'] = {
   detail: {
     savedOf: '目标 {{target}}',
     streak: '连续记账',
-    remaining: '还需存入',
     calendar: '每日进展',
   },
   forecast: {

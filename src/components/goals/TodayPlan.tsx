@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { GoalProgress } from '@/core/goals/progress';
+import { Badge, Box, Text } from '@/src/components/ui';
+import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
+
+/** Today's required amount and status for an active goal. */
+export function TodayPlan({ progress }: { progress: GoalProgress }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney, formatSignedMoney } = useMoneyFormat();
+  const { requiredTodayMinor, todayStatus, pendingCreditMinor } = progress;
+
+  return (
+    <Box row wrap justify="space-between" gap="sm" paddingHorizontal="lg" paddingVertical="md">
+      <Box shrink>
+        <Text variant="caption" color="muted">
+          {t('goals.card.requiredToday')}
+        </Text>
+        <Text variant="headline" tabular>
+          {formatMoney(requiredTodayMinor)}
+        </Text>
+      </Box>
+      {todayStatus && (
+        <Box shrink align="flex-end" gap="xs">
+          {todayStatus === 'credited' ? (
+            <Badge
+              color="positive"
+              icon="checkmark-circle"
+              label={t('goals.card.credited', { amount: formatSignedMoney(pendingCreditMinor) })}
+            />
+          ) : (
+            <Badge icon="ellipse-outline" label={t('goals.card.pending')} />
+          )}
+          <Text variant="caption" color="muted">
+            {t(`goals.card.${todayStatus}Hint`)}
+          </Text>
+        </Box>
+      )}
+    </Box>
+  );
+}

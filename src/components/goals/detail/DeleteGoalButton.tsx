@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Goal } from '@/core/records/kinds';
+import { Button, ConfirmSheet } from '@/src/components/ui';
+import { useDeleteGoal } from '@/src/hooks/useGoalActions';
+import { showActionError } from '@/src/services/actionErrors';
+import { navigateBack } from '@/src/utils/navigation';
+
+export function DeleteGoalButton({ goal, disabled }: { goal: Goal; disabled: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const deleteGoal = useDeleteGoal(goal.id);
+  const [step, setStep] = useState<'idle' | 'confirming' | 'confirmed'>('idle');
+
+  // The deletion waits for the sheet to disappear: a snackbar shown earlier would close together with it.
+  function handleDismissed(): void {
+    if (step === 'confirmed') deleteGoal().then(navigateBack, showActionError);
+  }
+
+  return (
+    <>
+      <Button
+        label={t('goals.actions.delete')}
+        icon="trash-outline"
+        variant="dangerSecondary"
+        disabled={disabled}
+        onPress={() => setStep('confirming')}
+      />
+      <ConfirmSheet
+        destructive
+        visible={step === 'confirming'}
+        title={t('goals.confirmDelete.title')}
+        message={t('goals.confirmDelete.message', { name: goal.name })}
+        confirmLabel={t('common.delete')}
+        onConfirm={() => setStep('confirmed')}
+        onClose={() => setStep('idle')}
+        onDismissed={handleDismissed}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { GoalPrompt } from '@/src/components/goals/GoalPrompt';
+import { HeroCard } from '@/src/components/goals/HeroCard';
+import { Box, QueryFallback } from '@/src/components/ui';
+import { GOAL_SIZES } from '@/src/constants/goals.config';
+import { SPACE } from '@/src/constants/theme';
+import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
+import { useGoalList } from '@/src/hooks/useGoalProgress';
+
+import { AllGoalsLink } from './AllGoalsLink';
+import { GoalCarousel } from './GoalCarousel';
+
+export function HomeGoals(): ReactNode {
+  const ledgerId = useCurrentLedger().id;
+  const query = useGoalList();
+  const goals = query.data ?? [];
+  const visibleGoals = goals.filter(({ goal }) => !goal.archived);
+  if (visibleGoals.length > 0) return <GoalCarousel key={ledgerId} goals={visibleGoals} />;
+
+  const hasArchivedGoals = goals.length > 0;
+  return (
+    <Box paddingHorizontal="gutter" style={!hasArchivedGoals && styles.withoutLink}>
+      {query.data ? (
+        <GoalPrompt />
+      ) : (
+        <HeroCard>
+          <Box background="card" justify="center" style={styles.fallback}>
+            <QueryFallback query={query} />
+          </Box>
+        </HeroCard>
+      )}
+      {hasArchivedGoals && <AllGoalsLink />}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  withoutLink: { paddingBottom: SPACE.gutter },
+  fallback: { minHeight: GOAL_SIZES.cardHeight },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { LedgerSwitcher } from '@/src/components/ledgers/LedgerSwitcher';
+import { Box, GradientHeader, Text } from '@/src/components/ui';
+import { SIZES, SPACE } from '@/src/constants/theme';
+import { useToday } from '@/src/hooks/useClock';
+import { useLocale } from '@/src/hooks/useLocale';
+
+/** The goal card overlaps the bottom `SIZES.heroOverlap` of this header. */
+export function HomeHeader(): ReactNode {
+  const { formatDay } = useLocale();
+  const today = useToday();
+
+  return (
+    <GradientHeader>
+      <Box row gap="sm" paddingHorizontal="gutter" style={styles.content}>
+        <Box fill>
+          <Text color="onGradient">{formatDay(today, 'weekdayLong')}</Text>
+          <LedgerSwitcher />
+        </Box>
+      </Box>
+    </GradientHeader>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: SPACE.lg, paddingBottom: SIZES.heroOverlap + SPACE.sm } });

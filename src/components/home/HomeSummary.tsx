@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MonthBudgetCard } from '@/src/components/budgets/MonthBudgetCard';
+import { LockNotice } from '@/src/components/common/LockNotice';
+import { ReminderOffer } from '@/src/components/reminder/ReminderOffer';
+import { Box, Section } from '@/src/components/ui';
+import { SIZES } from '@/src/constants/theme';
+
+import { HomeGoals } from './HomeGoals';
+import { HomeHeader } from './HomeHeader';
+import { MonthStats } from './MonthStats';
+
+/** Everything above the entry rows. Each section loads its own data, so the list's renders do not reach it. */
+export const HomeSummary = memo(function HomeSummary(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <HomeHeader />
+      <Box style={styles.overlap}>
+        <HomeGoals />
+      </Box>
+      <Box gap="md" paddingHorizontal="gutter">
+        <LockNotice />
+        <ReminderOffer />
+        <MonthBudgetCard />
+        <MonthStats />
+        <Section
+          title={t('home.recentEntries')}
+          action={{ label: t('common.seeAll'), onPress: () => router.navigate('/history') }}
+        />
+      </Box>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ overlap: { marginTop: -SIZES.heroOverlap } });

@@ -1,0 +1,63 @@
+import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { EntrySummary } from '@/core/entries';
+import { EntryRow } from '@/src/components/entries/EntryRow';
+import { Box, Divider, EmptyState, QueryFallback } from '@/src/components/ui';
+import { RADII, SPACE } from '@/src/constants/theme';
+import { useCategoryList } from '@/src/hooks/useCategoryList';
+import { useRecentEntries } from '@/src/hooks/useRecentEntries';
+
+import { ADD_BUTTON_CLEARANCE } from './AddEntryButton';
+
+type RecentEntryListProps = Pick<FlashListProps<EntrySummary>, 'ListHeaderComponent' | 'onScroll'>;
+
+/** Home's scroll view. */
+export function RecentEntryList(listProps: RecentEntryListProps): ReactNode {
+  const { t } = useTranslation();
+  const entriesQuery = useRecentEntries();
+  const { list: categories, query: categoriesQuery } = useCategoryList();
+  const entries = categories && entriesQuery.data;
+
+  function renderEntry({ item: entry, index }: ListRenderItemInfo<EntrySummary>): ReactElement {
+    return (
+      <Box
+        background="card"
+        style={[styles.row, index === 0 && styles.firstRow, entry === entries?.at(-1) && styles.lastRow]}
+      >
+        {index > 0 && <Divider />}
+        {categories && <EntryRow entry={entry} category={categories.getAppearance(entry.categoryId)} />}
+      </Box>
+    );
+  }
+
+  return (
+    <FlashList
+      {...listProps}
+      data={entries ?? []}
+      keyExtractor={({ id }) => id}
+      renderItem={renderEntry}
+      ListEmptyComponent={
+        entries ? (
+          <EmptyState icon="receipt-outline" message={t('home.noEntries')} />
+        ) : (
+          <QueryFallback query={categoriesQuery.isError ? categoriesQuery : entriesQuery} />
+        )
+      }
+      // By default the list would scroll by one row when a new entry is inserted at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      // Overscroll would reveal the page above the gradient header.
+      bounces={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: ADD_BUTTON_CLEARANCE },
+  row: { marginHorizontal: SPACE.gutter },
+  firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+});

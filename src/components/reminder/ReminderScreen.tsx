@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
+import { DateTimeField, Notice, RowGroup, Screen, SwitchRow } from '@/src/components/ui';
+import { useEnableReminder, useHasReminderPermission } from '@/src/hooks/useReminder';
+import { useServices } from '@/src/hooks/useServices';
+import { showActionError } from '@/src/services/actionErrors';
+import type { Reminders } from '@/src/services/reminders/reminders';
+import { updateReminderSettings, useReminderStore } from '@/src/store/reminderStore';
+
+function ReminderSettings({ reminders }: { reminders: Reminders }): ReactNode {
+  const { t } = useTranslation();
+  const { isEnabled, time } = useReminderStore();
+  const hasPermission = useHasReminderPermission(reminders);
+  const enableReminder = useEnableReminder(reminders);
+
+  function toggleReminder(shouldEnable: boolean): void {
+    if (shouldEnable) enableReminder().catch(showActionError);
+    else updateReminderSettings({ isEnabled: false });
+  }
+
+  return (
+    <Screen title={t('reminder.title')}>
+      <RowGroup>
+        <SwitchRow
+          icon="notifications-outline"
+          label={t('reminder.enable')}
+          caption={t('reminder.explanation')}
+          value={isEnabled === true}
+          onChange={toggleReminder}
+        />
+      </RowGroup>
+      {isEnabled && hasPermission === false && (
+        <Notice
+          color="warning"
+          icon="notifications-off-outline"
+          message={t('reminder.denied')}
+          action={{ label: t('reminder.openSettings'), onPress: () => Linking.openSettings().catch(showActionError) }}
+        />
+      )}
+      {isEnabled && (
+        <DateTimeField
+          mode="time"
+          label={t('common.time')}
+          value={time}
+          onChange={(selectedTime) => updateReminderSettings({ time: selectedTime })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ReminderScreen(): ReactNode {
+  const { reminders } = useServices();
+  return reminders ? <ReminderSettings reminders={reminders} /> : <NotFoundScreen />;
+}

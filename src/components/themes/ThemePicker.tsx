@@ -1,0 +1,31 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { createTheme, DEFAULT_THEME_ID, THEME_IDS, type ThemeId } from '@/src/constants/theme';
+import { useAppTheme } from '@/src/hooks/useAppTheme';
+
+import { SwatchPicker, type SwatchSelectionProps } from './SwatchPicker';
+
+export function ThemePicker(selectionProps: SwatchSelectionProps<ThemeId>): ReactNode {
+  const { t } = useTranslation();
+  const { scheme } = useAppTheme();
+  return (
+    <SwatchPicker
+      {...selectionProps}
+      label={t('themes.theme')}
+      ids={THEME_IDS}
+      freeId={DEFAULT_THEME_ID}
+      getName={(id) => t(`themes.names.${id}`)}
+      renderSwatch={(id) => (
+        <LinearGradient
+          colors={createTheme(id, scheme).gradient}
+          start={[0, 0]}
+          end={[1, 1]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    />
+  );
+}
