@@ -1,8 +1,11 @@
 import { openExpoDriver } from '@/db/expoDriver';
+import { createApiClient } from '@/src/services/api/apiClient';
 import { loadPhoneReminders } from '@/src/services/reminders/loadPhoneReminders';
 import { startApp } from '@/src/startApp';
+import { fetch } from 'expo/fetch';
 
 import { devBilling } from './app/devBilling';
+import { DEV_SERVER_URL } from './app/devServer';
 import { devClock, useDevSettings } from './app/devSettings';
 import { DevPanel } from './app/panel/DevPanel';
 
@@ -12,6 +15,7 @@ useDevSettings.persist.rehydrate();
 startApp({
   clock: devClock,
   openSqlDriver: openExpoDriver,
+  api: createApiClient({ baseUrl: DEV_SERVER_URL, fetch }),
   billing: devBilling,
   reminders: loadPhoneReminders(),
   SettingsExtension: DevPanel,

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 
 import type { ErrorCode } from '@/core/api/errors';
 import { ApiError } from '@/server/http/ApiError';
@@ -8,7 +6,7 @@ import { createApiClient, signInWithCode } from '@/test/support/apiClient';
 import { createServerClock } from '@/test/support/serverClock';
 
 import { createAuthRoutes } from './authRoutes';
-import { createErrorResponse, type FakeRequest, type ReadFile, routeRequest } from './fakeHttp';
+import { createErrorResponse, type FakeRequest, routeRequest } from './fakeHttp';
 import type { FakeState } from './fakeState';
 import { createFixedParseResult, FAKE_PROOF } from './fixedData';
 import { createMediaRoutes } from './mediaRoutes';
@@ -16,8 +14,6 @@ import { createSmartRoutes } from './smartRoutes';
 import { createSyncRoutes, purgeTombstones } from './syncRoutes';
 
 interface FakeServerOptions {
-  /** Reads the file of a React Native `{ uri }` part. It defaults to the real file system. */
-  readFile?: ReadFile;
   /** Produces the response of POST /smart/parse. It can throw an ApiError. */
   createParseResult?: typeof createFixedParseResult;
 }
@@ -31,13 +27,13 @@ const FAKE_SERVER_URL = 'https://api.dreamward.example';
 
 /** Creates an in-memory backend behind a `fetch` function. It opens no socket and runs under both Jest and Vitest. */
 export function createFakeServer(options: FakeServerOptions = {}) {
-  const { readFile = (uri) => readFileSync(fileURLToPath(uri)), createParseResult = createFixedParseResult } = options;
+  const { createParseResult = createFixedParseResult } = options;
   const clock = createServerClock();
   const state: FakeState = { clock, accounts: [], codesByEmail: new Map() };
   const routes = {
     ...createAuthRoutes(state),
     ...createSyncRoutes(state),
-    ...createMediaRoutes(state, readFile),
+    ...createMediaRoutes(state),
     ...createSmartRoutes(createParseResult),
   };
   const requests: FakeRequest[] = [];

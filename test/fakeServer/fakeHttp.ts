@@ -14,8 +14,6 @@ export interface FakeRequest {
 /** Keyed by "METHOD /path". A handler returns a Response, a JSON value, or undefined for 204. */
 export type FakeRoutes = Record<string, (request: FakeRequest) => unknown>;
 
-export type ReadFile = (uri: string) => Uint8Array | Promise<Uint8Array>;
-
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const result = schema.safeParse(input);
   if (!result.success) throw new ApiError('invalid_request', formatFirstIssue(result.error, 'request'));
@@ -26,17 +24,18 @@ export function parseJsonBody<Schema extends z.ZodType>(schema: Schema, { body }
   return parseInput(schema, typeof body === 'string' ? JSON.parse(body) : undefined);
 }
 
-/** Uses `getAll` because React Native's FormData has no `get`. */
-export function getFormPart({ body }: FakeRequest, name: string): unknown {
-  if (!(body instanceof FormData)) throw new ApiError('unsupported_media_type', 'the body must be FormData');
-  return body.getAll(name)[0];
+/** The app sends encoded bytes, and the contract tests send FormData. */
+export async function readForm({ body, headers }: FakeRequest) {
+  if (body instanceof FormData) return body;
+  return new Response(body, { headers }).formData().catch(() => {
+    throw new ApiError('unsupported_media_type', 'the body must be multipart/form-data');
+  });
 }
 
-/** Reads a Blob, or a React Native file part of the form `{ uri }`. */
-export async function readFilePart(request: FakeRequest, readFile: ReadFile) {
-  const part = getFormPart(request, 'file');
-  if (part instanceof Blob) return new Uint8Array(await part.arrayBuffer());
-  return readFile(parseInput(z.object({ uri: z.string() }), part).uri);
+export async function readFilePart(request: FakeRequest) {
+  const part = (await readForm(request)).get('file');
+  if (!part || typeof part === 'string') throw new ApiError('invalid_request', 'the body has no "file" part');
+  return new Uint8Array(await part.arrayBuffer());
 }
 
 function createJsonResponse(status: number, body: unknown) {

@@ -3,7 +3,7 @@ import { ENTITLEMENT_HEADER, type ParseOptions, parseOptionsSchema, type ParseRe
 import { ApiError } from '@/server/http/ApiError';
 import { rebaseRates } from '@/server/rates/rebaseRates';
 
-import { type FakeRequest, type FakeRoutes, getFormPart, parseInput } from './fakeHttp';
+import { type FakeRequest, type FakeRoutes, parseInput, readForm } from './fakeHttp';
 import { FAKE_EURO_RATES, FAKE_PROOF } from './fixedData';
 
 function requireProof({ headers }: FakeRequest) {
@@ -14,11 +14,12 @@ function requireProof({ headers }: FakeRequest) {
 
 export function createSmartRoutes(createParseResult: (options: ParseOptions) => ParseResult): FakeRoutes {
   return {
-    'POST /smart/parse'(request) {
+    async 'POST /smart/parse'(request) {
       requireProof(request);
-      const fields = Object.keys(parseOptionsSchema.shape).map((name) => [name, getFormPart(request, name)]);
+      const form = await readForm(request);
+      const fields = Object.keys(parseOptionsSchema.shape).map((name) => [name, form.get(name) ?? undefined]);
       const options = parseInput(parseOptionsSchema, Object.fromEntries(fields));
-      if ((getFormPart(request, 'text') ?? getFormPart(request, 'file')) === undefined) {
+      if (!form.has('text') && !form.has('file')) {
         throw new ApiError('invalid_request', 'the body has no "text" or "file" part');
       }
       return createParseResult(options);
