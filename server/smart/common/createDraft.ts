@@ -51,6 +51,6 @@ export function createDraft(fields: DraftFields): ParsedDraft {
     confidence: CONFIDENCE_BY_WARNING_COUNT[warnings.length] ?? MIN_CONFIDENCE,
     warnings,
     categoryKey: (findCategory(merchant) ?? findCategory(context))?.label ?? null,
-    isTransfer: hasTransferKeyword(`${merchant} ${context}`),
+    isTransfer: hasTransferKeyword(context.includes(merchant) ? context : `${merchant} ${context}`),
   };
 }

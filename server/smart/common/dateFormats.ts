@@ -40,7 +40,9 @@ const HEISEI_ERA_OFFSET = 1988;
 const LEAP_YEAR = 2000;
 
 function toGregorianYear(year: number): number {
-  if (year < 100) return year + (year < MIN_YEAR % 100 ? 2000 : 1900);
+  // Thai documents abbreviate the Buddhist year 2569 to 69.
+  if (year >= 60 && year < 80) return 2500 + year - BUDDHIST_ERA_OFFSET;
+  if (year < 100) return year + (year < 60 ? 2000 : 1900);
   if (year < 150) return year + MINGUO_ERA_OFFSET;
   return year > 2540 && year < 2600 ? year - BUDDHIST_ERA_OFFSET : year;
 }
@@ -147,8 +149,20 @@ export const DATE_FORMATS: readonly DateFormat[] = [
     read: ([name, day, year], options) => readNamed(year, name, day, options),
   },
   {
-    // 04-Mar-26, 04MAR26, 4 Mar '26; not the two dates "12 Mar 14 Mar"
-    pattern: compilePattern(START, DAY, '([-/. ]?) ?', MONTH_NAME, String.raw`[.,]?(?:\2| ?')(\d\d)(?! \3)`, END),
+    // The first of the two dates "Mar 30 Apr 01", whose middle would otherwise be 30 April 2001
+    pattern: /\b([A-Za-z]{3})\.? (\d{1,2})(?= ([A-Za-z]{3})\.? \d{1,2}\b)/g,
+    read: ([name, day, nextName = ''], options) =>
+      readNamed(undefined, parseMonthName(nextName) ? name : '', day, options),
+  },
+  {
+    // The first of the two dates "30 Mar 01 Apr"
+    pattern: /(?<![\d.,:/])(\d{1,2}) ([A-Za-z]{3})(?= \d{1,2} ([A-Za-z]{3})\b)/g,
+    read: ([day, name, nextName = ''], options) =>
+      readNamed(undefined, parseMonthName(nextName, ['en']) ? name : '', day, options),
+  },
+  {
+    // 04-Mar-26, 04MAR26, 4 Mar '26
+    pattern: compilePattern(START, DAY, '([-/. ]?) ?', MONTH_NAME, String.raw`[.,]?(?:\2| ?')(\d\d)`, END),
     read: ([day, , name, year], options) => readNamed(year, name, day, options),
   },
   {

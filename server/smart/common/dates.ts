@@ -28,6 +28,7 @@ export interface TimeToken {
 const TIME =
   /(?:(上午|下午|晚上|午前|午後|오전|오후) ?)?(?:(?<![\d:+])|(?<=[-/.]\d\d|[-/.]\d{4}))(\d{1,2})(?:(?::|h|[時时点시] ?)(\d\d)(?:[:分분] ?(\d\d)|[分분])?(?!\d)|(?:\.(\d\d))?(?= ?[ap]\.?m\b))(?: ?([ap])\.?m\b)?/gi;
 const AFTERNOON_MARKER = /^(?:p|下午|晚上|午後|오후)$/i;
+const MONTH_FIRST_REGIONS = 'US PR GU VI AS MP UM MH PH CA CN JP KR TW'.split(' ');
 const NOON = '12:00:00';
 
 /** Finds the dates of a normalized text, from left to right. */
@@ -87,10 +88,13 @@ export function inferDateOrder(tokens: Iterable<DateToken>): DateOrder | null {
 
 /** Returns the order of the locale's numeric dates: year-first for ja-JP, month-first for en-US. */
 export function getLocaleFieldOrder(locale: string): DateFieldOrder {
-  const parts = new Intl.DateTimeFormat(parseLocale(locale).baseName.replace(/-[A-Z][a-z]{3}\b/, '')).formatToParts(0);
+  const { language, region = 'US' } = parseLocale(locale);
+  const parts = new Intl.DateTimeFormat(`${language}-${region}`).formatToParts(0);
   const firstField = parts.find(({ type }) => type === 'year' || type === 'month' || type === 'day')?.type;
   if (firstField === 'year') return 'yearFirst';
-  return firstField === 'month' ? 'monthFirst' : 'dayFirst';
+  // Intl falls back to US English for a region that has no English data, such as en-EG.
+  const isFallback = language === 'en' && !MONTH_FIRST_REGIONS.includes(region);
+  return firstField === 'month' && !isFallback ? 'monthFirst' : 'dayFirst';
 }
 
 /** Returns whether the locale writes the day before or after the month when the year is last or missing. */

@@ -40,16 +40,18 @@ export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
+function removeAccentsAndCase(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036fßæœøłđıς]/g, (character) => BASE_LETTERS[character] ?? '');
+}
+
 /** Returns the words and digit runs of `text` in lower case, without accents, joined by single spaces. */
 export function foldText(text: string): string {
-  if (!NON_ASCII.test(text)) return text.toLowerCase().match(ASCII_WORD)?.join(' ') ?? '';
-  const unaccentedText = normalizeText(text)
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC')
-    .replace(/[ßæœøłđıς]/g, (letter) => BASE_LETTERS[letter] ?? letter);
-  return unaccentedText.match(WORD)?.join(' ') ?? '';
+  const plainText = NON_ASCII.test(text) ? removeAccentsAndCase(text) : text.toLowerCase();
+  const words = NON_ASCII.test(plainText) ? normalizeText(plainText).match(WORD) : plainText.match(ASCII_WORD);
+  return words?.join(' ') ?? '';
 }
 
 export function listKeywords(vocabulary: Vocabulary): string[] {
@@ -60,7 +62,7 @@ export function listKeywords(vocabulary: Vocabulary): string[] {
 }
 
 /** Keywords with the same boundaries share one alternation, which the regular expression engine factors by prefix. */
-function compileKeywordPatterns(keywords: readonly string[]): RegExp[] {
+export function compileKeywordPatterns(keywords: readonly string[]): RegExp[] {
   const keywordsByTemplate = new Map<string, string[]>();
   for (const keyword of keywords) {
     const isUnspaced = UNSPACED_CHARACTER.test(keyword);

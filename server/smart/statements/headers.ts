@@ -58,7 +58,7 @@ export const hasCurrencyLabel = createKeywordMatcher(CURRENCY_LABELS);
 
 function findNumberRole(label: string): NumberColumnRole | null {
   if (hasBalanceWord(label)) return 'balance';
-  if (hasAuxiliaryWord(label)) return 'auxiliary';
+  if (hasAuxiliaryWord(label) && !(hasBilledWord(label) && hasAmountWord(label))) return 'auxiliary';
   const isDebit = hasDebitWord(label);
   const isCredit = hasCreditWord(label) || CREDIT_HEADER_SUFFIX.test(label);
   if (isDebit !== isCredit) return isDebit ? 'debit' : 'credit';

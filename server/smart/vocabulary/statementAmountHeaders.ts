@@ -2,11 +2,11 @@ import type { Vocabulary } from '../common/text';
 
 export const AMOUNT_HEADERS: Vocabulary = {
   en: '*amount*, amt, value, sum, total, gross, net, cost',
-  de: '*betrag*, umsatz',
-  fr: 'montant*, somme',
-  es: 'importe, monto, valor, cantidad',
-  it: 'importo, ammontare',
-  pt: 'montante, quantia, import',
+  de: '*betrag*, umsatz, brutto, netto, summe',
+  fr: 'montant*, somme, brut',
+  es: 'importe, monto, valor, cantidad, bruto, neto',
+  it: 'importo, ammontare, lordo',
+  pt: 'montante, quantia, líquido, import',
   nl: '*bedrag',
   nordic: '*belopp, *beløb, *beløp, määrä, summa, upphæð',
   slavic: 'kwota, částka, objem, suma, čiastka, iznos, znesek, сумма, сума, износ',
@@ -26,7 +26,7 @@ export const DEBIT_HEADERS: Vocabulary = {
   nordic: 'uttag, ut, hævet, hævning, udbetaling, uttak, otto, veloitus',
   slavic: 'obciążeni*, wydatki, wypłat*, výdaj*, isplata, duguje, breme, расход*, списани*, дебет, дебит, витрати',
   other: 'terhelés, borç, χρέωση, keluar, ghi nợ, nợ, rút, ถอน, *חובה, *مدين, *سحب',
-  cjk: '支出, 借, 出金, 引出, 引き出, 支払, 払戻, 提款, 支取, 转出, 출금, 찾으신, 지출, 지급',
+  cjk: '支出, 借, 出金, 引出, 引き出, 支払, 払戻, 提款, 提出, 支取, 转出, 출금, 찾으신, 지출, 지급',
 };
 
 /** Money out on a bank statement, but as often a word of a plain amount column ("Payment amount"). */
@@ -55,6 +55,7 @@ export const BALANCE_HEADERS: Vocabulary = {
   en: '*balance*, bal, running total',
   european:
     '*saldo*, kontostand, solde, sold, disponible, behållning, staða, egyenleg, bakiye, υπόλοιπο, likutis, jääk',
+  de: 'guthaben',
   slavic: 'zůstatek, zostatok, stanje, остаток, баланс, залишок, салдо',
   other: 'baki, số dư, คงเหลือ, *יתרה, *رصيد',
   cjk: '余额, 餘額, 結餘, 结余, 残高, 現在高, 貸付 高, 잔액, 잔고',
@@ -76,7 +77,7 @@ export const AUXILIARY_NUMBER_HEADERS: Vocabulary = {
 
 /** Marks the amount that changed the account's balance, where a table has several. */
 export const BILLED_HEADERS: Vocabulary = {
-  en: 'net, billing, billed, settled, settlement, account currency, after fees, incl fees, including fees',
+  en: 'net, billing, billed, settled, settlement, account currency, card currency, after fees, incl, including',
   european: 'netto, neto, líquido, kontowährung, rachunku, účtu, счета, платежа, карты, картки, חיוב',
   cjk: '入账, 入帳, 记账, 清算, 结算, 人民币, 实付, 請求, 청구',
 };

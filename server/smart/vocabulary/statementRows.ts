@@ -15,6 +15,7 @@ export const BALANCE_PHRASES: Vocabulary = {
   it: 'saldo iniziale, saldo contabile, saldo precedente',
   nl: 'beginsaldo, eindsaldo, vorig saldo, nieuw saldo, oud saldo',
   nordic: 'ingående saldo, utgående saldo, inngående saldo, alkusaldo, loppusaldo',
+  baltic: 'algsaldo, lõppsaldo, sākuma atlikums, beigu atlikums, likutis pradžiai, likutis pabaigai',
   slavic:
     'saldo początkowe, saldo końcowe, počáteční zůstatek, konečný zůstatek, входящий остаток, исходящий остаток, остаток на',
   other: 'sold initial, sold final, saldo awal, saldo akhir, số dư, ยอดยกมา, الرصيد, رصيد',
@@ -23,6 +24,7 @@ export const BALANCE_PHRASES: Vocabulary = {
 
 /** These report a balance only as the whole description, because a merchant's name can begin with one. */
 export const BALANCE_WORDS: Vocabulary = {
+  turnover: 'turnover, käive, apgrozījums, apyvarta, grand total, page total',
   all: 'balance, b/f, c/f, saldo, solde, übertrag, devir, subtotal, totals, summe, 余额, 残高, 合计, 合計, 小計, 합계',
 };
 

@@ -7,6 +7,11 @@ import { createSkippedRow, mergeTables, type Statement, type Table } from '../st
 
 import { realignRows } from './realignRows';
 
+interface Sections {
+  titleRows: string[][];
+  tables: Table[];
+}
+
 const findDatePart = createKeywordClassifier(DATE_PART_HEADERS);
 
 function hasOnlyLabels(cells: readonly string[], { parseDate, parseAmount }: CellParser): boolean {
@@ -19,22 +24,6 @@ function isKnownHeader(cells: readonly string[], parser: CellParser): boolean {
   const hasAmount = meanings.some((meaning) => isAmountHeader(meaning) || meaning.numberRole === 'balance');
   const hasDescriptions = countWhere(meanings, isDescriptionHeader) >= 2 && countWhere(cells, Boolean) >= 4;
   return hasAmount && (hasDescriptions || meanings.some(({ isDate }) => isDate));
-}
-
-/** For a file without a known header: the index of the first row that is about as wide as the typical transaction. */
-function findFirstDataIndex(rows: readonly string[][], parser: CellParser): number {
-  const dataRows = rows.filter((cells) => hasDateAndAmount(cells, parser));
-  const medianWidth =
-    dataRows.map((cells) => countWhere(cells, Boolean)).sort((a, b) => a - b)[dataRows.length >> 1] ?? 0;
-  const middleIndex = rows.indexOf(dataRows[dataRows.length >> 1] ?? []);
-  const headerIndex = rows
-    .slice(0, Math.max(0, middleIndex))
-    .findIndex((cells) => countWhere(cells, Boolean) >= medianWidth && hasOnlyLabels(cells, parser));
-  const dataIndex = rows.findIndex(
-    (cells, index) =>
-      index > headerIndex && countWhere(cells, Boolean) > medianWidth / 2 && hasDateAndAmount(cells, parser)
-  );
-  return dataIndex < 0 ? rows.length : dataIndex;
 }
 
 /** Replaces separate year, month and day columns with one date column. */
@@ -53,7 +42,7 @@ function joinDateParts(table: Table): Table {
   };
 }
 
-function splitAtHeaders(rows: readonly string[][], parser: CellParser): { titleRows: string[][]; tables: Table[] } {
+function splitAtHeaders(rows: readonly string[][], parser: CellParser): Sections {
   const titleRows: string[][] = [];
   const tables: Table[] = [];
   for (const cells of rows) {
@@ -65,17 +54,25 @@ function splitAtHeaders(rows: readonly string[][], parser: CellParser): { titleR
   return { titleRows, tables: mergeTables(tables) };
 }
 
-function splitAtFirstDataRow(
-  rows: readonly string[][],
-  parser: CellParser
-): { titleRows: string[][]; tables: Table[] } {
-  const dataIndex = findFirstDataIndex(rows, parser);
-  const previousRow = rows[dataIndex - 1] ?? [];
-  const isHeader =
-    hasOnlyLabels(previousRow, parser) && previousRow.length >= countWhere(rows[dataIndex] ?? [], Boolean);
+/** For a file without a known header: the table is the rows that have the shape of the middle transaction. */
+function splitByRowShape(rows: readonly string[][], parser: CellParser): Sections {
+  const dataRows = rows.filter((cells) => hasDateAndAmount(cells, parser));
+  const typicalRow = dataRows[Math.floor(dataRows.length / 2)];
+  if (!typicalRow) return { titleRows: [], tables: [] };
+
+  const dateIndex = typicalRow.findIndex((cell) => parser.parseDate(cell) && !parser.parseAmount(cell));
+  const hasTypicalShape = (cells: readonly string[]): boolean =>
+    cells.length > typicalRow.length / 2 && (dateIndex < 0 || parser.parseDate(cells[dateIndex] ?? '') !== null);
+  const isHeader = (cells: readonly string[]): boolean =>
+    hasOnlyLabels(cells, parser) && countWhere(cells, Boolean) >= countWhere(typicalRow, Boolean);
+
+  const headerIndex = rows.slice(0, rows.indexOf(typicalRow)).findIndex(isHeader);
+  const startIndex = headerIndex >= 0 ? headerIndex + 1 : rows.indexOf(dataRows.find(hasTypicalShape) ?? typicalRow);
+  // A short last row with a date and a number is the closing balance.
+  const endIndex = hasTypicalShape(rows.at(-1) ?? []) ? rows.length : rows.length - 1;
   return {
-    titleRows: rows.slice(0, isHeader ? dataIndex - 1 : dataIndex),
-    tables: [{ header: isHeader ? previousRow : [], rows: rows.slice(dataIndex).map((cells) => ({ cells })) }],
+    titleRows: [...rows.slice(0, headerIndex >= 0 ? headerIndex : startIndex), ...rows.slice(endIndex)],
+    tables: [{ header: rows[headerIndex] ?? [], rows: rows.slice(startIndex, endIndex).map((cells) => ({ cells })) }],
   };
 }
 
@@ -86,7 +83,7 @@ export function findCsvTables(rows: readonly string[][], parser: CellParser): St
   const hasLabelledRows = sections.tables.some(
     ({ header, rows: tableRows }) => header.map(interpretHeader).some(isAmountHeader) && tableRows.length > 0
   );
-  const { titleRows, tables } = hasLabelledRows ? sections : splitAtFirstDataRow(rows, parser);
+  const { titleRows, tables } = hasLabelledRows ? sections : splitByRowShape(rows, parser);
   return {
     tables: tables.map((table) => joinDateParts(realignRows(table, parser))),
     contextLines: titleRows.map((cells) => cells.join(' ')),

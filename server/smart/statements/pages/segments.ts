@@ -1,11 +1,34 @@
 import { findColumn, readHeader, type PageColumn } from './pageColumns';
-import type { PageLine } from './pageLine';
+import { hasCell, type PageLine } from './pageLine';
 import { createSectionTracker } from './sections';
 
 /** The lines from one header to the next. The first segment, above all headers, has no columns. */
 interface Segment {
   columns: PageColumn[];
   lines: PageLine[];
+}
+
+const MIN_LEADING_ROW_COUNT = 4;
+
+/** Gives the first header's columns to the rows above it, as on a first page whose own header was not recognized. */
+function labelLeadingRows(segments: Segment[]): Segment[] {
+  const [{ lines = [] } = {}, { columns = [] } = {}] = segments;
+  const rows = lines.filter((line) => {
+    const [cell] = line.cells;
+    return (
+      cell?.kind === 'date' &&
+      findColumn(columns, cell)?.kind === 'date' &&
+      hasCell(line, 'text') &&
+      hasCell(line, 'amount')
+    );
+  });
+  if (rows.length < MIN_LEADING_ROW_COUNT) return segments;
+  const startIndex = lines.findIndex((line) => line === rows[0]);
+  return [
+    { columns: [], lines: lines.slice(0, startIndex) },
+    { columns, lines: lines.slice(startIndex) },
+    ...segments.slice(1),
+  ];
 }
 
 /** Splits at each table header. `excludedLines` are those of sections such as "Daily balances". */
@@ -27,7 +50,7 @@ export function splitIntoSegments(lines: readonly PageLine[]): { segments: Segme
     if (section === 'excluded') excludedLines.push(line);
     else segments.at(-1)?.lines.push({ ...line, sectionType: section === 'mixed' ? undefined : section });
   }
-  return { segments, excludedLines };
+  return { segments: labelLeadingRows(segments), excludedLines };
 }
 
 /** Splits a table that is printed in side-by-side panels, as lists of checks are, into one segment for each panel. */

@@ -1,84 +1,28 @@
 import type { DraftWarning, SkippedRow, SkipReason } from '@/core/api/smart';
 import { MAX_AMOUNT_MINOR } from '@/core/money/amount';
-import type { EntryType } from '@/core/records/fields';
 
-import type { CurrencyMatch } from '../../common/currencies';
-import { findTimes } from '../../common/dates';
 import { createKeywordMatcher } from '../../common/text';
 import { DECLINED_STATUSES } from '../../vocabulary/statementRows';
-import { isEmptyCell, isZeroAmount, type AmountCell, type CellParser, type DateCell } from '../cells';
+import type { DateCell } from '../cells';
 import type { ColumnMapping } from '../columns/mapColumns';
-import type { Column } from '../columns/profileColumns';
 import { hasTotalWord, isBalanceDescription } from '../descriptions';
 import { createSkippedRow, type TableRow } from '../statement';
 
-import type { NumberFormat } from './numberFormat';
+import {
+  getCell,
+  readAmounts,
+  readBalance,
+  readDate,
+  readDescriptions,
+  type RowAmount,
+  type RowContext,
+} from './rowFields';
 import type { BalanceRow, Transaction } from './transaction';
-
-export interface RowContext {
-  mapping: ColumnMapping;
-  parser: CellParser;
-  numberFormat: NumberFormat;
-  defaultCurrency: CurrencyMatch;
-}
-
-interface RowAmount {
-  amount: AmountCell;
-  currency: CurrencyMatch;
-  columnType: EntryType | null;
-}
 
 const MAX_DESCRIPTION_COLUMN_COUNT = 6;
 const MAX_DESCRIPTION_LENGTH = 500;
 
 const hasDeclinedWord = createKeywordMatcher(DECLINED_STATUSES);
-
-function getCell({ cells }: TableRow, column: { index: number } | undefined): string {
-  return (column && cells[column.index]) ?? '';
-}
-
-function readDate(row: TableRow, { mapping, parser }: RowContext): DateCell | null {
-  for (const column of mapping.dates) {
-    const date = parser.parseDate(getCell(row, column));
-    if (date)
-      return date.time || !mapping.time
-        ? date
-        : { ...date, time: findTimes(getCell(row, mapping.time))[0]?.time ?? null };
-  }
-  return null;
-}
-
-/** Returns two amounts for a row that has both a debit and a credit. */
-function readAmounts(row: TableRow, context: RowContext): RowAmount[] {
-  const { mapping, parser } = context;
-  const amounts = mapping.amounts.sources.flatMap(({ column, type }) => {
-    const amount = parser.parseAmount(getCell(row, column));
-    return amount ? { amount, currency: readCurrency(row, column, amount, context), columnType: type } : [];
-  });
-  const nonZeroAmounts = amounts.filter(({ amount }) => !isZeroAmount(amount));
-  if (nonZeroAmounts.length > 0) return nonZeroAmounts;
-  const fee = parser.parseAmount(getCell(row, mapping.fee));
-  return amounts.slice(0, 1).map((zero) => (fee ? { ...zero, amount: { ...fee, markerType: 'expense' } } : zero));
-}
-
-function readCurrency(row: TableRow, column: Column, amount: AmountCell, context: RowContext): CurrencyMatch {
-  const columnCurrency = context.parser.parseCurrency(getCell(row, context.mapping.currency));
-  return column.headerCurrency ?? columnCurrency ?? amount.currency ?? context.defaultCurrency;
-}
-
-function readBalance(row: TableRow, currency: CurrencyMatch, context: RowContext): number | null {
-  const balance = context.parser.parseAmount(getCell(row, context.mapping.amounts.balance));
-  if (!balance) return null;
-  const balanceMinor = context.numberFormat.toMinor(balance, currency.currency);
-  return balance.sign === '-' || balance.markerType === 'expense' ? -balanceMinor : balanceMinor;
-}
-
-function readDescriptions(row: TableRow, { descriptions }: ColumnMapping, excludedRole?: 'payer' | 'payee'): string[] {
-  return descriptions
-    .filter(({ textRole }) => textRole !== excludedRole)
-    .map((column) => getCell(row, column))
-    .filter((cell) => !isEmptyCell(cell));
-}
 
 function readTransaction(
   row: TableRow,
