@@ -1,0 +1,5 @@
+import { parseInput } from '../parseInput';
+
+import { startWorker } from './startWorker';
+
+startWorker(parseInput);
