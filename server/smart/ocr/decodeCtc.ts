@@ -8,12 +8,17 @@ export interface RecognizedLine {
 
 const BLANK_INDEX = 0;
 
+/** By the kind of character after the space. */
+const MIN_SPACE_PROBABILITIES = { letter: 0.02, narrowLetter: 0.25, other: 0.12 };
+
 /**
  * The model was trained mostly on Chinese, so between two words the blank usually outscores the space. The
- * probability of the space is still far higher there than inside a word, and lowest before a capital.
+ * probability of the space is still far higher there than inside a word.
  */
 function isWordBoundary(spaceProbability: number, nextCharacter: string): boolean {
-  return spaceProbability >= (/\p{Lu}/u.test(nextCharacter) ? 0.02 : 0.12);
+  // In a monospaced font, the margin of a narrow letter resembles a space.
+  if (/[il]/.test(nextCharacter)) return spaceProbability >= MIN_SPACE_PROBABILITIES.narrowLetter;
+  return spaceProbability >= MIN_SPACE_PROBABILITIES[/[a-z]/i.test(nextCharacter) ? 'letter' : 'other'];
 }
 
 function findMaxIndex(values: Float32Array): number {
@@ -28,6 +33,11 @@ function findMaxIndex(values: Float32Array): number {
     }
   }
   return maxIndex;
+}
+
+/** Excludes the blank and the space, which compete with a character for its position but not for its identity. */
+function sumCharacterProbabilities(step: Float32Array): number {
+  return 1 - (step[BLANK_INDEX] ?? 0) - (step.at(-1) ?? 0);
 }
 
 /** Greedy CTC decoding of `probabilities`, a row-major matrix with one row per time step and one column per class. */
@@ -49,7 +59,8 @@ export function decodeCtc(probabilities: Float32Array, alphabet: string[]): Reco
       text += isWordBoundary(spaceProbability, character) ? ` ${character}` : character;
       const probability = step[index] ?? 0;
       scores.push(probability);
-      if (/\d/.test(character)) digitConfidence = Math.min(digitConfidence, probability);
+      if (/\d/.test(character))
+        digitConfidence = Math.min(digitConfidence, probability / sumCharacterProbabilities(step));
       spaceProbability = 0;
     }
     previousIndex = index;

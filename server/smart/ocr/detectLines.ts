@@ -1,7 +1,7 @@
-import type { Image, Point } from 'paddleocr';
+import type { Image } from 'paddleocr';
 
 import type { OcrEngine } from './engine';
-import { toLineRegion, type LineRegion } from './geometry';
+import { toLineRegion, type LineRegion, type Point } from './geometry';
 import { resizeToRgb } from './grayImage';
 
 /** Both sides of the detector's input must be multiples of this length. */

@@ -1,4 +1,7 @@
-import type { Point } from 'paddleocr';
+export interface Point {
+  x: number;
+  y: number;
+}
 
 /** Four corners, clockwise from the top left. */
 export type Quad = [Point, Point, Point, Point];

@@ -28,7 +28,7 @@ function scaleLength(length: number, scale: number): number {
 export async function decodeImage(file: Uint8Array): Promise<Image> {
   const source = sharp(file, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
   const metadata = await source.metadata().catch(() => {
-    throw new InputError('unsupported_file', 'file is not an image in a supported format');
+    throw new InputError('corrupt_file', 'the image header cannot be decoded');
   });
   const { width, height } = metadata.autoOrient;
   if (width * height > SMART_LIMITS.maxPixelCount) {

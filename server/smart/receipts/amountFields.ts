@@ -98,7 +98,16 @@ function readLineFields(line: ReceiptLine, lineIndex: number, notation: AmountNo
     rowAmountsMinor.push(amount.amountMinor);
     const isNegative =
       NEGATIVE_PREFIX.test(line.text.slice(0, token.start)) || NEGATIVE_SUFFIX.test(line.text.slice(token.end));
-    fields.push({ ...amount, role, isNegative, rowAmountsMinor, lineIndex, textIndex: token.start });
+    // In a "Total" row that ends with a smaller amount, the last column is the tax.
+    const isTaxColumn = isTotalRole(role) && amount.amountMinor < Math.max(...rowAmountsMinor);
+    fields.push({
+      ...amount,
+      role: isTaxColumn ? 'tax' : role,
+      isNegative,
+      rowAmountsMinor,
+      lineIndex,
+      textIndex: token.start,
+    });
   }
   return fields;
 }

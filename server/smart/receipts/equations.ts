@@ -62,26 +62,29 @@ function matchAdjustments(result: AmountField, preceding: AmountField[]): Equati
 
 /** Subtracts `change` from the payment above it. If either label is illegible, the result must be printed too. */
 function matchChange(change: AmountField, preceding: AmountField[]): Equation[] {
-  const payment = preceding.slice(-3).findLast(({ role, amountMinor }) => isPaymentRole(role) && amountMinor > 0);
-  const tendered = payment ?? preceding.at(-1);
-  if (!tendered || (!payment && tendered.role !== null)) return [];
-  if (change.role !== 'change' && change.role !== 'amount' && change.role !== null) return [];
+  const isChangeLabelled = change.role === 'change';
+  if (!isChangeLabelled && (change.rowAmountsMinor.length > 1 || (change.role ?? 'amount') !== 'amount')) return [];
+  const payment = preceding
+    .slice(isChangeLabelled ? -3 : -1)
+    .findLast(({ role, amountMinor }) => isPaymentRole(role) && amountMinor > 0);
+  const tendered = payment ?? preceding.slice(-1).find(({ role }) => role === null);
+  if (!tendered) return [];
 
   const resultMinor = tendered.amountMinor - change.amountMinor;
-  const isLabelled = payment !== undefined && change.role === 'change';
-  const isPrinted = preceding.slice(-4).some((field) => isSummary(field) && field.amountMinor === resultMinor);
-  if (resultMinor <= 0 || !(isPrinted || (isLabelled && change.amountMinor > 0))) return [];
+  const isLabelled = payment !== undefined && isChangeLabelled && change.amountMinor > 0;
+  const isPrinted = preceding
+    .slice(-4)
+    .some((field) => field.amountMinor === resultMinor && (payment ? isSummary(field) : isTotalRole(field.role)));
+  if (resultMinor <= 0 || !(isPrinted || isLabelled)) return [];
   return [{ kind: 'change', resultMinor, operandsMinor: [tendered.amountMinor] }];
 }
 
 /** Adds the net amount and the tax in a row of a tax table, which may also print their sum. */
-function matchTaxRow({ rowAmountsMinor, role }: AmountField): Equation[] {
+function matchTaxRow({ rowAmountsMinor }: AmountField): Equation[] {
   const [largest = 0, second = 0, third] = rowAmountsMinor.toSorted((a, b) => b - a);
   if (second === 0 || second === largest) return [];
-  if (third === undefined) {
-    return [{ kind: 'taxRow', resultMinor: largest + second, operandsMinor: isTotalRole(role) ? [second] : [] }];
-  }
-  return second + third === largest ? [{ kind: 'taxRow', resultMinor: largest, operandsMinor: [third] }] : [];
+  if (third !== undefined && second + third !== largest) return [];
+  return [{ kind: 'taxRow', resultMinor: second + (third ?? largest), operandsMinor: [] }];
 }
 
 export function findEquations(fields: AmountField[]): Equation[] {

@@ -1,3 +1,5 @@
+import { isCurrencyCode } from '@/core/money/currency';
+
 import { findDates } from '../common/dates';
 import { createKeywordMatcher, listKeywords } from '../common/text';
 import type { TextBox } from '../documents/positionedText';
@@ -19,6 +21,8 @@ const SELLER_PREFIX = new RegExp(`^\\W*(?:${listKeywords(SELLER_PREFIXES).join('
 /** A registration number or a branch number after the name. */
 const TRAILING_NUMBER = /\s*(?:\([^)]*\d{4}.*|#\s?\d+|\b\d{5,}.*)$/;
 
+const ITEM_WITH_PRICE = /\p{L}{3}.*(?<![\d.,])\d+[.,]\d\d(?![\d.,])/u;
+
 const hasCompanyKeyword = createKeywordMatcher(COMPANY_KEYWORDS);
 const hasNonMerchantKeyword = createKeywordMatcher(NON_MERCHANT_KEYWORDS);
 const hasBuyerKeyword = createKeywordMatcher(BUYER_KEYWORDS);
@@ -27,7 +31,8 @@ function isPossibleName(text: string): boolean {
   const letterCount = text.match(/\p{L}/gu)?.length ?? 0;
   const isAddressOrAmount = /^\d{2,}\s|\d[.,]\d\d|[:@]/.test(text);
   const isOnlyLegalForm = text.includes(' ') && text.split(' ').every(hasCompanyKeyword);
-  if (letterCount < Math.max(2, MIN_LETTER_RATIO * text.length) || isAddressOrAmount || isOnlyLegalForm) return false;
+  if (letterCount < Math.max(2, MIN_LETTER_RATIO * text.length) || isAddressOrAmount) return false;
+  if (isOnlyLegalForm || isCurrencyCode(text)) return false;
   return hasCompanyKeyword(text) || (!hasNonMerchantKeyword(text) && findDates(text).length === 0);
 }
 
@@ -70,6 +75,7 @@ function findProminentName(lines: ReceiptLine[]): string | undefined {
 
 /** Returns the merchant's name, or an empty string if no line can be one. */
 export function findMerchant(lines: ReceiptLine[]): string {
-  const header = lines.slice(0, HEADER_LINE_COUNT);
+  const firstItemIndex = lines.findIndex(({ text }) => ITEM_WITH_PRICE.test(text));
+  const header = lines.slice(0, Math.min(HEADER_LINE_COUNT, firstItemIndex < 0 ? Infinity : firstItemIndex));
   return findIntroducedName(header) ?? findProminentName(header) ?? findIntroducedName(lines) ?? '';
 }

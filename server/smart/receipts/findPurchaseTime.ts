@@ -38,9 +38,13 @@ const MIXED_ORDER_CURRENCIES = ['CAD', 'PHP'];
 /** An earlier date is a code that resembles a date. */
 const EARLIEST_DAY = '2000-01-01';
 
+/** A date of this length, such as 25-01-11, can be a code, so it proves no order. */
+const SHORT_DATE_LENGTH = 8;
+
 const LABEL_SCORES = { issued: 4, generic: 2, unrelated: -3 };
 const YEAR_SCORE = 4;
 const TIME_SCORE = 2;
+const GUESSED_ORDER_SCORE = -2;
 const REPETITION_SCORE = 1.5;
 const MIN_SCORE_MARGIN = 1;
 const MIN_CONFIDENCE = 0.8;
@@ -50,7 +54,7 @@ const findDateLabel = createKeywordClassifier(DATE_LABEL_KEYWORDS);
 /** The shop's country sets the order, and the currency identifies the country better than the device's locale does. */
 function getDateConvention(tokens: DateToken[], currency: string, locale: string): DateConvention {
   if (YEAR_FIRST_CURRENCIES.includes(currency)) return { order: 'yearFirst', isGuess: false };
-  const provenOrder = inferDateOrder(tokens);
+  const provenOrder = inferDateOrder(tokens.filter(({ start, end }) => end - start > SHORT_DATE_LENGTH));
   if (provenOrder) return { order: provenOrder, isGuess: false };
   if (MIXED_ORDER_CURRENCIES.includes(currency)) return { order: 'monthFirst', isGuess: true };
   if (currency !== 'USD') return { order: 'dayFirst', isGuess: false };
@@ -92,13 +96,14 @@ function findCandidates(lines: ReceiptLine[], currency: string, { locale, now }:
     if (!resolved) return [];
     const cell = getCellAt(line, token.start);
     const time = findTimes(line.text)[0]?.time;
-    const heading = time ? '' : getColumnText(lines[lineIndex - 1], cell);
+    const textAbove = getColumnText(lines[lineIndex - 1], cell);
+    const heading = time || /\d/.test(textAbove) ? '' : textAbove;
     const label = (findDateLabel(labelText) ?? findDateLabel(heading))?.label;
     const hasYear = Object.values(token.readings).some((parts) => parts?.year);
     const score =
       (label ? LABEL_SCORES[label] : 0) + (hasYear ? YEAR_SCORE : 0) + (time ? TIME_SCORE : 0) + cell.confidence;
     const isGuess = resolved.isGuess || !hasYear || label === 'unrelated' || cell.confidence < MIN_CONFIDENCE;
-    return { day: resolved.day, time, lineIndex, score, isGuess };
+    return { day: resolved.day, time, lineIndex, score: score + (resolved.isGuess ? GUESSED_ORDER_SCORE : 0), isGuess };
   });
 }
 

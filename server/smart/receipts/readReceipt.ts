@@ -14,6 +14,7 @@ import { findTotal, type ReceiptTotal } from './findTotal';
 import { toReceiptLines, type ReceiptLine } from './receiptLines';
 import { removeTipSuggestions } from './tipSuggestions';
 
+const NAME_LINE_COUNT = 3;
 const TITLE_LINE_COUNT = 12;
 
 /** Of a longer invoice, only the start and the end are read: they hold the header and the totals. */
@@ -32,8 +33,11 @@ function isRefund(lines: ReceiptLine[], total: ReceiptTotal): boolean {
   return hasRefundTitle || (total.isNegative && findRefundKeyword(joinText(lines)) !== null);
 }
 
-function getItemText(lines: ReceiptLine[], fields: AmountField[]): string {
-  return joinText(fields.filter(({ role }) => role === null).flatMap(({ lineIndex }) => lines[lineIndex] ?? []));
+/** Returns the shop's name and the items. The address and the footer have misleading words, such as "shopping". */
+function getCategoryText(lines: ReceiptLine[], fields: AmountField[]): string {
+  const nameLines = lines.slice(0, NAME_LINE_COUNT).filter(({ text }) => !/\d/.test(text));
+  const itemLines = fields.filter(({ role }) => role === null).flatMap(({ lineIndex }) => lines[lineIndex] ?? []);
+  return joinText([...nameLines, ...itemLines]);
 }
 
 /** Builds the draft of one receipt or invoice. Throws InputError if `pages` do not show one. */
@@ -65,7 +69,7 @@ export function readReceipt(pages: TextPage[], options: ParseOptions): ParsedDra
     occurredAt: purchaseTime?.occurredAt ?? options.now,
     merchant: findMerchant(lines),
     warnings,
-    context: getItemText(lines, fields),
+    context: getCategoryText(lines, fields),
   });
   const expenseCategoryKey = draft.categoryKey ?? findReceiptCategory(joinText(lines))?.label ?? null;
   return { ...draft, categoryKey: type === 'income' ? 'refunds' : expenseCategoryKey, isTransfer: false };

@@ -40,7 +40,11 @@ function mergeIntoCells(boxes: TextBox[]): TextBox[] {
 }
 
 function normalizeCell(cell: TextBox): TextBox {
-  const text = collapseWhitespace(normalizeText(cell.text)).slice(0, MAX_CELL_LENGTH);
+  const text = collapseWhitespace(normalizeText(cell.text))
+    .slice(0, MAX_CELL_LENGTH)
+    // The date and time patterns expect the usual spacing in "May 3 , 2026" and "Time:8:03".
+    .replaceAll(' , ', ', ')
+    .replace(/(?<=\p{L} ?):(?=\d)/gu, ': ');
   return { ...cell, text: isFromOcr(cell) ? repairOcrText(text) : text };
 }
 

@@ -16,16 +16,21 @@ function repairDates(text: string): string {
     text
       .replace(/[′`"]/g, "'")
       // 1O/O5/2O26
-      .replace(/(?<![a-z\d])[\dOoIl]{1,2}([-/.])[\dOoIl]{1,2}\1[\dOoIlSB]{2,4}(?![a-zA-Z])/g, replaceLookalikes)
+      .replace(/(?<![a-z\d])[\dOoIlB]{1,2}([-/.])[\dOoIlB]{1,2}\1[\dOoIlSB]{2,4}(?![a-zA-Z])/g, replaceLookalikes)
       // 14 : 05
       .replace(/(?<=\b\d\d?)(?: :|: | : )(?=[0-5]\d(?![\d.,/-]))/g, ':')
       // 10/05/20266:21
       .replace(/(?<=[-/., ]20\d\d|\d\/\d\d?\/(?!20\d\d?:)\d\d|'\d\d)(?=\d\d?:\d\d)/g, ' ')
+      // 10/0512026 and 10105/2026
+      .replace(/(?<![\d/])(\d\d?)\/(\d\d)[17 ]?(?=20[0-3]\d(?!\d))/g, '$1/$2/')
+      .replace(/(?<![\d/])([0-3]\d)[17]([0-3]\d)(?=\/20[0-3]\d)/g, '$1/$2')
+      // 471110/05/2026 and 10/05/20264711
+      .replace(/(?<=\d[:.]?)(?=[0-3]\d\/[0-3]\d\/20[0-3]\d)|(?<=\d[./]\d\d[./]20[0-3]\d)(?=[:.]?\d)/g, ' ')
       // 10. 05 .26 and 10,05.2026
       .replace(/(?<![\d.,])([0-3]\d) ?[.,] ?([01]\d) ?[.,] ?((?:20)?\d\d)(?![.,]?\d)/g, '$1.$2.$3')
       .replace(/(?<!\d)(\d\d?) ?([/-]) ?(\d\d?) ?\2 ?(?=\d\d)/g, '$1$2$3$2')
-      // Jul 16' 26, Jul16 26 8:15 and Jul162026
-      .replace(/(?<=[a-z]{3} ?\d\d?)(?:' | (?=\d\d \d\d?:\d\d))/gi, "'")
+      // Jul 16' 26, Jul1626 8:15 and Jul162026
+      .replace(/(?<=\b[a-z]{3} ?\d\d)(?:' |[ .]?(?=\d\d \d\d?:\d\d))/gi, "'")
       .replace(/(?<=\b[a-z]{3} ?\d\d)(?=20\d\d\b)/gi, ' ')
       // 6:21P
       .replace(/(?<=\d:\d\d ?[ap])\b(?!\.)/gi, 'm')
@@ -37,6 +42,8 @@ function repairAmounts(text: string): string {
     text
       // 12. 50
       .replace(/(?<=[\dO])(?: ([.,]) ?|([.,]) )(?=\d\d(?![\d:/%]|[.,]\d))/g, '$1$2')
+      // $12:50 and RM 12 50
+      .replace(/(?<=(?:\$|\bRM) ?\d+)[: -](?=\d\d$)/, '.')
       // 1O.5O
       .replace(/[\dO]+[.,](?:\d[OoCD]|[Oo][\dOo]|\d\d)(?![a-zA-Z]{2}|\d)/g, replaceLookalikes)
       // 1.234.50 and 1,234,50

@@ -9,14 +9,20 @@ function listPercentages(lines: ReceiptLine[]): string[] {
   return lines.flatMap(({ text }) => text.match(TIP_PERCENTAGE) ?? []);
 }
 
-/** Removes the table of suggested tips: adjacent lines below the total, each with a different percentage. */
+function hasPercentageHeadings(lines: ReceiptLine[], lineIndex: number, columnCount: number): boolean {
+  const linesAbove = lines.slice(Math.max(0, lineIndex - NEIGHBOR_LINE_COUNT), lineIndex);
+  return columnCount > 1 && linesAbove.some((line) => listPercentages([line]).length === columnCount);
+}
+
+/** Removes the table of suggested tips below the total, whose rows or columns each have a different percentage. */
 export function removeTipSuggestions(fields: AmountField[], lines: ReceiptLine[]): AmountField[] {
   const firstTotal = fields.find(({ role }) => isTotalRole(role) || isPaymentRole(role) || role === 'amount');
   if (!firstTotal) return fields;
 
-  return fields.filter(({ role, lineIndex }) => {
+  return fields.filter(({ role, lineIndex, rowAmountsMinor }) => {
     if (lineIndex <= firstTotal.lineIndex || role === 'tax' || role === 'discount') return true;
-    if (listPercentages(lines.slice(lineIndex, lineIndex + 1)).length === 0) return true;
+    const hasPercentage = listPercentages(lines.slice(lineIndex, lineIndex + 1)).length > 0;
+    if (!hasPercentage && !hasPercentageHeadings(lines, lineIndex, rowAmountsMinor.length)) return true;
     const neighbors = lines.slice(Math.max(0, lineIndex - NEIGHBOR_LINE_COUNT), lineIndex + NEIGHBOR_LINE_COUNT + 1);
     return new Set(listPercentages(neighbors)).size === 1;
   });

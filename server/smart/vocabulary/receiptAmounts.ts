@@ -48,7 +48,7 @@ export const AMOUNT_LABEL_KEYWORDS = {
     zh: '小计, 小 计',
   },
   beforeTax: {
-    en: 'excl*, ex, before, pre tax, taxable, untaxed, without',
+    en: 'excl*, exci, ex, before, pre tax, taxable, untaxed, without',
     es: 'base imponible, sin iva, neto',
     de: '*netto*, ohne, exkl',
     fr: 'ht, hors taxe*',
@@ -59,7 +59,7 @@ export const AMOUNT_LABEL_KEYWORDS = {
     zh: '不含税',
   },
   afterAdjustment: {
-    en: 'inc, incl, inclusive, including, with, after, rounded',
+    en: 'inc, incl, inci, inclusive, including, with, after, rounded',
     es: 'con iva, iva incluido',
     de: 'inkl, inklusive',
     it: 'iva inclusa',
@@ -67,7 +67,7 @@ export const AMOUNT_LABEL_KEYWORDS = {
     pt: 'com iva',
     ms: 'termasuk, selepas',
     ja: '税込',
-    zh: '含税',
+    zh: '含税, 价税',
   },
   tax: {
     en: '*tax, taxes, vat, *gst, hst, pst, qst, sst',

@@ -74,7 +74,7 @@ export const NON_MERCHANT_KEYWORDS: Vocabulary = {
   de: 'rechnung*, quittung, *beleg, kassenbon, danke, *strasse, *strabe, str, telefon, kunde*',
   fr: 'facture, reçu, merci, rue, siret, client',
   it: 'fattura, scontrino, documento, grazie, p iva',
-  nl: 'factuur*, kassabon, *adres, *straat, klant*',
+  nl: 'factuur*, *datum, kassabon, *adres, *straat, klant*',
   pt: 'fatura, cupom, rua, cnpj',
   ms: 'resit, invois, jalan, jln, taman, terima kasih',
   ja: '領収, 领收, 請求書, レシート',
@@ -135,6 +135,8 @@ export const RECEIPT_CATEGORY_KEYWORDS: Partial<Record<DefaultCategoryKey, Vocab
     ms: 'restoran, meja, nasi, ayam',
     zh: '桌号, 堂食',
   },
+  health: { en: 'rx, prescription', de: 'rezept, pzn', ms: 'farmasi, klinik' },
+  shopping: { en: 'stationery, bookstores, fitting room', de: 'möbel*, elektro*', ms: 'alat tulis, pakaian' },
   transport: {
     en: 'pump, unleaded, diesel, gallons',
     es: 'surtidor, gasóleo',
