@@ -1,4 +1,4 @@
-import { and, count, desc, eq, max } from 'drizzle-orm';
+import { and, count, desc, eq, max, sql } from 'drizzle-orm';
 
 import type { NoteSuggestion } from '@/core/entries';
 import type { EntryType } from '@/core/records/fields';
@@ -13,7 +13,10 @@ import { containsText } from './textSearch';
 const SAMPLE_SIZE = 2000;
 const SUGGESTION_COUNT = 4;
 
-/** Returns earlier notes that contain `text`, most frequent first, each with the category that it last had. */
+/**
+ * Returns earlier notes that contain `text`, each with the category that it last had.
+ * Notes that start with `text` come first, then the most frequent.
+ */
 export function listNoteSuggestions(
   db: QueryBuilder,
   ledgerId: string,
@@ -27,6 +30,7 @@ export function listNoteSuggestions(
     .orderBy(desc(entries.occurredAt))
     .limit(SAMPLE_SIZE)
     .as('latest_entries');
+  const startsWithText = sql`instr(lower(${latestEntries.note}), lower(${text})) = 1`;
   // In a query with max(), SQLite takes ungrouped columns from the row that has the maximum.
   const lastUsedAt = max(latestEntries.occurredAt);
   return db
@@ -34,6 +38,6 @@ export function listNoteSuggestions(
     .from(latestEntries)
     .where(and(eq(latestEntries.type, type), containsText(latestEntries.note, text)))
     .groupBy(latestEntries.note)
-    .orderBy(desc(count()), desc(lastUsedAt))
+    .orderBy(desc(startsWithText), desc(count()), desc(lastUsedAt))
     .limit(SUGGESTION_COUNT);
 }

@@ -42,6 +42,7 @@ export function CategoryPicker({ type, value, onChange, error, disabled }: Categ
       <Box row wrap gap="sm" role="radiogroup" aria-label={t('common.category')}>
         {visibleCategories.map(({ id, label, icon, color }) => (
           <Chip
+            grow
             key={id}
             label={label}
             icon={icon}
@@ -52,9 +53,16 @@ export function CategoryPicker({ type, value, onChange, error, disabled }: Categ
           />
         ))}
         {visibleCategories.length < categories.length && (
-          <Chip role="button" icon="chevron-down" label={t('categories.showAll')} onPress={() => setIsExpanded(true)} />
+          <Chip
+            grow
+            role="button"
+            icon="chevron-down"
+            label={t('categories.showAll')}
+            onPress={() => setIsExpanded(true)}
+          />
         )}
         <Chip
+          grow
           role="button"
           icon="add"
           label={t('categories.new')}

@@ -14,6 +14,8 @@ interface ChipProps {
   iconColor?: ColorToken;
   selected?: boolean;
   disabled?: boolean;
+  /** Shares the spare width of its row. */
+  grow?: boolean;
   /** "radio" for one of several choices, "button" for an action. */
   role?: 'radio' | 'button';
 }
@@ -25,6 +27,7 @@ export function Chip({
   iconColor = 'primary',
   selected = false,
   disabled,
+  grow,
   role = 'radio',
 }: ChipProps): ReactNode {
   return (
@@ -34,7 +37,7 @@ export function Chip({
       aria-checked={role === 'radio' ? selected : undefined}
       disabled={disabled}
       onPress={() => onPress()}
-      style={{ maxWidth: '100%' }}
+      style={{ maxWidth: '100%', flexGrow: grow ? 1 : 0 }}
     >
       <Box
         row
