@@ -20,6 +20,7 @@ const ROLE_RULES: [KeywordGroup[], AmountRole][] = [
   [['finalTotal'], 'finalTotal'],
   [['discount'], 'discount'],
   [['rounding'], 'rounding'],
+  [['total', 'surcharge'], 'amount'],
   [['surcharge'], 'surcharge'],
   [['tendered'], 'tendered'],
   [['payment'], 'payment'],

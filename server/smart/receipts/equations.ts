@@ -16,7 +16,8 @@ function isSummary({ role }: AmountField): boolean {
   return isTotalRole(role) || role === 'subtotal' || role === 'amount';
 }
 
-function canBeResult(field: AmountField): boolean {
+function canBeResult(field: AmountField, nextField: AmountField | undefined): boolean {
+  if (isPaymentRole(field.role) && nextField?.role === 'change' && nextField.amountMinor > 0) return false;
   return field.amountMinor > 0 && (field.role === null || isSummary(field) || isPaymentRole(field.role));
 }
 
@@ -90,7 +91,9 @@ function matchTaxRow({ rowAmountsMinor }: AmountField): Equation[] {
 export function findEquations(fields: AmountField[]): Equation[] {
   return fields.flatMap((field, index) => {
     const preceding = fields.slice(Math.max(0, index - MAX_ITEM_COUNT), index);
-    const totals = canBeResult(field) ? [...matchSum(field, preceding), ...matchAdjustments(field, preceding)] : [];
+    const totals = canBeResult(field, fields[index + 1])
+      ? [...matchSum(field, preceding), ...matchAdjustments(field, preceding)]
+      : [];
     return [...totals, ...matchChange(field, preceding), ...matchTaxRow(field)];
   });
 }

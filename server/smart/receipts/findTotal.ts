@@ -33,8 +33,13 @@ function isConfirmed(candidate: Candidate, allFields: AmountField[], expectedMin
 
   const confidentFields = labelledFields.filter(({ confidence }) => confidence >= MIN_UNCONFIRMED_CONFIDENCE);
   if (expectedMinor !== null && expectedMinor !== amountMinor) return confidentFields.length > 1;
+  const hasChange = allFields.some((field) => field.role === 'change' && field.amountMinor > 0);
   const isLargest = allFields.every(
-    (field) => field.amountMinor <= amountMinor || field.role === 'tendered' || field.role === 'change'
+    (field) =>
+      field.amountMinor <= amountMinor ||
+      field.role === 'tendered' ||
+      field.role === 'change' ||
+      (hasChange && field.role === 'payment')
   );
   const hasConfidentLabel = confidentFields.some(({ role }) => role !== 'tendered');
   return labelledFields.length > 1 || (isLargest && (fields.length > 1 || hasConfidentLabel));

@@ -1,7 +1,7 @@
 import { MAX_AMOUNT_MINOR } from '@/core/money/amount';
 
 import type { AmountField } from './amountFields';
-import { isTotalRole, type AmountRole } from './classifyLabel';
+import { isPaymentRole, isTotalRole, type AmountRole } from './classifyLabel';
 import { findEquations, type Equation } from './equations';
 
 /** One value that could be the total, with the fields that print it and the arithmetic that yields it. */
@@ -22,6 +22,7 @@ const MAX_REPETITION_COUNT = 3;
 /** Scales the score of a value that another candidate supersedes, such as a total before the tip. */
 const SUPERSEDED_FACTOR = 0.3;
 const MIN_RIVAL_SCORE_RATIO = 0.45;
+const CASH_ROUNDING_STEP = 5;
 const MAX_SURCHARGE_RATIO = 1.35;
 const MIN_PARTIAL_TOTAL_RATIO = 5;
 
@@ -51,14 +52,22 @@ function findLastTotalField({ fields }: Candidate): AmountField | undefined {
   return fields.findLast(({ role }) => isTotalRole(role));
 }
 
+function isPaid({ fields, equations }: Candidate): boolean {
+  return fields.some(({ role }) => isPaymentRole(role)) || equations.some(({ kind }) => kind === 'change');
+}
+
+/** True if `rival` was paid and is `candidate` rounded to the smallest coin. */
+function isUnroundedTotal(candidate: Candidate, rival: Candidate): boolean {
+  const roundedMinor = CASH_ROUNDING_STEP * Math.round(candidate.amountMinor / CASH_ROUNDING_STEP);
+  return rival.amountMinor === roundedMinor && isPaid(rival) && !isPaid(candidate);
+}
+
 /** True if `rival` is a slightly larger total further down, as when the tax or tip between the two is illegible. */
 function isRunningTotal(candidate: Candidate, rival: Candidate): boolean {
   const [field, rivalField] = [findLastTotalField(candidate), findLastTotalField(rival)];
   if (!field || !rivalField || rivalField.lineIndex < field.lineIndex) return false;
   const ratio = rival.amountMinor / candidate.amountMinor;
-  const isPaid =
-    getHighestScore(candidate.fields, PAYMENT_SCORES) > 0 || candidate.equations.some(({ kind }) => kind === 'change');
-  return !isPaid && ratio > 1 && ratio <= MAX_SURCHARGE_RATIO;
+  return !isPaid(candidate) && ratio > 1 && ratio <= MAX_SURCHARGE_RATIO;
 }
 
 /** True if `rival` is a repeated total many times as large, as when `candidate` totals the tax or the savings. */
@@ -71,7 +80,12 @@ function isPartialTotal(candidate: Candidate, rival: Candidate): boolean {
 function isSuperseded(candidate: Candidate, rival: Candidate): boolean {
   if (rival === candidate || rival.score < MIN_RIVAL_SCORE_RATIO * candidate.score) return false;
   const isOperand = rival.equations.some(({ operandsMinor }) => operandsMinor.includes(candidate.amountMinor));
-  return isOperand || isRunningTotal(candidate, rival) || isPartialTotal(candidate, rival);
+  return (
+    isOperand ||
+    isUnroundedTotal(candidate, rival) ||
+    isRunningTotal(candidate, rival) ||
+    isPartialTotal(candidate, rival)
+  );
 }
 
 function isOnlySubtotal({ fields }: Candidate): boolean {

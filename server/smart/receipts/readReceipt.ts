@@ -17,11 +17,16 @@ import { removeTipSuggestions } from './tipSuggestions';
 const NAME_LINE_COUNT = 3;
 const TITLE_LINE_COUNT = 12;
 
-/** Of a longer invoice, only the start and the end are read: they hold the header and the totals. */
-const MAX_LINE_COUNT = 600;
+/** Bounds the lines and the amounts, because ranking compares every pair of amounts. */
+const MAX_LIST_LENGTH = 600;
 
 const findRefundKeyword = createKeywordClassifier({ refund: REFUND_KEYWORDS });
 const findReceiptCategory = createKeywordClassifier(RECEIPT_CATEGORY_KEYWORDS);
+
+/** The header and the totals of a long invoice are at its start and its end. */
+function truncateMiddle<Item>(items: Item[]): Item[] {
+  return items.toSpliced(MAX_LIST_LENGTH / 2, Math.max(0, items.length - MAX_LIST_LENGTH));
+}
 
 function joinText(lines: ReceiptLine[]): string {
   return lines.map(({ text }) => text).join('\n');
@@ -42,10 +47,10 @@ function getCategoryText(lines: ReceiptLine[], fields: AmountField[]): string {
 
 /** Builds the draft of one receipt or invoice. Throws InputError if `pages` do not show one. */
 export function readReceipt(pages: TextPage[], options: ParseOptions): ParsedDraft {
-  const allLines = toReceiptLines(pages);
-  const lines = allLines.toSpliced(MAX_LINE_COUNT / 2, Math.max(0, allLines.length - MAX_LINE_COUNT));
+  const lines = truncateMiddle(toReceiptLines(pages));
   const { currency, isGuess: isCurrencyGuess } = findCurrency(lines, options);
-  const fields = removeTipSuggestions(findAmountFields(lines, { currency, locale: options.locale }), lines);
+  const allFields = truncateMiddle(findAmountFields(lines, { currency, locale: options.locale }));
+  const fields = removeTipSuggestions(allFields, lines);
   const total = findTotal(fields);
   const purchaseTime = findPurchaseTime(lines, currency, options);
 

@@ -29,8 +29,8 @@ function repairDates(text: string): string {
       // 10. 05 .26 and 10,05.2026
       .replace(/(?<![\d.,])([0-3]\d) ?[.,] ?([01]\d) ?[.,] ?((?:20)?\d\d)(?![.,]?\d)/g, '$1.$2.$3')
       .replace(/(?<!\d)(\d\d?) ?([/-]) ?(\d\d?) ?\2 ?(?=\d\d)/g, '$1$2$3$2')
-      // Jul 16' 26, Jul1626 8:15 and Jul162026
-      .replace(/(?<=\b[a-z]{3} ?\d\d)(?:' |[ .]?(?=\d\d \d\d?:\d\d))/gi, "'")
+      // Jul 16' 26, Jul1626 8:15 and Jul162026, but not 16 Jul 2026 8:15
+      .replace(/(?<=(?<!\b\d\d?[ -])\b[a-z]{3} ?\d\d)(?:' |[ .]?(?=\d\d \d\d?:\d\d))/gi, "'")
       .replace(/(?<=\b[a-z]{3} ?\d\d)(?=20\d\d\b)/gi, ' ')
       // 6:21P
       .replace(/(?<=\d:\d\d ?[ap])\b(?!\.)/gi, 'm')

@@ -14,16 +14,27 @@ function hasPercentageHeadings(lines: ReceiptLine[], lineIndex: number, columnCo
   return columnCount > 1 && linesAbove.some((line) => listPercentages([line]).length === columnCount);
 }
 
-/** Removes the table of suggested tips below the total, whose rows or columns each have a different percentage. */
+/** True for a row or column of a table that has a different percentage in each. */
+function isInPercentageTable({ lineIndex, rowAmountsMinor }: AmountField, lines: ReceiptLine[]): boolean {
+  const hasPercentage = listPercentages(lines.slice(lineIndex, lineIndex + 1)).length > 0;
+  if (!hasPercentage && !hasPercentageHeadings(lines, lineIndex, rowAmountsMinor.length)) return false;
+  const neighbors = lines.slice(Math.max(0, lineIndex - NEIGHBOR_LINE_COUNT), lineIndex + NEIGHBOR_LINE_COUNT + 1);
+  return new Set(listPercentages(neighbors)).size > 1;
+}
+
+/** A tip that was paid has its own line, whereas a suggestion reads "Tip 3.60 Total 25.20". */
+function isTipWithTotal({ lineIndex }: AmountField, fields: AmountField[]): boolean {
+  const [first, second] = fields.filter((field) => field.lineIndex === lineIndex);
+  return first?.role === 'surcharge' && second?.role === 'total';
+}
+
+/** Removes the suggested tips below the total, and the totals that they would give. */
 export function removeTipSuggestions(fields: AmountField[], lines: ReceiptLine[]): AmountField[] {
   const firstTotal = fields.find(({ role }) => isTotalRole(role) || isPaymentRole(role) || role === 'amount');
   if (!firstTotal) return fields;
 
-  return fields.filter(({ role, lineIndex, rowAmountsMinor }) => {
-    if (lineIndex <= firstTotal.lineIndex || role === 'tax' || role === 'discount') return true;
-    const hasPercentage = listPercentages(lines.slice(lineIndex, lineIndex + 1)).length > 0;
-    if (!hasPercentage && !hasPercentageHeadings(lines, lineIndex, rowAmountsMinor.length)) return true;
-    const neighbors = lines.slice(Math.max(0, lineIndex - NEIGHBOR_LINE_COUNT), lineIndex + NEIGHBOR_LINE_COUNT + 1);
-    return new Set(listPercentages(neighbors)).size === 1;
+  return fields.filter((field) => {
+    if (field.lineIndex <= firstTotal.lineIndex || field.role === 'tax' || field.role === 'discount') return true;
+    return !isInPercentageTable(field, lines) && !isTipWithTotal(field, fields);
   });
 }

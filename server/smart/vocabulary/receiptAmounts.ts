@@ -6,7 +6,8 @@ import type { Vocabulary } from '../common/text';
  */
 export const AMOUNT_LABEL_KEYWORDS = {
   finalTotal: {
-    en: `grand total*, grandtotal*, total due, totaldue, amount due, amt due, balance due, bal due, payable, to pay,
+    en: `grand total*, total due, amount due, amt due, balance due, bal due, payable, to pay,
+      grandtotal*, totaldue, amountdue, balancedue,
       nett total, nett amount, final total, invoice total, order total, total charged, amount charged, please pay`,
     es: 'a pagar, importe total, total factura',
     de: 'zu zahlen, zuzahlen, zahlbetrag, endbetrag, endsumme, gesamtbetrag, rechnungsbetrag, gesamtsumme',
@@ -140,7 +141,7 @@ export const AMOUNT_LABEL_KEYWORDS = {
   change: {
     en: 'change*, chng, chg due, cash back, cashback',
     es: 'cambio, vuelto, a devolver',
-    de: 'rückgeld, zurück, wechselgeld',
+    de: 'rückgeld, zurück, wechselgeld, *auszahlung',
     fr: 'rendu, monnaie',
     it: 'resto',
     nl: 'wisselgeld, terug',

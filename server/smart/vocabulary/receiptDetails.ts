@@ -29,8 +29,8 @@ export const DATE_LABEL_KEYWORDS = {
     en: `due, due date, date due, pay by, exp, expir*, valid*, until, thru, through, before, return*, warranty, period,
       order date, delivery date, ship date, arrival, check in, since, ends, offer, promo*, next`,
     es: 'vencimiento, fecha de vencimiento, válido, hasta, caduca*',
-    de: 'fällig*, gültig*, bis, lieferdatum, bestelldatum, *zeitraum, zahlungsziel',
-    fr: "échéance, date limite, valable, jusqu'au, période, commande",
+    de: 'fällig*, zahlbar, gültig*, bis, lieferdatum, bestelldatum, *zeitraum, zahlungsziel',
+    fr: "échéance, date limite, à payer, valable, jusqu'au, période, commande",
     it: 'scadenza, entro',
     nl: 'vervaldatum, geldig, besteldatum, orderdatum',
     pt: 'vencimento, validade',
@@ -118,6 +118,7 @@ export const CURRENCY_HINT_KEYWORDS: Record<string, Vocabulary> = {
   SGD: { en: 'pte ltd' },
   BRL: { pt: 'cnpj' },
   MYR: { ms: 'sdn bhd, selangor, kuala lumpur, johor' },
+  'MYR IDR SGD BND': { ms: 'jalan' },
   JPY: { ja: '消費税, 消费税, 領収, 税込' },
   CNY: { zh: '找零, 实付, 发票' },
 };
