@@ -31,11 +31,7 @@ export async function storeRecords<Kind extends RecordKind>(
   transaction.markChanged(kind);
 }
 
-export async function enqueueRecords(
-  transaction: Transaction,
-  kind: RecordKind,
-  ids: readonly string[]
-): Promise<void> {
+export async function enqueueRecords(transaction: Transaction, kind: string, ids: readonly string[]): Promise<void> {
   if (ids.length === 0) return;
   await transaction.db.run(sql`
     insert or replace into ${syncQueue} (kind, record_id)

@@ -58,6 +58,9 @@ export const entries = sqliteTable(
     index('entries_by_attachment')
       .on(table.attachmentKey)
       .where(sql`attachment_key is not null`),
+    index('entries_by_deletion')
+      .on(table.deletedAt)
+      .where(sql`deleted_at is not null`),
     index('entries_by_repeat_rule')
       .on(table.repeatRuleId, table.occurredAt)
       .where(sql`repeat_rule_id is not null`),

@@ -4,10 +4,16 @@ import { RECORD_SCHEMAS, type RecordData, type RecordKind, type StoredRecord } f
 import { getNextStamp, SEED_STAMP } from '@/core/records/stamps';
 
 import type { Database, DataTopic, QueryBuilder, Transaction } from '../database';
+import { redirectMergedReferences } from '../ledgerMerge/mergeTargets';
 import { enqueueRecords, findRecords, storeRecords } from '../queries/records';
 import { syncState } from '../schema/sync';
+import { trackEdits } from '../sync/editStamps';
+import { findRawVersions, findVersions, getIds } from '../sync/versions';
 
 import { assertLedgerCapacity, assertLedgersWritable } from './planRules';
+
+/** The kinds that can be saved to a merged ledger's target, because their ids never derive from the ledger's. */
+const REDIRECTED_KINDS: readonly RecordKind[] = ['entry', 'goal', 'repeatRule'];
 
 export interface WriteContext {
   database: Database;
@@ -50,28 +56,21 @@ export class Writer implements Transaction {
 
   /** Creates or replaces records. A record without `deletedAt` is stored as not deleted. */
   async saveRecords<Kind extends RecordKind>(kind: Kind, inputs: readonly RecordInput<Kind>[]): Promise<void> {
-    const storedRecords = await findRecords(
-      this.db,
-      kind,
-      inputs.map(({ id }) => id)
-    );
+    const storedRecords = await findRecords(this.db, kind, getIds(inputs));
+    const rawVersions = await findRawVersions(this.db, kind, getIds(inputs));
     const records = inputs.map((input) => ({
       ...input,
-      updatedAt: getNextStamp(this.serverNowMs, storedRecords.get(input.id)?.updatedAt),
+      updatedAt: getNextStamp(this.serverNowMs, (storedRecords.get(input.id) ?? rawVersions.get(input.id))?.updatedAt),
       deletedAt: input.deletedAt ?? null,
     }));
-    await this.writeRecords(kind, records, [...storedRecords.values()]);
+    await this.writeEdits(kind, records, [...storedRecords.values()]);
   }
 
   /** Creates generated records with the oldest stamp. An id that exists, even as deleted, is left unchanged. */
   async seedRecords<Kind extends RecordKind>(kind: Kind, inputs: readonly RecordInput<Kind>[]): Promise<void> {
-    const storedRecords = await findRecords(
-      this.db,
-      kind,
-      inputs.map(({ id }) => id)
-    );
+    const storedVersions = await findVersions(this.db, kind, getIds(inputs));
     const records = inputs
-      .filter(({ id }) => !storedRecords.has(id))
+      .filter(({ id }) => !storedVersions.has(id))
       .map((input) => ({ ...input, updatedAt: SEED_STAMP, deletedAt: null }));
     await this.writeRecords(kind, records, []);
   }
@@ -94,7 +93,7 @@ export class Writer implements Transaction {
     const storedRecord = (await findRecords(this.db, kind, [id])).get(id);
     if (!storedRecord) throw new Error(`${kind} ${id} does not exist`);
     const updatedAt = getNextStamp(this.serverNowMs, storedRecord.updatedAt);
-    await this.writeRecords(kind, [{ ...storedRecord, ...changes, updatedAt }], [storedRecord]);
+    await this.writeEdits(kind, [{ ...storedRecord, ...changes, updatedAt }], [storedRecord]);
   }
 
   deleteRecord(kind: RecordKind, id: string): Promise<void> {
@@ -103,6 +102,20 @@ export class Writer implements Transaction {
 
   restoreRecord(kind: RecordKind, id: string): Promise<void> {
     return this.updateRecord(kind, id, { deletedAt: null });
+  }
+
+  private async writeEdits<Kind extends RecordKind>(
+    kind: Kind,
+    records: readonly StoredRecord<Kind>[],
+    replacedRecords: readonly StoredRecord<Kind>[]
+  ): Promise<void> {
+    await trackEdits(this.db, kind, replacedRecords, this.serverNowMs);
+    if (!REDIRECTED_KINDS.includes(kind)) return this.writeRecords(kind, records, replacedRecords);
+    return this.writeRecords(
+      kind,
+      await redirectMergedReferences(this.db, records),
+      await redirectMergedReferences(this.db, replacedRecords)
+    );
   }
 
   private async writeRecords<Kind extends RecordKind>(
@@ -121,11 +134,7 @@ export class Writer implements Transaction {
     }
 
     await storeRecords(this, kind, records);
-    await enqueueRecords(
-      this,
-      kind,
-      records.map(({ id }) => id)
-    );
+    await enqueueRecords(this, kind, getIds(records));
   }
 }
 
