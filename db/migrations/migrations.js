@@ -5,6 +5,7 @@ import m0000 from './0000_tables.sql';
 import m0001 from './0001_day_total_triggers.sql';
 import m0002 from './0002_repeat_schedule.sql';
 import m0003 from './0003_sync_tables.sql';
+import m0004 from './0004_category_index.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_sync_tables.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   

@@ -31,7 +31,7 @@ export async function listCategories(db: QueryBuilder, ledgerId: string): Promis
   const entriesOfCategory = db
     .select({ id: entries.id })
     .from(entries)
-    .where(and(isEntryInLedger(ledgerId), eq(entries.categoryId, categories.id)));
+    .where(and(eq(entries.categoryId, categories.id), isNull(entries.deletedAt)));
   const rows = await db
     .select()
     .from(categories)
@@ -63,7 +63,7 @@ export async function isCategoryInUse(
   const entry = await db
     .select({ id: entries.id })
     .from(entries)
-    .where(and(isEntryInLedger(ledgerId), eq(entries.categoryId, id)))
+    .where(and(eq(entries.categoryId, id), isNull(entries.deletedAt)))
     .limit(1)
     .get();
   if (entry) return true;

@@ -55,6 +55,9 @@ export const entries = sqliteTable(
     index('entries_by_time')
       .on(table.ledgerId, table.occurredAt, table.id, table.type, table.categoryId, table.amountMinor, table.deletedAt)
       .where(sql`deleted_at is null`),
+    index('entries_by_category')
+      .on(table.categoryId, table.occurredAt)
+      .where(sql`deleted_at is null`),
     index('entries_by_attachment')
       .on(table.attachmentKey)
       .where(sql`attachment_key is not null`),

@@ -1,0 +1,1 @@
+CREATE INDEX `entries_by_category` ON `entries` (`category_id`,`occurred_at`) WHERE deleted_at is null;
