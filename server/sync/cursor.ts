@@ -31,3 +31,12 @@ export function parseCursor(text: string | undefined): Cursor | undefined {
 export function isCursorAhead(cursor: Cursor, state: SyncState): boolean {
   return cursor.epoch === state.syncEpoch && Math.max(cursor.position, cursor.observedCounter) > state.syncCounter;
 }
+
+/**
+ * Returns the cursor that covers a push. A device that had pulled everything skips its own records. The epoch is kept,
+ * so the next pull reports a reset if that epoch has ended.
+ */
+export function advanceCursor(cursor: Cursor, stateBeforePush: SyncState, observedCounter: number): Cursor {
+  const wasUpToDate = cursor.epoch === stateBeforePush.syncEpoch && cursor.position === stateBeforePush.syncCounter;
+  return { epoch: cursor.epoch, position: wasUpToDate ? observedCounter : cursor.position, observedCounter };
+}

@@ -8,7 +8,7 @@ import { type QueryExecutor, runTransaction } from '@/server/db/database';
 import { restamps, users } from '@/server/db/schema';
 import { markPhotosUsed } from '@/server/media/photos';
 
-import { formatCursor, parseCursor } from './cursor';
+import { advanceCursor, formatCursor, parseCursor } from './cursor';
 import { renewEpochIfBehind } from './epochs';
 import { mergePush } from './mergePush';
 import { parseRecord } from './parseRecord';
@@ -57,8 +57,7 @@ export function pushRecords(
 
     return {
       results,
-      // The cursor keeps its epoch, so the next pull reports a reset if that epoch has ended.
-      cursor: cursor && formatCursor({ ...cursor, observedCounter }),
+      cursor: cursor && formatCursor(advanceCursor(cursor, user, observedCounter)),
       serverTime: new Date(nowMs).toISOString(),
     };
   });

@@ -53,6 +53,13 @@ export function definePullTests(server: ContractServer) {
     expect(await user.pull(pushResponse.cursor)).toMatchObject({ records: [record], isReset: false });
   });
 
+  it('skips the pushed records for a device that had pulled everything', async () => {
+    const { cursor } = await user.push([record], (await user.pull()).cursor);
+    const laterRecord = createEntryRecord(NOW_MS);
+    await user.push([laterRecord]);
+    expect(await user.pullAll(cursor)).toEqual([laterRecord]);
+  });
+
   it('rejects a malformed cursor', async () => {
     const response = await readResponse(user.send('GET', '/sync/pull?since=2026-03-10'));
     expect(response).toMatchObject({ status: 400, code: 'invalid_cursor' });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { type PullResponse, pushRequestSchema, type PushResponse, SYNC_LIMITS, toSyncRecord } from '@/core/api/sync';
 import { DAY_MS } from '@/server/durations';
-import { formatCursor, isCursorAhead, parseCursor } from '@/server/sync/cursor';
+import { advanceCursor, formatCursor, isCursorAhead, parseCursor } from '@/server/sync/cursor';
 import { getRecordKey, mergePush } from '@/server/sync/mergePush';
 import { parseRecord } from '@/server/sync/parseRecord';
 
@@ -38,12 +38,13 @@ export function createSyncRoutes(state: FakeState): FakeRoutes {
         nowMs: state.clock.now(),
       });
 
+      const nextCursor =
+        cursor && formatCursor(advanceCursor(cursor, account, account.syncCounter + changedVersions.length));
       account.restamps.push(...newRestamps);
       for (const version of changedVersions) {
         account.syncCounter += 1;
         account.versionsByKey[getRecordKey(version)] = { ...version, sequence: account.syncCounter };
       }
-      const nextCursor = cursor && formatCursor({ ...cursor, observedCounter: account.syncCounter });
       return { results, cursor: nextCursor, serverTime: getServerTime() };
     },
 
