@@ -34,6 +34,7 @@ export interface CellParser {
 }
 
 const MAX_VALUE_LENGTH = 48;
+const MAX_TIME_LENGTH = 12;
 const AMOUNT = /^(\D*?)(\d(?:[\d.,' ]*\d)?|(?<!\p{L})[.,]\d+)(?:[.,]-{1,2}|\.)?(\D*)$/u;
 // A currency symbol that was saved in the wrong encoding, such as "Â£", "â‚¬" or "?".
 const GARBLED_SYMBOL = /^[?\u0080-\u024f\u2010-\u20cf\ufffd]{1,3}$/;
@@ -52,6 +53,10 @@ const UNIX_TIMESTAMP = /^1[3-9]\d{8}(?:\d{3})?$/;
 /** True for a blank cell and for placeholders such as "-" and "N/A". */
 export function isEmptyCell(cell: string): boolean {
   return EMPTY_CELL.test(cell);
+}
+
+export function isTimeCell(cell: string): boolean {
+  return cell.length <= MAX_TIME_LENGTH && findTimes(cell)[0]?.start === 0;
 }
 
 export function isZeroAmount({ numberText }: AmountCell): boolean {

@@ -3,7 +3,7 @@ import type { EntryType } from '@/core/records/fields';
 import { createKeywordClassifier, createKeywordMatcher, foldText, listKeywords, type Vocabulary } from '../common/text';
 import { EXPENSE_CATEGORY_KEYWORDS, INCOME_CATEGORY_KEYWORDS } from '../vocabulary/categories';
 import { DIRECTION_HINTS } from '../vocabulary/statementDirections';
-import { BALANCE_PHRASES, BALANCE_WORDS, TOTAL_WORDS } from '../vocabulary/statementRows';
+import { BALANCE_PHRASES, BALANCE_WORDS, TOTAL_PHRASES, TOTAL_WORDS } from '../vocabulary/statementRows';
 import { CARD_REPAYMENT_KEYWORDS } from '../vocabulary/transfers';
 
 function mergeVocabularies(vocabularies: readonly (Vocabulary | undefined)[]): Vocabulary {
@@ -27,7 +27,14 @@ const findDirectionHint = createKeywordClassifier({
 });
 const hasExpenseCategoryWord = createKeywordMatcher(mergeVocabularies(Object.values(EXPENSE_CATEGORY_KEYWORDS)));
 
-export const hasTotalWord = createKeywordMatcher(TOTAL_WORDS);
+const hasTotalPhrase = createKeywordMatcher(TOTAL_PHRASES);
+
+export const hasTotalWord = createKeywordMatcher(mergeVocabularies([TOTAL_WORDS, TOTAL_PHRASES]));
+
+/** True for "Total deposits", but not for "Payment to Total Fitness". */
+export function isTotalDescription(description: string): boolean {
+  return hasTotalWord(description.split(' ', 2).join(' ')) || hasTotalPhrase(description);
+}
 
 /** True for "Opening balance" and its equivalents. */
 export function isBalanceDescription(description: string): boolean {

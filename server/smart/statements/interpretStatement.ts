@@ -123,7 +123,11 @@ export function interpretStatement(
     throw createRowLimitError();
   }
 
-  const contextText = contextLines.join(' ');
+  // A summary table can hold the statement's date and the credit limit.
+  const summaryCells = statement.tables
+    .filter((table) => !mappingsByTable.has(table))
+    .flatMap(({ header, rows }) => [...header, ...(rows[0]?.cells ?? [])]);
+  const contextText = [...contextLines, ...summaryCells].join(' ');
   const { resolveDay, assumedDateOrder } = createDayResolver(listDateTokens(mappings, parser), contextText, options);
   const context = {
     options,

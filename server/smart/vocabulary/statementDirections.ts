@@ -89,7 +89,8 @@ export const SECTION_HEADINGS: Record<EntryType | 'mixed' | 'excluded', Vocabula
   },
   excluded: {
     en: `daily balance*, dailybalance*, daily ending balance*, dailyendingbalance, daily ledger balance*, balance by date,
-      summary of checks, scheduled payments, upcoming, interest charge calculation, instalment plan summary`,
+      summary of checks, scheduled payments, upcoming, reverted, declined transactions,
+      interest charge calculation, instalment plan summary`,
     european: 'próximas faturas, saldos diarios, opérations à venir',
   },
 };

@@ -30,10 +30,15 @@ export const BALANCE_WORDS: Vocabulary = {
 
 /** A row without a date that has one of these is a total. */
 export const TOTAL_WORDS: Vocabulary = {
-  en: 'total*, subtotal*, *balance, sum, summary, amount due, minimum payment, credit limit, year to date',
+  en: 'total*, subtotal*, *balance, sum, summary',
   european: `*summe, gesamt*, *saldo, übertrag, totaux, solde, suma, totaal, summa, yhteensä, razem, łącznie, celkem,
     összesen, toplam, σύνολο, итого, всего, оборот*`,
   other: 'jumlah, tổng, รวม, *مجموع, 合计, 总计, 小计, 合計, 小計, 余额, 残高, 합계, 소계',
+};
+
+/** Unlike a single word, these are not part of a name wherever they stand. */
+export const TOTAL_PHRASES: Vocabulary = {
+  en: 'amount due, minimum payment, credit limit, year to date, ytd, this period',
 };
 
 /** Statuses of a transaction that moved no money. */

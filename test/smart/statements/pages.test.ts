@@ -92,6 +92,24 @@ describe('a PDF statement', () => {
     expect(drafts).toHaveLength(8);
   });
 
+  it('does not take an undated row that has "total" in a name for a total', async () => {
+    const page = splitLines(`
+      Date          Description                  Debit     Balance
+      2026-03-14    Acme                          4.50       95.50
+                    Payment to Total Fitness     20.00       75.50`);
+    expect(summarizeDrafts(await readPdf([page]))).toEqual(['2026-03-14 -450', '2026-03-14 -2000']);
+  });
+
+  it('takes the year from a summary table', async () => {
+    const page = splitLines(`
+      Statement date     Credit limit     Due date
+      15 Mar 2024        9,000.00         9 Apr 2024
+
+      Date      Description               Amount
+      14 Mar    Acme                        4.50`);
+    expect(summarizeDrafts(await readPdf([page]))).toEqual(['2024-03-14 -450']);
+  });
+
   it('reports a row without an amount', async () => {
     const page = splitLines(`
       Date          Description              Amount

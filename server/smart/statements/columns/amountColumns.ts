@@ -5,9 +5,17 @@ import { areComplementary, createPair, toNumberColumn, type AmountColumns, type 
 import type { Column } from './profileColumns';
 import { selectByContent } from './unlabelledAmounts';
 
+/** Prefers the fullest column, then the billed amount, then one formatted as money, then the total after a fee. */
+function scoreLabelledColumn(column: NumberColumn, fee: NumberColumn | undefined): number {
+  if (column.nonZeroCount === 0) return -Infinity;
+  const nonZeroRate = column.nonZeroCount / column.values.length;
+  const followsFee = fee?.index === column.index - 1;
+  return 4 * nonZeroRate + column.amountPriority + Number(column.hasMoneyFormat) / 2 + Number(followsFee) / 4;
+}
+
 function selectByHeader(columns: readonly NumberColumn[]): AmountColumns['sources'] | null {
-  const scoreColumn = ({ nonZeroCount, values, amountPriority, hasMoneyFormat: isMoney }: NumberColumn): number =>
-    nonZeroCount === 0 ? -Infinity : (4 * nonZeroCount) / values.length + amountPriority + Number(isMoney) / 2;
+  const fee = columns.find(({ numberRole }) => numberRole === 'fee');
+  const scoreColumn = (column: NumberColumn): number => scoreLabelledColumn(column, fee);
   const [amount, debit, credit] = ['amount', 'debit', 'credit'].map((role) =>
     findMaxBy(
       columns.filter(({ numberRole }) => numberRole === role),

@@ -33,13 +33,13 @@ const DESCRIPTION_ROLES: readonly (TextColumnRole | null)[] = [
 ];
 
 /** Higher for an early column of varied words than for one of codes or of one repeated value. */
-function scoreDescriptiveness({ samples, index }: Column): number {
+function scoreDescriptiveness({ samples, index, textRole }: Column): number {
   const letterCount =
     [...new Set(samples)]
       .join(' ')
       .match(/(?<![\p{L}\d])\p{L}{2,}(?![\p{L}\d])/gu)
       ?.join('').length ?? 0;
-  return letterCount / (index + 1);
+  return (textRole === null ? letterCount : Math.min(letterCount, new Set(samples).size)) / (index + 1);
 }
 
 function rankDescriptionColumns(columns: readonly Column[]): Column[] {

@@ -1,6 +1,5 @@
 import type { CurrencyMatch } from '../../common/currencies';
-import { findTimes } from '../../common/dates';
-import { isEmptyCell, type CellParser } from '../cells';
+import { isEmptyCell, isTimeCell, type CellParser } from '../cells';
 import { getFraction } from '../collections';
 import { interpretHeader, isAmountHeader, type HeaderMeaning } from '../headers';
 
@@ -19,10 +18,6 @@ export interface Column extends HeaderMeaning {
 
 const MAX_SAMPLE_COUNT = 60;
 const COMPACT_DATE = /^20\d{6}(?:\d{6})?$/;
-
-function isTimeCell(cell: string): boolean {
-  return cell.length <= 16 && findTimes(cell)[0]?.start === 0;
-}
 
 function detectContent(samples: readonly string[], meaning: HeaderMeaning, parser: CellParser): Column['content'] {
   if (samples.length === 0) return 'empty';

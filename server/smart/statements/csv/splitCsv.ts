@@ -14,6 +14,8 @@ const SAMPLE_LENGTH = 20_000;
 const SAMPLE_ROW_COUNT = 100;
 /** Leaves room for title, header and footer rows, which do not count toward the row limit. */
 const MAX_LINE_COUNT = SMART_LIMITS.maxRowCount + 1000;
+const MAX_LINE_FEEDS_PER_ROW = 3;
+const LINE_FEED = 0x0a;
 const MAX_COLUMN_COUNT = 128;
 const MAX_CELL_LENGTH = 500;
 
@@ -52,8 +54,14 @@ function detectDelimiter(text: string, parser: CellParser): string {
   return findMaxBy(candidates, scoreDelimiter) ?? ',';
 }
 
+function countLineFeeds(file: Uint8Array): number {
+  return file.reduce((count, byte) => (byte === LINE_FEED ? count + 1 : count), 0);
+}
+
 /** Returns the rows of a delimited text file, without the empty ones. */
 export function splitCsv(file: Uint8Array, parser: CellParser): string[][] {
+  // Decoding takes seconds for the largest files, so one that is far past the limit is refused before it.
+  if (countLineFeeds(file) > MAX_LINE_FEEDS_PER_ROW * MAX_LINE_COUNT) throw createRowLimitError();
   const text = decodeText(file)
     .replace(/\r\n?/g, '\n')
     .replace(/^[,;|\t ]*\n/gm, '')

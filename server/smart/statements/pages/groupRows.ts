@@ -1,5 +1,5 @@
 import { countWhere, getFraction } from '../collections';
-import { hasTotalWord, isBalanceDescription } from '../descriptions';
+import { hasTotalWord, isBalanceDescription, isTotalDescription } from '../descriptions';
 import { interpretHeader } from '../headers';
 
 import {
@@ -52,21 +52,21 @@ export function isDateHeading(line: PageLine): boolean {
 }
 
 function isSummaryLine(line: PageLine): boolean {
+  if (hasCell(line, 'date') || !hasCell(line, 'amount')) return false;
   const description = getDescription(line);
-  return (
-    !hasCell(line, 'date') &&
-    hasCell(line, 'amount') &&
-    (hasTotalWord(description) || isBalanceDescription(description))
-  );
+  return isTotalDescription(description) || isBalanceDescription(description);
 }
 
 /** True for the total that ends a section. A balance carried to the next page does not end one. */
 export function isTotalLine(line: PageLine): boolean {
-  return (
-    isSummaryLine(line) &&
-    hasTotalWord(getDescription(line)) &&
-    interpretHeader(getDescription(line)).numberRole !== 'balance'
-  );
+  const description = getDescription(line);
+  return isSummaryLine(line) && hasTotalWord(description) && interpretHeader(description).numberRole !== 'balance';
+}
+
+/** True for a fee or an original amount that is printed just beneath a row's amount and balance. */
+function isSecondaryAmountLine(line: PageLine, anchor: PageLine): boolean {
+  const countAmounts = ({ cells }: PageLine): number => countWhere(cells, ({ kind }) => kind === 'amount');
+  return hasCell(anchor, 'date') && countAmounts(line) < countAmounts(anchor) && isTighterAbove(line, anchor.gapAbove);
 }
 
 /** Decides whether `line` belongs to the row whose lines so far are `block`. */
@@ -79,8 +79,10 @@ function continuesRow(
   if (block.length >= MAX_LINE_COUNT_PER_ROW || !isCloseToPrevious(line)) return false;
   const anchor = block.find((member) => hasCell(member, 'amount'));
   if (anchor) {
+    if (hasCell(line, 'date') || isSummaryLine(anchor)) return false;
+    if (hasCell(line, 'amount')) return isSecondaryAmountLine(line, anchor);
     const startsNextRow = isAmountOnLastLine || (next !== undefined && isTighterAbove(next, line.gapAbove));
-    return !hasCell(line, 'amount') && !hasCell(line, 'date') && !startsNextRow && !isSummaryLine(anchor);
+    return !startsNextRow;
   }
   if (findDateCell(block)) return !hasCell(line, 'date') && !block.every(isDateHeading);
   // Text above a dated line is a heading, unless the date is centered beside a wrapped description.

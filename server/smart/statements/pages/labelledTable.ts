@@ -1,10 +1,9 @@
+import { isTimeCell } from '../cells';
 import { interpretHeader } from '../headers';
 
 import { createPageTable, groupTableRows, type LineGroup } from './groupRows';
 import { findColumn, type PageColumn } from './pageColumns';
 import { reclassifyAsText, type PageCell, type PageLine, type PageTable } from './pageLine';
-
-const MAX_FLAG_LENGTH = 8;
 
 /** True for a date or a number that is part of a description, such as a purchase date or an exchange rate. */
 function isInsideDescription(cell: PageCell, line: PageLine, columns: readonly PageColumn[]): boolean {
@@ -15,27 +14,28 @@ function isInsideDescription(cell: PageCell, line: PageLine, columns: readonly P
 
 function selectColumn(columns: readonly PageColumn[], cell: PageCell): PageColumn | undefined {
   const column = findColumn(columns, cell);
-  const isFlag =
-    cell.kind === 'text' && cell.text.length <= MAX_FLAG_LENGTH && column?.kind === 'amount' && column.hasTextRole;
-  return cell.kind === 'amount' || isFlag
-    ? column
-    : findColumn(
-        columns.filter(({ kind }) => kind === cell.kind),
-        cell
-      );
+  // Text under an amount's label is a flag, a footnote or a side panel, and no part of the description.
+  const isUnderAmountLabel = cell.kind === 'text' && column?.kind === 'amount' && cell.left >= column.left;
+  if (cell.kind === 'amount' || isUnderAmountLabel) return column;
+  const candidates = columns.filter(({ kind }) => kind === cell.kind);
+  return findColumn(candidates, cell);
 }
 
-function readCells({ lines, date }: LineGroup, columns: readonly PageColumn[]): string[] {
-  const cells = [...lines.flatMap((line) => line.cells), ...(date ? [date] : [])];
+function readCells({ anchor, lines, date }: LineGroup, columns: readonly PageColumn[]): string[] {
+  const lineCells = lines.flatMap((line) => line.cells.filter(({ kind }) => kind !== 'amount' || line === anchor));
+  const time = lineCells.find(({ text }) => isTimeCell(text));
+  const cells = [...lineCells.filter((cell) => cell !== time), ...(date ? [date] : [])];
   const cellColumns = cells.map((cell) => selectColumn(columns, cell));
   const readColumn = (column: PageColumn): string => {
     const members = cells.filter((_, index) => cellColumns[index] === column);
-    return members.find(({ kind }) => kind !== 'text')?.text ?? members.map(({ text }) => text).join(' ');
+    const value = members.find(({ kind }) => kind !== 'text');
+    if (value || (column.kind === 'amount' && !column.hasTextRole)) return value?.text ?? '';
+    return members.map(({ text }) => text).join(' ');
   };
-  // Two extra cells hold the date and the text of a table whose header has no label for them.
+  // Extra cells hold the date, the time and the text for which the header has no label.
   const unlabelledDate = columns.some(({ kind }) => kind === 'date') ? undefined : date;
-  const unlabelledText = cells.filter(({ kind }, index) => kind === 'text' && !cellColumns[index]);
-  return [...columns.map(readColumn), unlabelledDate?.text ?? '', unlabelledText.map(({ text }) => text).join(' ')];
+  const unlabelledText = cells.flatMap(({ kind, text }, index) => (kind === 'text' && !cellColumns[index] ? text : []));
+  return [...columns.map(readColumn), unlabelledDate?.text ?? '', time?.text ?? '', unlabelledText.join(' ')];
 }
 
 /** Builds a table whose cells are assigned to the columns of its printed header. */

@@ -12,7 +12,7 @@ import { createRelativeDayParser } from './relativeDays';
 
 // Gaps are in multiples of the text's height.
 const MAX_LETTER_GAP = 0.1;
-const MAX_WORD_GAP = 0.55;
+const MAX_WORD_GAP = 0.65;
 /** Smaller text is invisible markup for the bank's printing system. In fractions of the page's width. */
 const MIN_TEXT_HEIGHT = 0.004;
 const MAX_BOX_COUNT_PER_LINE = 400;
@@ -20,6 +20,11 @@ const PHRASE = /[^\s·•|>›⧫♦†‡]+(?: [^\s·•|>›⧫♦†‡]+)*/g
 /** Amounts are aligned when their right edges fall in the same or a neighboring one of this many bins. */
 const ALIGNMENT_BIN_COUNT = 100;
 const OCR_DIGIT_CONFUSIONS: Record<string, string> = { O: '0', o: '0', l: '1', I: '1', B: '8' };
+
+function joinInReadingOrder(left: PageCell, right: PageCell, separator: string): PageCell {
+  const isRightToLeft = [left, right].every(({ text }) => /[\p{Script=Arabic}\p{Script=Hebrew}]/u.test(text));
+  return isRightToLeft ? joinCells(right, left, separator) : joinCells(left, right, separator);
+}
 
 /** Joins the words of a phrase, which a PDF can position one by one, and splits at bullets, arrows and runs of spaces. */
 function groupIntoPhrases(boxes: readonly TextBox[], pageWidth: number): PageCell[] {
@@ -36,7 +41,7 @@ function groupIntoPhrases(boxes: readonly TextBox[], pageWidth: number): PageCel
     const gap = previous ? ((cell.left - previous.right) * pageWidth) / height : Infinity;
     // OCR already returns whole phrases, in padded boxes.
     if (!previous || gap > MAX_WORD_GAP || confidence < 1) phrases.push(cell);
-    else phrases[phrases.length - 1] = joinCells(previous, cell, Math.abs(gap) > MAX_LETTER_GAP ? ' ' : '');
+    else phrases[phrases.length - 1] = joinInReadingOrder(previous, cell, Math.abs(gap) > MAX_LETTER_GAP ? ' ' : '');
   }
   return phrases.flatMap((phrase) =>
     [...phrase.text.matchAll(PHRASE)].flatMap(({ 0: text, index }) => sliceCell(phrase, index, index + text.length))

@@ -20,7 +20,7 @@ const hasIncomeWord = createKeywordMatcher(SECTION_HEADINGS.income);
 
 function readSectionHeading(line: PageLine, rowLeft: number): Section | null {
   const [cell] = line.cells;
-  const title = cell?.text.replace(/\(.*/, '') ?? '';
+  const title = cell?.text.replace(/\(.*| (?:from|for) .*/, '') ?? '';
   if (cell?.kind !== 'text' || line.cells.length > 2 || hasCell(line, 'amount')) return null;
   const isWrappedDescription = cell.left > rowLeft + MAX_HEADING_INDENT && line.gapAbove < line.height;
   if (isWrappedDescription || title.split(' ').length > MAX_HEADING_WORD_COUNT || title.endsWith('.')) return null;

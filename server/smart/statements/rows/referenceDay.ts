@@ -7,8 +7,8 @@ import { parseMonthName } from '../../common/monthNames';
 const DAYS_PER_YEAR = 366;
 /** Rows can be later than a date in the statement's text, such as the start of its period. */
 const MAX_DAYS_AFTER_STATEMENT_DATE = 92;
-/** The longest text between the two dates of a period, as in " through ". */
-const MAX_PERIOD_SEPARATOR_LENGTH = 12;
+/** The text between the two dates of a period, such as " - " or " through ". */
+const PERIOD_SEPARATOR = /^ ?\S.{0,10}$/;
 const MONTH_AND_YEAR = /(?<!\p{L})(\p{L}{3,12}) ?(20\d\d)(?!\d)|(20\d\d) ?[年년] ?(1[0-2]|0?[1-9]) ?[月월]/gu;
 
 function hasYear({ readings }: DateToken): boolean {
@@ -16,10 +16,16 @@ function hasYear({ readings }: DateToken): boolean {
 }
 
 /** Returns the end of the twelve months that are centered on the statement's period. */
-function findFromPeriod(tokens: readonly DateToken[], order: DateFieldOrder, today: LocalDay): LocalDay | undefined {
+function findFromPeriod(
+  text: string,
+  tokens: readonly DateToken[],
+  order: DateFieldOrder,
+  today: LocalDay
+): LocalDay | undefined {
   for (const [index, endToken] of tokens.entries()) {
     const startToken = tokens[index - 1];
-    if (!startToken || !hasYear(endToken) || endToken.start - startToken.end > MAX_PERIOD_SEPARATOR_LENGTH) continue;
+    if (!startToken || !hasYear(endToken) || !PERIOD_SEPARATOR.test(text.slice(startToken.end, endToken.start)))
+      continue;
     const endDay = resolveDate(endToken, order, today);
     const dayCount = countDaysBetween(resolveDate(startToken, order, endDay), endDay);
     if (dayCount > 0 && dayCount < DAYS_PER_YEAR)
@@ -48,7 +54,7 @@ export function findReferenceDay(
   today: LocalDay
 ): LocalDay | null {
   const referenceDay =
-    findFromPeriod(tokens, order, today) ??
+    findFromPeriod(text, tokens, order, today) ??
     findFromMedian(tokens.filter(hasYear).map((token) => resolveDate(token, order, today))) ??
     findFromMedian(listMonthStarts(text, today));
   if (referenceDay === undefined) return null;

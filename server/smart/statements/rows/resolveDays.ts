@@ -21,7 +21,7 @@ export interface DayResolver {
   assumedDateOrder: DateOrder | undefined;
 }
 
-interface DayRange {
+interface RangeMeasurement {
   startDay: LocalDay;
   dayCount: number;
   hasFutureDay: boolean;
@@ -31,7 +31,7 @@ interface DayRange {
 const MAX_YEARLESS_AGE_DAYS = 180;
 const OPPOSITE_ORDERS = { dayFirst: 'monthFirst', monthFirst: 'dayFirst' } as const;
 
-function measureRange(tokens: readonly DateToken[], order: DateFieldOrder, today: LocalDay): DayRange {
+function measureRange(tokens: readonly DateToken[], order: DateFieldOrder, today: LocalDay): RangeMeasurement {
   const days = tokens.map((token) => resolveDate(token, order, today)).sort();
   const startDay = days[0] ?? today;
   const endDay = days.at(-1) ?? today;

@@ -32,6 +32,11 @@ function isNegative({ sign }: Transaction): boolean {
   return sign === '-';
 }
 
+function isCardCreditDescription(description: string): boolean {
+  const suggestedType = suggestType(description);
+  return suggestedType ? suggestedType === 'income' : hasCardCreditWord(description);
+}
+
 /** Returns the number of rows whose stated or suggested direction agrees with `getType`, minus those that differ. */
 function countAgreement(
   transactions: readonly Transaction[],
@@ -50,12 +55,13 @@ function inferNegativeType(transactions: readonly Transaction[], { isCard, hasBa
   const positiveRate = 1 - negatives.length / transactions.length;
   const cardMargin = countAgreement(transactions, (transaction) => (isNegative(transaction) ? 'income' : 'expense'));
   const descriptions = negatives.slice(0, MAX_VOTE_COUNT).map(({ description }) => description);
-  const creditRate = getFraction(descriptions, (text) => hasCardCreditWord(text) || suggestType(text) === 'income');
+  const creditRate = getFraction(descriptions, isCardCreditDescription);
 
   // Each term is one observation for or against a card statement; an account is the default.
   const score =
     Math.max(-4, Math.min(4, cardMargin)) +
     (isCard ? 1.5 : 0) +
+    (isCard && creditRate === 1 ? 2 : 0) +
     (hasBalance ? -2 : 0) +
     (creditRate >= 0.5 ? 1 : -1) +
     (getFraction(descriptions, hasRepaymentWord) >= 0.3 ? 2 : 0) +
