@@ -21,7 +21,7 @@ const SELLER_PREFIX = new RegExp(`^\\W*(?:${listKeywords(SELLER_PREFIXES).join('
 /** A registration number or a branch number after the name. */
 const TRAILING_NUMBER = /\s*(?:\([^)]*\d{4}.*|#\s?\d+|\b\d{5,}.*)$/;
 
-const ITEM_WITH_PRICE = /\p{L}{3}.*(?<![\d.,])\d+[.,]\d\d(?![\d.,])/u;
+const ITEM_WITH_PRICE = /\p{L}{3}.*(?<![\d.,])\d+[.,]\d\d(?![\d.,])|\p{L}.*\p{Sc} ?[\d,.]+$/u;
 
 const hasCompanyKeyword = createKeywordMatcher(COMPANY_KEYWORDS);
 const hasNonMerchantKeyword = createKeywordMatcher(NON_MERCHANT_KEYWORDS);

@@ -12,7 +12,7 @@ import { findMerchant } from './findMerchant';
 import { findPurchaseTime } from './findPurchaseTime';
 import { findTotal, type ReceiptTotal } from './findTotal';
 import { toReceiptLines, type ReceiptLine } from './receiptLines';
-import { removeTipSuggestions } from './tipSuggestions';
+import { hasOpenTipLine, removeTipSuggestions } from './tipLines';
 
 const NAME_LINE_COUNT = 3;
 const TITLE_LINE_COUNT = 12;
@@ -62,7 +62,7 @@ export function readReceipt(pages: TextPage[], options: ParseOptions): ParsedDra
 
   const type = isRefund(lines, total) ? 'income' : 'expense';
   const warnings: DraftWarning[] = [];
-  if (total.isGuess) warnings.push('amount');
+  if (total.isGuess || hasOpenTipLine(allFields, lines)) warnings.push('amount');
   if (total.isNegative !== (type === 'income')) warnings.push('type');
   if (!purchaseTime || purchaseTime.isGuess) warnings.push('date');
   if (isCurrencyGuess) warnings.push('currency');

@@ -32,6 +32,8 @@ function repairDates(text: string): string {
       // Jul 16' 26, Jul1626 8:15 and Jul162026, but not 16 Jul 2026 8:15
       .replace(/(?<=(?<!\b\d\d?[ -])\b[a-z]{3} ?\d\d)(?:' |[ .]?(?=\d\d \d\d?:\d\d))/gi, "'")
       .replace(/(?<=\b[a-z]{3} ?\d\d)(?=20\d\d\b)/gi, ' ')
+      // JUL.1626, where 1626 cannot be a year
+      .replace(/(?<=\b[a-z]{3}\.(?!20)[0-3]\d)(?=[0-3]\d\b)/gi, "'")
       // 6:21P
       .replace(/(?<=\d:\d\d ?[ap])\b(?!\.)/gi, 'm')
   );

@@ -1,7 +1,7 @@
 import type { Vocabulary } from '../common/text';
 
 /**
- * The words that label a receipt's amounts. The OCR model has few kana and often returns the simplified form of a
+ * The words that label a receipt's amounts. The OCR model has almost no kana and often returns the simplified form of a
  * kanji, so the Japanese lists include both forms.
  */
 export const AMOUNT_LABEL_KEYWORDS = {

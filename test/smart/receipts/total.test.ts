@@ -68,6 +68,7 @@ describe('the total of a receipt', () => {
     ['the subtotal and the tax contradict it', 'Subtotal|20.00; Tax|1.60; Total|27.60', 2760],
     ['it is computed from the subtotal', 'Subtotal|20.00; Tax|1.60', 2160],
     ['it is computed from the change', 'Cash|50.00; Change|28.40', 2160],
+    ['a tip can be added by hand', 'Total|21.60; Visa|21.60; Tip|____; Total|____', 2160],
     ['an item costs more', 'Lamp|45.00; Total|21.60', 2160],
   ])('has a warning when %s', (_, body, amountMinor) => {
     const draft = readBody(body);

@@ -1,5 +1,5 @@
 import type { AmountField } from './amountFields';
-import { isPaymentRole, isTotalRole } from './classifyLabel';
+import { classifyLabel, isPaymentRole, isTotalRole } from './classifyLabel';
 import type { ReceiptLine } from './receiptLines';
 
 const TIP_PERCENTAGE = /(?<![\d.,])[1-3]\d(?=(?:[.,]\d+)? ?%)/g;
@@ -37,4 +37,15 @@ export function removeTipSuggestions(fields: AmountField[], lines: ReceiptLine[]
     if (field.lineIndex <= firstTotal.lineIndex || field.role === 'tax' || field.role === 'discount') return true;
     return !isInPercentageTable(field, lines) && !isTipWithTotal(field, fields);
   });
+}
+
+/** True if the receipt has "Tip" and "Total" lines to fill in by hand, and no amount was read for that total. */
+export function hasOpenTipLine(fields: AmountField[], lines: ReceiptLine[]): boolean {
+  const lastTotal = fields.findLast(({ role }) => isTotalRole(role) || role === 'amount');
+  if (!lastTotal) return false;
+  const roles = lines
+    .slice(lastTotal.lineIndex + 1)
+    .filter(({ text }) => !text.includes('%'))
+    .flatMap(({ cells }) => classifyLabel(cells[0]?.text ?? '') ?? []);
+  return roles.some((role, index) => role === 'surcharge' && roles[index + 1] === 'total');
 }
