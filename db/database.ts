@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import type { RecordKind } from '@/core/records/kinds';
+import { RECORD_KINDS } from '@/core/records/kinds';
 
 import { runInTransaction, type SqlDriver } from './driver';
 import { applyMigrations } from './migrate';
@@ -9,8 +9,10 @@ import { applyMigrations } from './migrate';
 /** Drizzle's own `transaction` is omitted because it would bypass the mutex. */
 export type QueryBuilder = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
+export const DATA_TOPICS = [...RECORD_KINDS, 'attachment', 'draft', 'tip', 'syncQueue', 'syncState'] as const;
+
 /** A group of tables. Transactions report the topics that they change, and queries name the topics that they read. */
-export type DataTopic = RecordKind | 'attachment' | 'draft' | 'tip' | 'syncQueue' | 'syncState';
+export type DataTopic = (typeof DATA_TOPICS)[number];
 
 export type ChangeListener = (changedTopics: ReadonlySet<DataTopic>) => void;
 
@@ -65,8 +67,13 @@ export class Database {
     const changedTopics = new Set<DataTopic>();
     const transaction: Transaction = { db: this.transactionDb, markChanged: (topic) => changedTopics.add(topic) };
     const result = await this.mutex.runExclusive(() => runInTransaction(this.driver, () => work(transaction)));
-    if (changedTopics.size > 0) this.listeners.forEach((listener) => listener(changedTopics));
+    this.notifyListeners(changedTopics);
     return result;
+  }
+
+  /** For a caller that collects the topics of several commits. `runTransaction` reports its own. */
+  notifyListeners(changedTopics: ReadonlySet<DataTopic>): void {
+    if (changedTopics.size > 0) this.listeners.forEach((listener) => listener(changedTopics));
   }
 
   /** Calls `listener` after each commit that changed data. Returns a function that unsubscribes. */

@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { AppRoot } from './AppRoot';
 import type { AppServices } from './services/appServices';
@@ -11,6 +12,8 @@ import { startCrashReports } from './services/crashReports';
 /** Every entry point calls this once, with the services of its environment. */
 export function startApp(services: AppServices): void {
   startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+  // In a browser's sign-in popup, this passes the provider's response to the first tab, which then closes the popup.
+  maybeCompleteAuthSession();
   preventAutoHideAsync();
   registerRootComponent(() => <AppRoot services={services} />);
 }

@@ -63,8 +63,8 @@ export const pushResponseSchema = z.object({
   /** One result for each pushed record, in the same order. */
   results: z.array(pushResultSchema),
   /**
-   * Present if the request had a cursor, which it replaces. It has the same pull position and also covers this push,
-   * so the next pull detects a server that has lost the push.
+   * Present if the request had a cursor, which it replaces. It covers this push, so the next pull detects a server that
+   * has lost the push. If the device had pulled everything, the next pull omits the pushed records.
    */
   cursor: cursorSchema.optional(),
   serverTime: timestampSchema,
@@ -91,12 +91,25 @@ export type PushResult = z.output<typeof pushResultSchema>;
 export type PushResponse = z.output<typeof pushResponseSchema>;
 export type PullResponse = z.output<typeof pullResponseSchema>;
 
-export function toSyncRecord({ kind, id, updatedAt, deletedAt, data }: RecordVersion): SyncRecord {
+/** A version whose kind may be one that only a newer app has. */
+export type SyncVersion = Omit<RecordVersion, 'kind'> & { kind: string };
+
+export function toSyncRecord({ kind, id, updatedAt, deletedAt, data }: SyncVersion): SyncRecord {
   return {
     kind,
     id,
     updatedAt: new Date(updatedAt).toISOString(),
     deletedAt: deletedAt === null ? null : new Date(deletedAt).toISOString(),
+    data,
+  };
+}
+
+export function toSyncVersion({ kind, id, updatedAt, deletedAt, data }: SyncRecord): SyncVersion {
+  return {
+    kind,
+    id,
+    updatedAt: Date.parse(updatedAt),
+    deletedAt: deletedAt === null ? null : Date.parse(deletedAt),
     data,
   };
 }

@@ -47,7 +47,7 @@ export const rawRecords = sqliteTable(
   (table) => [primaryKey({ columns: [table.kind, table.id] })]
 );
 
-/** Edits of existing records since the clock was last measured. Their stamps are corrected if it was wrong. */
+/** The user's edits since the clock was last measured. Their stamps are corrected if it was wrong. */
 export const unverifiedEdits = sqliteTable(
   'unverified_edits',
   {

@@ -1,5 +1,6 @@
 import { and, asc, eq, gt, sql } from 'drizzle-orm';
 
+import type { SyncVersion } from '@/core/api/sync';
 import { RECORD_KINDS } from '@/core/records/kinds';
 
 import { isInList } from '../bulk';
@@ -8,7 +9,7 @@ import { attachments } from '../schema/attachments';
 import { RECORD_TABLES } from '../schema/records';
 import { rawRecords, syncQueue } from '../schema/sync';
 
-import { findVersions, groupByKind, type SyncVersion } from './versions';
+import { findVersions, groupByKind } from './versions';
 
 export interface QueuedVersion extends SyncVersion {
   /** The number of the queue row, which exists only until the record is edited again. */

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
+import type { SyncVersion } from '@/core/api/sync';
 import { RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type StoredRecord } from '@/core/records/kinds';
 import { compareVersions, type RecordVersion } from '@/core/records/versions';
 
@@ -8,9 +9,6 @@ import type { QueryBuilder, Transaction } from '../database';
 import { findRecords, storeRecords } from '../queries/records';
 import { ledgers, RECORD_TABLES } from '../schema/records';
 import { rawRecords } from '../schema/sync';
-
-/** A version whose kind may be one that only a newer app has. */
-export type SyncVersion = Omit<RecordVersion, 'kind'> & { kind: string };
 
 export function isRecordKind(kind: string): kind is RecordKind {
   return RECORD_KINDS.some((knownKind) => knownKind === kind);

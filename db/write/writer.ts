@@ -109,7 +109,7 @@ export class Writer implements Transaction {
     records: readonly StoredRecord<Kind>[],
     replacedRecords: readonly StoredRecord<Kind>[]
   ): Promise<void> {
-    await trackEdits(this.db, kind, replacedRecords, this.serverNowMs);
+    await trackEdits(this.db, { kind, ids: getIds(records), replacedRecords, editedAt: this.serverNowMs });
     if (!REDIRECTED_KINDS.includes(kind)) return this.writeRecords(kind, records, replacedRecords);
     return this.writeRecords(
       kind,

@@ -2,10 +2,11 @@ import type { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 
-import { BUNDLED_MIGRATIONS } from '@/db/bundledMigrations';
-import { Database } from '@/db/database';
+import type { Clock } from '@/core/clock';
 import { NewerDatabaseError } from '@/db/migrate';
 import type { WriteContext } from '@/db/write/writer';
+import type { AccountManager } from '@/src/services/auth/accountManager';
+import { openAccountManager } from '@/src/services/auth/openAccountManager';
 import { reportError } from '@/src/services/crashReports';
 import { acquireInstanceLock } from '@/src/services/instanceLock';
 import { createQueryClient } from '@/src/services/queryClient';
@@ -14,31 +15,50 @@ import { loadPersistedStores } from '@/src/store/loadPersistedStores';
 
 import { useServices } from './useServices';
 
-const DATABASE_FILE_NAME = 'dreamward.db';
-
 type StorageState =
   | { status: 'opening' | 'otherTab' | 'openFailed' | 'newerData' }
-  | { status: 'ready'; context: WriteContext; queryClient: QueryClient };
+  | {
+      status: 'ready';
+      accountManager: AccountManager;
+      context: WriteContext;
+      queryClient: QueryClient;
+      /** A React key that changes with the database, so that no screen keeps state from another account. */
+      databaseKey: string;
+    };
 
 // A connection must finish closing before the next one opens the same file.
 let previousClose: Promise<void> = Promise.resolve();
 
-/** Loads the saved settings, then opens and migrates the database. The database closes on unmount. */
+function createReadyState(accountManager: AccountManager, clock: Clock): StorageState {
+  const { database } = accountManager.store.getState();
+  const context = { database, clock, createId: randomUUID, getEntitlement: useEntitlementStore.getState };
+  return {
+    status: 'ready',
+    accountManager,
+    context,
+    queryClient: createQueryClient(database),
+    databaseKey: randomUUID(),
+  };
+}
+
+/** Loads the saved settings, then opens and migrates the active account's database. It closes on unmount. */
 export function useStorageStartup(): { state: StorageState; retryStartup: () => void } {
-  const { clock, openSqlDriver } = useServices();
+  const services = useServices();
   const [state, setState] = useState<StorageState>({ status: 'opening' });
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    async function openStorage(): Promise<Database | undefined> {
+    async function openStorage(): Promise<AccountManager | undefined> {
       try {
         await previousClose;
         await acquireInstanceLock(() => setState({ status: 'otherTab' }));
         await loadPersistedStores();
-        const database = await Database.open(await openSqlDriver(DATABASE_FILE_NAME), BUNDLED_MIGRATIONS);
-        const context = { database, clock, createId: randomUUID, getEntitlement: useEntitlementStore.getState };
-        setState({ status: 'ready', context, queryClient: createQueryClient(database) });
-        return database;
+        const accountManager = await openAccountManager(services);
+        setState(createReadyState(accountManager, services.clock));
+        accountManager.store.subscribe(({ database }, previousState) => {
+          if (database !== previousState.database) setState(createReadyState(accountManager, services.clock));
+        });
+        return accountManager;
       } catch (error) {
         reportError(error);
         setState({ status: error instanceof NewerDatabaseError ? 'newerData' : 'openFailed' });
@@ -48,9 +68,9 @@ export function useStorageStartup(): { state: StorageState; retryStartup: () => 
 
     const opening = openStorage();
     return () => {
-      previousClose = opening.then((database) => database?.close()).catch(reportError);
+      previousClose = opening.then((accountManager) => accountManager?.close()).catch(reportError);
     };
-  }, [clock, openSqlDriver, attemptCount]);
+  }, [services, attemptCount]);
 
   return { state, retryStartup: () => setAttemptCount((count) => count + 1) };
 }

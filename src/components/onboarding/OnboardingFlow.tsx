@@ -1,7 +1,9 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { FirstSyncScreen } from '@/src/components/account/FirstSyncScreen';
 import { useLedgerList } from '@/src/hooks/useCurrentLedger';
+import { useIsFirstSyncPending } from '@/src/hooks/useSyncStatus';
 
 import { CurrencyStep } from './CurrencyStep';
 import { GoalStep } from './GoalStep';
@@ -9,11 +11,13 @@ import { WelcomeStep } from './WelcomeStep';
 
 export function OnboardingFlow(): ReactNode {
   const hasLedger = useLedgerList().length > 0;
+  const isFirstSyncPending = useIsFirstSyncPending();
   const [step, setStep] = useState<'welcome' | 'currency' | 'goal'>('welcome');
 
   switch (step) {
     case 'welcome':
-      return hasLedger ? <Redirect href="/" /> : <WelcomeStep onContinue={() => setStep('currency')} />;
+      if (hasLedger) return <Redirect href="/" />;
+      return isFirstSyncPending ? <FirstSyncScreen /> : <WelcomeStep onContinue={() => setStep('currency')} />;
     case 'currency':
       return <CurrencyStep onContinue={() => setStep('goal')} />;
     case 'goal':

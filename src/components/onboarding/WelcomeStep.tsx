@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExistingAccountButton } from '@/src/components/signIn/ExistingAccountButton';
 import { Button, ListRow, RowGroup } from '@/src/components/ui';
 
 import { StepPage } from './StepPage';
@@ -18,7 +19,12 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
       step={1}
       title={t('onboarding.welcome.title')}
       description={t('onboarding.welcome.description')}
-      footer={<Button label={t('onboarding.welcome.start')} onPress={onContinue} />}
+      footer={
+        <>
+          <Button label={t('onboarding.welcome.start')} onPress={onContinue} />
+          <ExistingAccountButton />
+        </>
+      }
     >
       <RowGroup>
         {HIGHLIGHTS.map(({ key, icon, color }) => (

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountRow } from '@/src/components/account/AccountRow';
 import { ExportRow } from '@/src/components/ledgers/ExportRow';
 import { RowGroup, Screen, Section, Text } from '@/src/components/ui';
 import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
@@ -22,7 +23,7 @@ export function SettingsScreen(): ReactNode {
       <Section title={t('settings.sections.account')}>
         <RowGroup>
           <PlanRow />
-          <SettingsLink name="account" href="/settings/account" icon="person-outline" iconColor="cyan" />
+          <AccountRow />
         </RowGroup>
       </Section>
       <LedgerSection />

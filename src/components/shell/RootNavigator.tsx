@@ -3,13 +3,14 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
+import { SyncTasks } from '@/src/components/account/SyncTasks';
 import { EntryMaintenance } from '@/src/components/entries/EntryMaintenance';
 import { EntitlementRefresher } from '@/src/components/paywall/EntitlementRefresher';
 import { ReminderScheduler } from '@/src/components/reminder/ReminderScheduler';
 import { useLedgerList } from '@/src/hooks/useCurrentLedger';
 import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 
-const ROUTES_WITHOUT_LEDGER = ['onboarding/index'];
+const ROUTES_WITHOUT_LEDGER = ['onboarding/index', 'sign-in'];
 
 function LedgerGuard({ routeName, children }: PropsWithChildren<{ routeName: string }>): ReactNode {
   const hasLedger = useLedgerList().length > 0;
@@ -30,6 +31,7 @@ export function RootNavigator(): ReactNode {
         screenLayout={({ route, children }) => <LedgerGuard routeName={route.name}>{children}</LedgerGuard>}
       />
       <ReminderScheduler />
+      <SyncTasks />
     </>
   );
 }

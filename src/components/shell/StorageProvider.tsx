@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { AccountContext } from '@/src/hooks/useAccount';
 import { LedgerListContext, useLedgerListQuery } from '@/src/hooks/useCurrentLedger';
 import { DatabaseContext } from '@/src/hooks/useDatabase';
 import { useStorageStartup } from '@/src/hooks/useStorageStartup';
@@ -21,11 +22,13 @@ export function StorageProvider({ children }: PropsWithChildren): ReactNode {
       return <RecoveryScreen cause="openFailed" onRetry={retryStartup} />;
     case 'ready':
       return (
-        <DatabaseContext value={state.context}>
-          <QueryClientProvider client={state.queryClient}>
-            <LedgerListProvider>{children}</LedgerListProvider>
-          </QueryClientProvider>
-        </DatabaseContext>
+        <AccountContext value={state.accountManager}>
+          <DatabaseContext key={state.databaseKey} value={state.context}>
+            <QueryClientProvider client={state.queryClient}>
+              <LedgerListProvider>{children}</LedgerListProvider>
+            </QueryClientProvider>
+          </DatabaseContext>
+        </AccountContext>
       );
   }
 }

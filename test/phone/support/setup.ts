@@ -14,6 +14,14 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('expo-network', () => ({ useNetworkState: jest.fn(() => ({ isConnected: true })) }));
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => items.set(key, value),
+    deleteItemAsync: async (key) => items.delete(key),
+  };
+});
 jest.mock('expo-crypto', () => {
   const { randomUUID, webcrypto } = jest.requireActual('node:crypto');
   return {

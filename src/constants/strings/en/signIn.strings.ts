@@ -1,1 +1,31 @@
-export const signIn = {};
+export const signIn = {
+  title: 'Sign in',
+  existingAccount: 'I already have an account',
+  heading: 'Your dream, on every device',
+  description: "No password needed. If you're new, signing in creates your account.",
+  email: 'E-mail address',
+  sendCode: 'Send code',
+  or: 'or',
+  continueWith: 'Continue with {{provider}}',
+  code: {
+    heading: 'Check your e-mail',
+    description: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
+    label: '6-digit code',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'We sent a new code. The earlier one no longer works.',
+    changeEmail: 'Use a different address',
+  },
+  errors: {
+    invalidEmail: 'Enter an address like name@example.com.',
+    codeIncomplete: 'Enter all 6 digits.',
+    codeIncorrect: "That code isn't right. Check it and try again.",
+    codeExpired: 'That code has expired or was tried too often. Send a new one.',
+    rateLimited: 'Too many attempts. Please try again later.',
+    mailUnavailable: "The e-mail couldn't be sent. Please try again in a moment.",
+    unreachable: "The server can't be reached. Check your connection and try again.",
+    offline: "You're offline — signing in needs a connection.",
+    tooManyAccounts: "This browser can't hold the data of another account. Use a different browser profile.",
+    failed: "Signing in didn't work. Please try again.",
+  },
+};

@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/src/components/ui';
+import { useSession } from '@/src/hooks/useAccount';
+import { useServices } from '@/src/hooks/useServices';
+
+export function ExistingAccountButton(): ReactNode {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const session = useSession();
+  if (!api || session) return null;
+  return <Button variant="plain" label={t('signIn.existingAccount')} onPress={() => router.navigate('/sign-in')} />;
+}
