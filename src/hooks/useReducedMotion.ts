@@ -1,12 +1,20 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+// The setting loads asynchronously. A sheet that is visible when it mounts needs the value on its first render.
+let lastKnownSetting = false;
+
 export function useReducedMotion(): boolean {
-  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  const [isMotionReduced, setIsMotionReduced] = useState(lastKnownSetting);
 
   useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
+    function updateSetting(isEnabled: boolean): void {
+      lastKnownSetting = isEnabled;
+      setIsMotionReduced(isEnabled);
+    }
+
+    AccessibilityInfo.isReduceMotionEnabled().then(updateSetting);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', updateSetting);
     return () => subscription.remove();
   }, []);
 
