@@ -7,23 +7,35 @@ import { RECORD_TABLES } from '../schema/records';
 
 const PAGE_SIZE = 1000;
 
-/** Calls `handlePage` with the records that match `condition`, in order of id, so that one page is in memory. */
-export async function forEachRecordPage<Kind extends RecordKind>(
+/** Reads one page at a time. `listPage` must return the first `limit` rows after `afterId`, in order of id. */
+export async function forEachIdPage<Row extends { id: string }>(
+  listPage: (afterId: string, limit: number) => Promise<Row[]>,
+  handlePage: (rows: Row[]) => Promise<void>
+): Promise<void> {
+  let afterId: string | undefined = '';
+  while (afterId !== undefined) {
+    const rows = await listPage(afterId, PAGE_SIZE);
+    if (rows.length > 0) await handlePage(rows);
+    afterId = rows.at(-1)?.id;
+  }
+}
+
+/** Calls `handlePage` with each page of the records that match `condition`. Without one, deleted records are included. */
+export function forEachRecordPage<Kind extends RecordKind>(
   db: QueryBuilder,
   { kind, condition }: { kind: Kind; condition?: SQL },
   handlePage: (records: StoredRecord<Kind>[]) => Promise<void>
 ): Promise<void> {
   const table: (typeof RECORD_TABLES)[RecordKind] = RECORD_TABLES[kind];
-  const listPage = (afterId = ''): Promise<RecordMetadata[]> =>
-    db
-      .select()
-      .from(table)
-      .where(and(gt(table.id, afterId), condition))
-      .orderBy(asc(table.id))
-      .limit(PAGE_SIZE);
-
-  for (let page = await listPage(); page.length > 0; page = await listPage(page.at(-1)?.id)) {
+  return forEachIdPage<RecordMetadata>(
+    (afterId, limit) =>
+      db
+        .select()
+        .from(table)
+        .where(and(gt(table.id, afterId), condition))
+        .orderBy(asc(table.id))
+        .limit(limit),
     // TypeScript cannot relate a generic `kind` to the row type of its table.
-    await handlePage(page as StoredRecord<Kind>[]);
-  }
+    (rows) => handlePage(rows as StoredRecord<Kind>[])
+  );
 }

@@ -15,11 +15,12 @@ export function LedgersScreen(): ReactNode {
   const { t } = useTranslation();
   const plan = usePlan();
   const ledgers = useLedgerList();
+  const activeLedgers = ledgers.filter(({ archived }) => !archived);
   const archivedLedgers = ledgers.filter(({ archived }) => archived);
 
   return (
     <Screen title={t('ledgers.title')} footer={<CreateLedgerFooter />}>
-      {ledgers.some((ledger) => isLedgerReadOnly(ledger, plan)) ? (
+      {activeLedgers.some((ledger) => isLedgerReadOnly(ledger, plan)) ? (
         <Notice
           color="warning"
           icon="lock-closed-outline"
@@ -29,7 +30,7 @@ export function LedgersScreen(): ReactNode {
       ) : (
         <Text color="muted">{t('ledgers.description')}</Text>
       )}
-      <LedgerGroup ledgers={ledgers.filter(({ archived }) => !archived)} />
+      <LedgerGroup ledgers={activeLedgers} />
       {archivedLedgers.length > 0 && (
         <Section title={t('ledgers.archived')}>
           <LedgerGroup ledgers={archivedLedgers} />

@@ -14,15 +14,15 @@ function createEmptyExportDirectory(): Directory {
 }
 
 /** Writes the file to the cache one chunk at a time, then opens the share sheet. */
-export async function saveFile({ fileName, mimeType }: FileDescription, writeContent: ContentWriter): Promise<void> {
+export async function saveFile<Result>(
+  { fileName, mimeType }: FileDescription,
+  writeContent: ContentWriter<Result>
+): Promise<Result> {
   const file = new File(createEmptyExportDirectory(), fileName);
   file.create();
   const handle = file.open();
-  try {
-    await writeContent((chunk) => handle.writeBytes(chunk));
-  } finally {
-    handle.close();
-  }
+  const result = await writeContent((chunk) => handle.writeBytes(chunk)).finally(() => handle.close());
   // Not awaited: on iOS the promise does not settle if the user selects a destination and then cancels there.
   shareAsync(file.uri, { mimeType }).catch(showActionError);
+  return result;
 }

@@ -1,0 +1,42 @@
+import type { Ledger } from './records/kinds';
+
+export type BackupErrorCode = 'notBackup' | 'newerVersion' | 'truncated' | 'damaged';
+
+/** A file that cannot be restored. */
+export class BackupFileError extends Error {
+  override readonly name = 'BackupFileError';
+
+  constructor(
+    readonly code: BackupErrorCode,
+    message: string
+  ) {
+    super(message);
+  }
+}
+
+/** A ledger's currency has other decimal places in the backup than on the device, so their amounts cannot be mixed. */
+export class BackupCurrencyError extends Error {
+  override readonly name = 'BackupCurrencyError';
+
+  constructor(
+    readonly deviceLedger: Ledger,
+    readonly backupCurrency: string
+  ) {
+    super(`ledger ${deviceLedger.id} has currency ${deviceLedger.currency}, but ${backupCurrency} in the backup`);
+  }
+}
+
+/** Counts exclude deleted records. */
+export interface BackupPreview {
+  /** Milliseconds since the Unix epoch. */
+  createdAt: number;
+  ledgers: (Ledger & { entryCount: number })[];
+  goalCount: number;
+  photoCount: number;
+  /** The number of records in the backup that were deleted on this device after it was made. */
+  deletedSinceCount: number;
+}
+
+export interface RestoreOptions {
+  shouldRecoverDeleted: boolean;
+}
