@@ -9,7 +9,7 @@ import type { AppLocale } from './locale';
 
 interface AlertTextContext {
   t: TFunction;
-  locale: AppLocale;
+  locale: Pick<AppLocale, 'formatDay' | 'formatPercent'>;
   currentMonth: LocalMonth;
   categoryList: CategoryList;
 }
@@ -17,7 +17,7 @@ interface AlertTextContext {
 /** The snackbar shows five lines, and an alert can take two. */
 const MAX_LISTED_ALERT_COUNT = 2;
 
-export function formatBudgetAlert(
+function formatBudgetAlert(
   { month, categoryId, usedPercent }: BudgetAlert,
   { t, locale, currentMonth, categoryList }: AlertTextContext
 ): string {

@@ -4,7 +4,7 @@ import type { Period } from '@/core/calendar/period';
 
 import type { AppLocale } from './locale';
 
-export function formatMonth(month: LocalMonth, { formatDay }: AppLocale): string {
+export function formatMonth(month: LocalMonth, { formatDay }: Pick<AppLocale, 'formatDay'>): string {
   return formatDay(`${month}-01`, 'monthYear');
 }
 

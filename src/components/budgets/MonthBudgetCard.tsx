@@ -7,6 +7,7 @@ import { getMonth } from '@/core/calendar/day';
 import { Box, Card, ListRow, QueryFallback, RowGroup, Text, Touchable } from '@/src/components/ui';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useToday } from '@/src/hooks/useClock';
+import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 import { useMonthBudget } from '@/src/hooks/useMonthBudget';
 
 import { BudgetNote, RunOutNote } from './BudgetNote';
@@ -37,6 +38,7 @@ function MostUrgentWarning({ budget: { total, categories } }: { budget: MonthBud
 /** Home's summary of the current month. Without a monthly total, it shows the category limits combined. */
 export function MonthBudgetCard(): ReactNode {
   const { t } = useTranslation();
+  const { formatMoney } = useMoneyFormat();
   const query = useMonthBudget(getMonth(useToday()));
   const budget = query.data;
   if (!budget) return <QueryFallback query={query} />;
@@ -48,7 +50,7 @@ export function MonthBudgetCard(): ReactNode {
         <ListRow
           icon="wallet-outline"
           label={t('budgets.setBudget')}
-          caption={t('budgets.prompt')}
+          caption={t('budgets.spentThisMonth', { amount: formatMoney(budget.spentMinor) })}
           onPress={openBudgets}
         />
       </RowGroup>

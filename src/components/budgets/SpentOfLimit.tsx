@@ -3,14 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import type { LimitProgress } from '@/core/budgets/monthBudget';
 import { Text } from '@/src/components/ui';
+import { TEXT_STYLES } from '@/src/constants/theme';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
+/** Renders "$170.00 of $200.00" with the spent amount emphasized. */
 export function SpentOfLimit({ progress, large }: { progress: LimitProgress; large?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useMoneyFormat();
+  const variant = large ? 'headline' : 'body';
   return (
-    <Text variant={large ? 'headline' : 'body'} color={large ? 'text' : 'muted'} tabular>
-      {t('budgets.spentOfLimit', { spent: formatMoney(progress.spentMinor), limit: formatMoney(progress.limitMinor) })}
+    <Text variant={variant} bold tabular>
+      {`${formatMoney(progress.spentMinor)} `}
+      <Text color="muted" tabular style={{ lineHeight: TEXT_STYLES[variant].lineHeight }}>
+        {t('budgets.ofLimit', { limit: formatMoney(progress.limitMinor) })}
+      </Text>
     </Text>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { MonthBudget } from '@/core/budgets/monthBudget';
 import { Box, Button, Card, IconButton, Text } from '@/src/components/ui';
+import { SPACE } from '@/src/constants/theme';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
@@ -38,14 +40,14 @@ export function TotalBudgetCard({ budget: { total, spentMinor }, onEdit }: Total
   const { pace } = total;
   return (
     <Card>
-      <Box row align="flex-start">
-        <Box fill gap="xs">
-          <Text color="muted" role="heading">
+      <Box>
+        <Box row justify="space-between" style={styles.titleRow}>
+          <Text variant="label" role="heading">
             {t('budgets.total')}
           </Text>
-          <SpentOfLimit progress={total} large />
+          <IconButton icon="create-outline" label={t('budgets.editTotal')} disabled={isReadOnly} onPress={onEdit} />
         </Box>
-        <IconButton icon="create-outline" label={t('budgets.editTotal')} disabled={isReadOnly} onPress={onEdit} />
+        <SpentOfLimit progress={total} large />
       </Box>
       <LimitBar label={t('budgets.total')} progress={total} />
       <RunOutNote progress={total} />
@@ -59,3 +61,6 @@ export function TotalBudgetCard({ budget: { total, spentMinor }, onEdit }: Total
     </Card>
   );
 }
+
+// The button's touch target extends into the card's padding, which aligns its icon with the content.
+const styles = StyleSheet.create({ titleRow: { marginTop: -SPACE.md, marginRight: -SPACE.md } });

@@ -7,10 +7,10 @@ export const budgets: Catalog['budgets'] = {
   setBudget: 'Budget festlegen',
   editTotal: 'Monatsbudget bearbeiten',
   setLimit: 'Limit für {{name}} festlegen',
-  prompt: 'Sieh, wie viel du täglich ausgeben kannst.',
-  noTotal: 'Kein Monatsbudget festgelegt.',
+  spentThisMonth: '{{amount}} in diesem Monat ausgegeben',
+  noTotal: 'Mit einem Monatsbudget siehst du, wie viel du täglich ausgeben kannst.',
   spent: '{{amount}} ausgegeben',
-  spentOfLimit: '{{spent}} von {{limit}}',
+  ofLimit: 'von {{limit}}',
   remaining: '{{amount}} übrig',
   excess: '{{amount}} darüber',
   status: {

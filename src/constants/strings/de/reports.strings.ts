@@ -48,8 +48,8 @@ export const reports: Catalog['reports'] = {
       expense: 'Keine Ausgaben in diesem Zeitraum.',
       income: 'Keine Einnahmen in diesem Zeitraum.',
     },
-    remaining_one: '{{count, number}} weitere Kategorie',
-    remaining_other: '{{count, number}} weitere Kategorien',
+    remaining_one: '{{count, number}} weitere',
+    remaining_other: '{{count, number}} weitere',
   },
   trend: {
     title: 'Verlauf',

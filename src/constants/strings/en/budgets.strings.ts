@@ -5,10 +5,10 @@ export const budgets = {
   setBudget: 'Set a budget',
   editTotal: 'Edit monthly budget',
   setLimit: 'Set a limit for {{name}}',
-  prompt: 'See what is safe to spend each day.',
-  noTotal: 'No monthly budget is set.',
+  spentThisMonth: '{{amount}} spent this month',
+  noTotal: 'With a monthly budget, you see what is safe to spend each day.',
   spent: '{{amount}} spent',
-  spentOfLimit: '{{spent}} of {{limit}}',
+  ofLimit: 'of {{limit}}',
   remaining: '{{amount}} left',
   excess: '{{amount}} over',
   status: {

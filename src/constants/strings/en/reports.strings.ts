@@ -46,8 +46,8 @@ export const reports = {
       expense: 'No expenses in this period.',
       income: 'No income in this period.',
     },
-    remaining_one: '{{count, number}} more category',
-    remaining_other: '{{count, number}} more categories',
+    remaining_one: '{{count, number}} other',
+    remaining_other: '{{count, number}} others',
   },
   trend: {
     title: 'Trend',

@@ -7,10 +7,10 @@ export const budgets: Catalog['budgets'] = {
   setBudget: 'Fijar un presupuesto',
   editTotal: 'Editar el presupuesto mensual',
   setLimit: 'Fijar un límite para {{name}}',
-  prompt: 'Descubre cuánto puedes gastar cada día.',
-  noTotal: 'No hay presupuesto mensual.',
+  spentThisMonth: 'Gastado este mes: {{amount}}',
+  noTotal: 'Con un presupuesto mensual sabrás cuánto puedes gastar cada día.',
   spent: 'Gastado: {{amount}}',
-  spentOfLimit: '{{spent}} de {{limit}}',
+  ofLimit: 'de {{limit}}',
   remaining: 'Quedan {{amount}}',
   excess: '{{amount}} de más',
   status: {

@@ -48,8 +48,8 @@ export const reports: Catalog['reports'] = {
       expense: 'No hay gastos en este periodo.',
       income: 'No hay ingresos en este periodo.',
     },
-    remaining_one: '{{count, number}} categoría más',
-    remaining_other: '{{count, number}} categorías más',
+    remaining_one: '{{count, number}} más',
+    remaining_other: 'Otras {{count, number}}',
   },
   trend: {
     title: 'Tendencia',

@@ -7,10 +7,10 @@ export const budgets: Catalog['budgets'] = {
   setBudget: 'Fixer un budget',
   editTotal: 'Modifier le budget mensuel',
   setLimit: 'Fixer un plafond pour {{name}}',
-  prompt: 'Voyez ce que vous pouvez dépenser chaque jour.',
-  noTotal: 'Aucun budget mensuel n’est fixé.',
+  spentThisMonth: 'Dépensé ce mois-ci : {{amount}}',
+  noTotal: 'Avec un budget mensuel, vous savez ce que vous pouvez dépenser chaque jour.',
   spent: 'Dépensé : {{amount}}',
-  spentOfLimit: '{{spent}} sur {{limit}}',
+  ofLimit: 'sur {{limit}}',
   remaining: 'Reste {{amount}}',
   excess: '{{amount}} de trop',
   status: {

@@ -48,8 +48,8 @@ export const reports: Catalog['reports'] = {
       expense: 'Aucune dépense sur cette période.',
       income: 'Aucun revenu sur cette période.',
     },
-    remaining_one: '{{count, number}} autre catégorie',
-    remaining_other: '{{count, number}} autres catégories',
+    remaining_one: '{{count, number}} autre',
+    remaining_other: '{{count, number}} autres',
   },
   trend: {
     title: 'Tendance',

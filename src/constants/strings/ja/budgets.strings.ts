@@ -7,10 +7,10 @@ export const budgets: CatalogWithoutSingular['budgets'] = {
   setBudget: '予算を設定',
   editTotal: '月の予算を編集',
   setLimit: '{{name}}の上限を設定',
-  prompt: '毎日いくら使えるかがわかります。',
-  noTotal: '月の予算は未設定です。',
+  spentThisMonth: '今月の支出 {{amount}}',
+  noTotal: '月の予算を決めると、毎日いくら使えるかがわかります。',
   spent: '支出 {{amount}}',
-  spentOfLimit: '{{spent}} / {{limit}}',
+  ofLimit: '/ {{limit}}',
   remaining: '残り {{amount}}',
   excess: '{{amount}} 超過',
   status: {

@@ -48,7 +48,7 @@ export const reports: CatalogWithoutSingular['reports'] = {
       expense: 'この期間の支出はありません。',
       income: 'この期間の収入はありません。',
     },
-    remaining_other: 'ほか{{count, number}}カテゴリ',
+    remaining_other: 'ほか{{count, number}}件',
   },
   trend: {
     title: '推移',

@@ -7,10 +7,10 @@ export const budgets: CatalogWithoutSingular['budgets'] = {
   setBudget: '设置预算',
   editTotal: '编辑月度预算',
   setLimit: '为{{name}}设置限额',
-  prompt: '看看每天可以放心花多少。',
-  noTotal: '尚未设置月度预算。',
+  spentThisMonth: '本月已支出 {{amount}}',
+  noTotal: '设置月度预算后，就能知道每天可以放心花多少。',
   spent: '已支出 {{amount}}',
-  spentOfLimit: '{{spent}} / {{limit}}',
+  ofLimit: '/ {{limit}}',
   remaining: '剩余 {{amount}}',
   excess: '超出 {{amount}}',
   status: {

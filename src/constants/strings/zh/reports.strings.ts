@@ -48,7 +48,7 @@ export const reports: CatalogWithoutSingular['reports'] = {
       expense: '这段时间没有支出。',
       income: '这段时间没有收入。',
     },
-    remaining_other: '其余 {{count, number}} 个分类',
+    remaining_other: '其余 {{count, number}} 项',
   },
   trend: {
     title: '趋势',
