@@ -55,6 +55,18 @@ export function listDueDays(schedule: RepeatSchedule, today: LocalDay): LocalDay
   return listOccurrenceDays(schedule, { startDay: getDay(schedule.startsAt), endDay: today });
 }
 
+/** Returns the last of `listDueDays` without computing the others. */
+export function getLatestDueDay(schedule: RepeatSchedule, today: LocalDay): LocalDay | undefined {
+  const endDay = limitEndDay(schedule, today);
+  const startDay = addDays(endDay, -INTERVALS[schedule.frequency].maxDayCount);
+  return listOccurrenceDays(schedule, { startDay, endDay }).at(-1);
+}
+
+/** Returns the earlier of the schedule's end and `day`. */
+export function limitEndDay({ endDay }: RepeatSchedule, day: LocalDay): LocalDay {
+  return endDay !== null && endDay < day ? endDay : day;
+}
+
 /** Returns the rules that have an occurrence after `today`, soonest first. */
 export function selectRunningRules(rules: readonly RepeatRule[], today: LocalDay): RunningRule[] {
   return rules

@@ -1,10 +1,18 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
-import { toLocalDay, type LocalDay } from '@/core/calendar/day';
+import { getDay } from '@/core/calendar/dateTime';
+import { addDays, toLocalDay, type LocalDay } from '@/core/calendar/day';
 import { isLedgerReadOnly } from '@/core/plans';
 import { deriveOccurrenceId, deriveSuccessorRuleId } from '@/core/records/derivedIds';
 import type { Entry, RepeatRule } from '@/core/records/kinds';
-import { buildOccurrence, continueSchedule, listDueDays, type RepeatRuleChanges } from '@/core/repeats';
+import {
+  buildOccurrence,
+  continueSchedule,
+  getLatestDueDay,
+  limitEndDay,
+  listDueDays,
+  type RepeatRuleChanges,
+} from '@/core/repeats';
 
 import { isInList } from '../bulk';
 import type { QueryBuilder } from '../database';
@@ -24,9 +32,7 @@ export function listRepeatRules(db: QueryBuilder, ledgerId: string): Promise<Rep
 
 /** Ends the rule today. It is not deleted, because a device that was offline needs to learn its last day. */
 export function stopRepeatRule(writer: Writer, rule: RepeatRule): Promise<void> {
-  const today = toLocalDay(writer.nowMs);
-  const endDay = rule.endDay !== null && rule.endDay < today ? rule.endDay : today;
-  return writer.updateRecord('repeatRule', rule.id, { endDay });
+  return writer.updateRecord('repeatRule', rule.id, { endDay: limitEndDay(rule, toLocalDay(writer.nowMs)) });
 }
 
 /**
@@ -43,15 +49,26 @@ export async function changeRepeatRule(writer: Writer, rule: RepeatRule, changes
   ]);
 }
 
+/** Changes made on two devices at once can reopen a rule that has a successor. It is ended again, so only one runs. */
+async function endSupersededRules(writer: Writer, ledgerId: string): Promise<void> {
+  const rules = await listRepeatRules(writer.db, ledgerId);
+  for (const rule of rules) {
+    const successorId = deriveSuccessorRuleId(rule.id);
+    const successor = rules.find(({ id }) => id === successorId);
+    if (!successor) continue;
+    const endDay = limitEndDay(rule, addDays(getDay(successor.startsAt), -1));
+    if (endDay !== rule.endDay) await writer.updateRecord('repeatRule', rule.id, { endDay });
+  }
+}
+
 /** Occurrences are generated in one transaction, so a rule whose latest due occurrence exists has no missing one. */
 async function seedDueOccurrences(writer: Writer, rule: RepeatRule, today: LocalDay): Promise<void> {
-  const dueDays = listDueDays(rule, today);
-  const latestDueDay = dueDays.at(-1);
+  const latestDueDay = getLatestDueDay(rule, today);
   if (latestDueDay === undefined) return;
   const storedOccurrences = await findRecords(writer.db, 'entry', [deriveOccurrenceId(rule.id, latestDueDay)]);
   if (storedOccurrences.size > 0) return;
 
-  const occurrences = dueDays.map((day) => buildOccurrence(rule, day));
+  const occurrences = listDueDays(rule, today).map((day) => buildOccurrence(rule, day));
   await writer.seedRecords('entry', occurrences);
 }
 
@@ -79,6 +96,7 @@ export async function catchUpRepeats(writer: Writer): Promise<void> {
   const writableLedgers = (await listLedgers(writer.db)).filter((ledger) => !isLedgerReadOnly(ledger, writer.plan));
 
   for (const ledger of writableLedgers) {
+    await endSupersededRules(writer, ledger.id);
     const rules = await listRepeatRules(writer.db, ledger.id);
     if (rules.length === 0) continue;
     for (const rule of rules) await seedDueOccurrences(writer, rule, today);

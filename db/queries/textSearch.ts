@@ -31,6 +31,13 @@ function toGlobToken(character: string): string {
   return character === '^' ? character : `[${character}${variantsByCharacter.get(character) ?? ''}]`;
 }
 
+function containsVariant(column: SQLWrapper, normalizedText: string): SQL {
+  const tokens = Array.from(normalizedText, toGlobToken);
+  // GLOB reads a whole class at every position, so the smallest class, that of a rare letter, rejects values first.
+  const [shortestToken = ''] = [...tokens].sort((first, second) => first.length - second.length);
+  return sql`${column} glob ${`*${shortestToken}*`} and ${column} glob ${`*${tokens.join('')}*`}`;
+}
+
 /**
  * Matches values that contain `searchText`, ignoring letter case and accents. LIKE ignores only the case of ASCII
  * letters, so values with other characters are also tested with a slower GLOB that lists each character's variants.
@@ -38,7 +45,6 @@ function toGlobToken(character: string): string {
 export function containsText(column: SQLWrapper, searchText: string): SQL {
   const normalizedText = normalizeSearchText(searchText);
   const likePattern = `%${normalizedText.replace(/[\\%_]/g, '\\$&')}%`;
-  const globPattern = `*${Array.from(normalizedText, toGlobToken).join('')}*`;
   const hasNonAsciiCharacter = sql`length(${column}) < length(cast(${column} as blob))`;
-  return sql`(${column} like ${likePattern} escape '\\' or (${hasNonAsciiCharacter} and ${column} glob ${globPattern}))`;
+  return sql`(${column} like ${likePattern} escape '\\' or (${hasNonAsciiCharacter} and ${containsVariant(column, normalizedText)}))`;
 }

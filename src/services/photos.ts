@@ -1,7 +1,8 @@
 import { toByteArray } from 'base64-js';
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+
+import { computeSha256 } from './sha256';
 
 export type PhotoSource = 'camera' | 'gallery';
 
@@ -46,17 +47,12 @@ async function encodeJpeg(sourceUri: string, purpose: PhotoPurpose): Promise<Ima
   }
 }
 
-async function computeAttachmentKey(bytes: Uint8Array): Promise<string> {
-  const hash = await digest(CryptoDigestAlgorithm.SHA256, new Uint8Array(bytes));
-  return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
-}
-
 /** Shrinks and re-encodes any image that the platform can decode, HEIC included. */
 export async function preparePhoto(sourceUri: string, purpose: PhotoPurpose): Promise<Photo> {
   const { uri, base64 } = await encodeJpeg(sourceUri, purpose);
   if (!base64) throw new Error('saveAsync returned no base64 data');
   const bytes = toByteArray(base64);
-  return { uri, bytes, key: await computeAttachmentKey(bytes) };
+  return { uri, bytes, key: await computeSha256(bytes) };
 }
 
 /** The gallery is the system's picker, which needs no permission. */

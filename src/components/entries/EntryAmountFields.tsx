@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,7 @@ import type { EntryFieldsProps } from './entryFields.types';
 import { EntryTypeControl } from './EntryTypeControl';
 
 /** The type, the amount and the category: all that an entry requires, spaced to fit above the keyboard. */
-export function EntryAmountFields({
+export const EntryAmountFields = memo(function EntryAmountFields({
   form: { control, setValue },
   disabled,
   autoFocus,
@@ -46,4 +46,4 @@ export function EntryAmountFields({
       />
     </Box>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -10,7 +10,10 @@ import { useToday } from '@/src/hooks/useClock';
 
 import type { EntryFieldsProps } from './entryFields.types';
 
-export function EntryDateTimeFields({ form: { control, trigger }, disabled }: EntryFieldsProps): ReactNode {
+export const EntryDateTimeFields = memo(function EntryDateTimeFields({
+  form: { control, trigger },
+  disabled,
+}: EntryFieldsProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { fontScale } = useWindowDimensions();
@@ -48,4 +51,4 @@ export function EntryDateTimeFields({ form: { control, trigger }, disabled }: En
       </Box>
     </Box>
   );
-}
+});

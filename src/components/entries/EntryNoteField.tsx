@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -14,7 +14,10 @@ import type { EntryFieldsProps } from './entryFields.types';
 const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 /** While the user types, it suggests earlier notes. Pressing one also selects that note's category. */
-export function EntryNoteField({ form: { control, setValue, formState }, disabled }: EntryFieldsProps): ReactNode {
+export const EntryNoteField = memo(function EntryNoteField({
+  form: { control, setValue, formState },
+  disabled,
+}: EntryFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { list } = useCategoryList();
   const [type, note, categoryId] = useWatch({ control, name: ['type', 'note', 'categoryId'] });
@@ -60,4 +63,4 @@ export function EntryNoteField({ form: { control, setValue, formState }, disable
       )}
     </Box>
   );
-}
+});

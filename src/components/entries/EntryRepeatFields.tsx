@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ import { resolveSchedule, type EntryFormContext } from '@/src/validation/entryFo
 
 import type { EntryFieldsProps } from './entryFields.types';
 
-export function EntryRepeatFields({
+export const EntryRepeatFields = memo(function EntryRepeatFields({
   form: { control },
   disabled,
   formContext,
@@ -54,4 +54,4 @@ export function EntryRepeatFields({
       )}
     </Box>
   );
-}
+});
