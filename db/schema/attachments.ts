@@ -1,7 +1,7 @@
 import { customType, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // Drizzle's blob column converts values to Node's Buffer, which phones do not have.
-const byteArray = customType<{ data: Uint8Array }>({ dataType: () => 'blob' });
+export const byteArray = customType<{ data: Uint8Array }>({ dataType: () => 'blob' });
 
 /** Entry photos. They are in the database so that a photo and its entry commit in one transaction. */
 export const attachments = sqliteTable('attachments', {
