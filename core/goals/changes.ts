@@ -25,7 +25,7 @@ export function getEditedTerms(
     return { targetMinor, startMinor, deadline, startDate: today, pauses: [], completedOn: null, archived: false };
 
   const { startDate, completedOn, archived } = goal;
-  const isRestarted = completedOn === null && goal.deadline < today && deadline >= today;
+  const isRestarted = goal.deadline < today && deadline >= today;
   const pauses = isRestarted ? getPausesForRestart(goal.pauses, goal.deadline, today) : goal.pauses;
   return { targetMinor, startMinor, deadline, startDate, pauses, completedOn, archived };
 }

@@ -5,7 +5,7 @@ import type { DayTotal } from '../totals';
 import { getNetMinor } from './credits';
 import type { GoalHistory } from './goalDays';
 
-export const MIN_PACE_DAY_COUNT = 7;
+const MIN_PACE_DAY_COUNT = 7;
 
 const MAX_FORECAST_DAY_COUNT = 50 * 365;
 

@@ -5,13 +5,9 @@ export const GOAL_SIZES = {
   pageDot: 6,
   activePageDotWidth: 18,
   legendSwatch: 20,
-  /** The size of a swatch in the theme and background pickers. */
-  optionWidth: 92,
-  optionHeight: 60,
-  /** The width that a stat tile needs for a value of `LONG_AMOUNT_LENGTH` characters. */
-  statTileWidth: 134,
+  swatchHeight: 60,
   /** Below this width, a label moves above its figure. */
-  figureColumnWidth: 120,
+  minFigureLabelWidth: 120,
 } as const;
 
 /** A formatted amount with more characters than this uses a smaller text style. */

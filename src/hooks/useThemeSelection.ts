@@ -66,7 +66,8 @@ export function useThemeSelection(): ThemeSelection {
     isChanged: themeId !== activeThemeId || backgroundId !== activeBackgroundId,
     isFallbackActive:
       plan === 'free' &&
-      (preferences.themeId !== DEFAULT_THEME_ID || storedBackgroundId !== DEFAULT_GOAL_BACKGROUND_ID),
+      (preferences.themeId !== DEFAULT_THEME_ID ||
+        resolveGoalBackgroundId(storedBackgroundId, 'vip') !== DEFAULT_GOAL_BACKGROUND_ID),
     updateSelection: (changes) => setDraft({ ...draft, ...changes }),
     selectGoal,
     applySelection,

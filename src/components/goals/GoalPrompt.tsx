@@ -17,7 +17,7 @@ export function GoalPrompt(): ReactNode {
 
   return (
     <HeroCard>
-      <Box gap="xs" padding="lg" style={{ minHeight: GOAL_SIZES.coverHeight }}>
+      <Box justify="flex-end" gap="xs" padding="lg" style={{ minHeight: GOAL_SIZES.coverHeight }}>
         <GoalBackground backgroundId={DEFAULT_GOAL_BACKGROUND_ID} />
         <Text variant="headline" color="onGradient" role="heading">
           {t('goals.prompt.title')}

@@ -72,4 +72,4 @@ export function GoalStatus({ goal, progress }: GoalWithProgress): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ netSavingsLabel: { flexGrow: 1, flexBasis: GOAL_SIZES.figureColumnWidth } });
+const styles = StyleSheet.create({ netSavingsLabel: { flexGrow: 1, flexBasis: GOAL_SIZES.minFigureLabelWidth } });

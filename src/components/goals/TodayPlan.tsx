@@ -22,7 +22,7 @@ export function TodayPlan({ progress }: { progress: GoalProgress }): ReactNode {
         </Text>
       </Box>
       {todayStatus && (
-        <Box shrink align="flex-end" gap="xs">
+        <Box shrink align="flex-end" gap="xs" style={{ flexGrow: 1 }}>
           {todayStatus === 'credited' ? (
             <Badge
               color="positive"
@@ -32,7 +32,7 @@ export function TodayPlan({ progress }: { progress: GoalProgress }): ReactNode {
           ) : (
             <Badge icon="ellipse-outline" label={t('goals.card.pending')} />
           )}
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" align="right">
             {t(`goals.card.${todayStatus}Hint`)}
           </Text>
         </Box>

@@ -1,12 +1,13 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { GoalWithProgress } from '@/core/goals/progress';
 import { GoalCard } from '@/src/components/goals/GoalCard';
 import { Box, Touchable } from '@/src/components/ui';
 import { GOAL_SIZES } from '@/src/constants/goals.config';
-import { SIZES, SPACE } from '@/src/constants/theme';
+import { SPACE } from '@/src/constants/theme';
+import { useContentWidth } from '@/src/hooks/useContentWidth';
 
 import { AllGoalsLink } from './AllGoalsLink';
 
@@ -16,7 +17,7 @@ const SHADOW_EXTENT = SPACE.xxl;
 /** One goal card per page, above dots that show the position. */
 export function GoalCarousel({ goals }: { goals: readonly GoalWithProgress[] }): ReactNode {
   const { t } = useTranslation();
-  const pageWidth = Math.min(useWindowDimensions().width, SIZES.maxContentWidth);
+  const pageWidth = useContentWidth();
   const scrollViewRef = useRef<ScrollView>(null);
   const [scrolledPageIndex, setScrolledPageIndex] = useState(0);
   const pageIndex = Math.min(scrolledPageIndex, goals.length - 1);

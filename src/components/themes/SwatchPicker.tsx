@@ -1,14 +1,15 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Box, Icon, Text, Touchable } from '@/src/components/ui';
-import { GOAL_SIZES } from '@/src/constants/goals.config';
+import { Box } from '@/src/components/ui';
 import { SPACE } from '@/src/constants/theme';
-import { useAppTheme } from '@/src/hooks/useAppTheme';
+import { useContentWidth } from '@/src/hooks/useContentWidth';
 import { usePlan } from '@/src/hooks/usePlan';
 
-const SELECTION_BORDER_WIDTH = 2;
+import { SwatchOption } from './SwatchOption';
+
+/** The half-visible option shows that the row scrolls. */
+const VISIBLE_OPTION_COUNT = 3.5;
 
 export interface SwatchSelectionProps<Id> {
   value: Id;
@@ -38,54 +39,40 @@ export function SwatchPicker<Id extends string>({
   onChange,
   disabled,
 }: SwatchPickerProps<Id>): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const isFreePlan = usePlan() === 'free';
+  const scrollViewRef = useRef<ScrollView>(null);
+  const optionStride = (useContentWidth() - SPACE.lg) / VISIBLE_OPTION_COUNT;
+
+  function scrollToSelection(): void {
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, ids.indexOf(value) - 1) * optionStride, animated: false });
+  }
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      onContentSizeChange={scrollToSelection}
+      style={styles.scrollView}
     >
       <Box row align="flex-start" gap="xs" paddingHorizontal="lg" role="radiogroup" aria-label={label}>
-        {ids.map((id) => {
-          const name = getName(id);
-          const isSelected = id === value;
-          const isLocked = isFreePlan && id !== freeId;
-          return (
-            <Touchable
-              key={id}
-              role="radio"
-              aria-label={isLocked ? t('themes.vipOption', { name }) : name}
-              aria-checked={isSelected}
-              disabled={disabled}
-              onPress={() => onChange(id)}
-              style={styles.option}
-            >
-              <Box radius="hero" style={[styles.frame, isSelected && { borderColor: colors.primary }]}>
-                <Box radius="card" align="flex-start" padding="xs" style={styles.swatch}>
-                  {renderSwatch(id)}
-                  {(isSelected || isLocked) && (
-                    <Icon name={isLocked ? 'lock-closed' : 'checkmark-circle'} size="sm" color="onGradient" />
-                  )}
-                </Box>
-              </Box>
-              <Text variant="caption" color={isSelected ? 'primary' : 'muted'} bold={isSelected}>
-                {name}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {ids.map((id) => (
+          <SwatchOption
+            key={id}
+            name={getName(id)}
+            width={optionStride - SPACE.xs}
+            isSelected={id === value}
+            isLocked={isFreePlan && id !== freeId}
+            disabled={disabled}
+            onPress={() => onChange(id)}
+          >
+            {renderSwatch(id)}
+          </SwatchOption>
+        ))}
       </Box>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SPACE.gutter },
-  option: { alignItems: 'center', gap: SPACE.xs },
-  frame: { padding: SELECTION_BORDER_WIDTH, borderWidth: SELECTION_BORDER_WIDTH, borderColor: 'transparent' },
-  swatch: { width: GOAL_SIZES.optionWidth, height: GOAL_SIZES.optionHeight, overflow: 'hidden' },
-});
+const styles = StyleSheet.create({ scrollView: { marginHorizontal: -SPACE.gutter } });

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { GoalAction } from '@/core/goals/changes';
 import type { GoalWithProgress } from '@/core/goals/progress';
-import { Box, Button, ConfirmSheet, type IconName } from '@/src/components/ui';
+import { ConfirmSheet, ListRow, RowGroup, type IconName } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
 import { useApplyGoalAction } from '@/src/hooks/useGoalActions';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
+import { showActionError } from '@/src/services/actionErrors';
 
-import { DeleteGoalButton } from './DeleteGoalButton';
+import { DeleteGoalRow } from './DeleteGoalRow';
 
 /** Resume, extend and restore are not here: `GoalStatus` offers them at the top of the screen. */
 export function GoalActions({ goal, progress: { state, remainingMinor } }: GoalWithProgress): ReactNode {
@@ -18,20 +19,9 @@ export function GoalActions({ goal, progress: { state, remainingMinor } }: GoalW
   const applyAction = useApplyGoalAction(goal.id);
   const [isConfirmingCompletion, setIsConfirmingCompletion] = useState(false);
 
-  function renderButton(
-    action: GoalAction,
-    icon: IconName,
-    onPress: () => unknown = () => applyAction(action)
-  ): ReactNode {
-    return (
-      <Button
-        label={t(`goals.actions.${action}`)}
-        icon={icon}
-        variant="secondary"
-        disabled={isReadOnly}
-        onPress={onPress}
-      />
-    );
+  function selectAction(action: GoalAction): void {
+    if (action === 'complete') setIsConfirmingCompletion(true);
+    else applyAction(action).catch(showActionError);
   }
 
   function completeGoal(): Promise<void> {
@@ -39,15 +29,27 @@ export function GoalActions({ goal, progress: { state, remainingMinor } }: GoalW
     return applyAction('complete');
   }
 
+  function renderRow(action: GoalAction, icon: IconName): ReactNode {
+    return (
+      <ListRow
+        label={t(`goals.actions.${action}`)}
+        icon={icon}
+        trailing={null}
+        disabled={isReadOnly}
+        onPress={() => selectAction(action)}
+      />
+    );
+  }
+
   return (
-    <Box gap="sm">
-      {state === 'active' && renderButton('pause', 'pause-outline')}
-      {state !== 'achieved' &&
-        state !== 'archived' &&
-        renderButton('complete', 'trophy-outline', () => setIsConfirmingCompletion(true))}
-      {state === 'achieved' && remainingMinor > 0 && renderButton('reopen', 'refresh-outline')}
-      {state !== 'archived' && renderButton('archive', 'archive-outline')}
-      <DeleteGoalButton goal={goal} disabled={isReadOnly} />
+    <>
+      <RowGroup>
+        {state === 'active' && renderRow('pause', 'pause-outline')}
+        {state !== 'achieved' && state !== 'archived' && renderRow('complete', 'trophy-outline')}
+        {state === 'achieved' && remainingMinor > 0 && renderRow('reopen', 'refresh-outline')}
+        {state !== 'archived' && renderRow('archive', 'archive-outline')}
+        <DeleteGoalRow goal={goal} disabled={isReadOnly} />
+      </RowGroup>
       <ConfirmSheet
         visible={isConfirmingCompletion}
         title={t('goals.confirmComplete.title')}
@@ -56,6 +58,6 @@ export function GoalActions({ goal, progress: { state, remainingMinor } }: GoalW
         onConfirm={completeGoal}
         onClose={() => setIsConfirmingCompletion(false)}
       />
-    </Box>
+    </>
   );
 }

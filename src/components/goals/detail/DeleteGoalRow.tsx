@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Goal } from '@/core/records/kinds';
-import { Button, ConfirmSheet } from '@/src/components/ui';
+import { ConfirmSheet, ListRow } from '@/src/components/ui';
 import { useDeleteGoal } from '@/src/hooks/useGoalActions';
 import { showActionError } from '@/src/services/actionErrors';
 import { navigateBack } from '@/src/utils/navigation';
 
-export function DeleteGoalButton({ goal, disabled }: { goal: Goal; disabled: boolean }): ReactNode {
+export function DeleteGoalRow({ goal, disabled }: { goal: Goal; disabled: boolean }): ReactNode {
   const { t } = useTranslation();
   const deleteGoal = useDeleteGoal(goal.id);
   const [step, setStep] = useState<'idle' | 'confirming' | 'confirmed'>('idle');
@@ -19,10 +19,11 @@ export function DeleteGoalButton({ goal, disabled }: { goal: Goal; disabled: boo
 
   return (
     <>
-      <Button
+      <ListRow
         label={t('goals.actions.delete')}
         icon="trash-outline"
-        variant="dangerSecondary"
+        iconColor="danger"
+        trailing={null}
         disabled={disabled}
         onPress={() => setStep('confirming')}
       />
