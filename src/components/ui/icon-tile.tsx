@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { SIZES, type ColorToken } from '@/src/constants/theme';
 
@@ -11,7 +11,7 @@ interface IconTileProps {
   large?: boolean;
 }
 
-export function IconTile({ name, color = 'primary', large }: IconTileProps): ReactNode {
+export const IconTile = memo(function IconTile({ name, color = 'primary', large }: IconTileProps): ReactNode {
   const size = large ? SIZES.largeIconTile : SIZES.iconTile;
   return (
     <Box
@@ -24,4 +24,4 @@ export function IconTile({ name, color = 'primary', large }: IconTileProps): Rea
       <Icon name={name} color={color} size={large ? 'xl' : 'md'} />
     </Box>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ICON_SIZES, type ColorToken, type IconSizeToken } from '@/src/constants/theme';
 import { useAppTheme } from '@/src/hooks/useAppTheme';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the adjacent text or the enclosing control provides the label. */
-export function Icon({ name, size = 'md', color = 'text' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 'md', color = 'text' }: IconProps): ReactNode {
   const { colors } = useAppTheme();
   return <Ionicons name={name} size={ICON_SIZES[size]} color={colors[color]} aria-hidden />;
-}
+});
