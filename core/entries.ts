@@ -62,6 +62,8 @@ export function getSignedAmount({ type, amountMinor }: Pick<Entry, 'type' | 'amo
 
 export function pickChangedFields(originalFields: EntryFields, editedFields: EntryFields): Partial<EntryFields> {
   const changedNames = EDITABLE_FIELD_NAMES.filter((name) => editedFields[name] !== originalFields[name]);
+  // A category belongs to one type, so the two are saved together.
+  if (changedNames.includes('categoryId')) changedNames.push('type');
   return Object.fromEntries(changedNames.map((name) => [name, editedFields[name]]));
 }
 

@@ -10,17 +10,22 @@ import type { Writer } from '../write/writer';
 
 import { deleteUnreferencedAttachments, storeAttachment, type AttachmentInput } from './attachments';
 import { isEntryInLedger } from './entryConditions';
+import { findRecords } from './records';
 
 const RECENT_ENTRY_COUNT = 20;
 
-export interface EntryInput<Fields = EntryFields> {
+export interface EntryChanges {
   id: string;
-  ledgerId: string;
-  fields: Fields;
+  fields: Partial<EntryFields>;
   /** The photo that `fields.attachmentKey` names, unless it is already stored. */
   photo?: AttachmentInput;
   /** Starts a rule that repeats the entry. */
   schedule?: RepeatSchedule;
+}
+
+export interface EntryInput extends EntryChanges {
+  ledgerId: string;
+  fields: EntryFields;
 }
 
 /** Returns the newest entries that match `condition`, in the order of the `entries_by_time` index. */
@@ -77,17 +82,16 @@ export async function createEntry(
 }
 
 /** Changes only the given fields, and marks an occurrence as confirmed. It restores an entry that sync has deleted since the editor opened. */
-export async function updateEntry(
-  writer: Writer,
-  { id, ledgerId, fields, photo, schedule }: EntryInput<Partial<EntryFields>>
-): Promise<void> {
+export async function updateEntry(writer: Writer, { id, fields, photo, schedule }: EntryChanges): Promise<void> {
   await writer.updateRecord('entry', id, { ...fields, isAutomatic: false, deletedAt: null });
   if (photo) await storeAttachment(writer, photo);
   if (fields.attachmentKey !== undefined) await deleteUnreferencedAttachments(writer);
   if (!schedule) return;
 
-  const entry = await findEntry(writer.db, ledgerId, id);
+  const entry = (await findRecords(writer.db, 'entry', [id])).get(id);
   if (entry?.repeatRuleId === null) {
-    await writer.updateRecord('entry', id, { repeatRuleId: await createRepeatRule(writer, ledgerId, entry, schedule) });
+    await writer.updateRecord('entry', id, {
+      repeatRuleId: await createRepeatRule(writer, entry.ledgerId, entry, schedule),
+    });
   }
 }

@@ -17,10 +17,10 @@ import {
 import { isInList } from '../bulk';
 import type { QueryBuilder } from '../database';
 import { entries, repeatRules } from '../schema/records';
+import { findVersions } from '../sync/versions';
 import type { Writer } from '../write/writer';
 
 import { listLedgers } from './ledgers';
-import { findRecords } from './records';
 
 /** Includes rules that have ended. `listOccurrenceDays` returns no days after a rule's end. */
 export function listRepeatRules(db: QueryBuilder, ledgerId: string): Promise<RepeatRule[]> {
@@ -65,7 +65,7 @@ async function endSupersededRules(writer: Writer, ledgerId: string): Promise<voi
 async function seedDueOccurrences(writer: Writer, rule: RepeatRule, today: LocalDay): Promise<void> {
   const latestDueDay = getLatestDueDay(rule, today);
   if (latestDueDay === undefined) return;
-  const storedOccurrences = await findRecords(writer.db, 'entry', [deriveOccurrenceId(rule.id, latestDueDay)]);
+  const storedOccurrences = await findVersions(writer.db, 'entry', [deriveOccurrenceId(rule.id, latestDueDay)]);
   if (storedOccurrences.size > 0) return;
 
   const occurrences = listDueDays(rule, today).map((day) => buildOccurrence(rule, day));

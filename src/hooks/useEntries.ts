@@ -1,10 +1,10 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 
-import type { EntryFields, NoteSuggestion } from '@/core/entries';
+import type { NoteSuggestion } from '@/core/entries';
 import type { EntryType } from '@/core/records/fields';
 import type { Entry } from '@/core/records/kinds';
-import { createEntry, findEntry, updateEntry, type EntryInput } from '@/db/queries/entries';
+import { createEntry, findEntry, updateEntry, type EntryChanges, type EntryInput } from '@/db/queries/entries';
 import { listNoteSuggestions } from '@/db/queries/noteSuggestions';
 import { MAX_SEARCH_LENGTH } from '@/src/constants/history.config';
 
@@ -16,7 +16,8 @@ export function useEntrySnapshot(entryId: string): UseQueryResult<Entry | null> 
   const ledgerId = useCurrentLedger().id;
   const mountId = useId();
   return useDatabaseQuery({
-    queryKey: ['entry', ledgerId, entryId, mountId],
+    // The key omits `ledgerId`, which changes when a first sync merges the ledger into the account's.
+    queryKey: ['entry', entryId, mountId],
     topics: [],
     query: (db) => findEntry(db, ledgerId, entryId),
   });
@@ -39,7 +40,7 @@ export function useCreateEntry(): UseMutationResult<void, Error, EntryInput> {
   return useDatabaseWrite(createEntry);
 }
 
-export function useUpdateEntry(): UseMutationResult<void, Error, EntryInput<Partial<EntryFields>>> {
+export function useUpdateEntry(): UseMutationResult<void, Error, EntryChanges> {
   return useDatabaseWrite(updateEntry);
 }
 

@@ -24,7 +24,7 @@ async function addEntry(overrides = {}, extras = {}) {
 }
 
 function editEntry(id, fields) {
-  return device.write((writer) => updateEntry(writer, { id, ledgerId, fields }));
+  return device.write((writer) => updateEntry(writer, { id, fields }));
 }
 
 test('saving twice with one id creates one entry and one rule', async () => {

@@ -48,7 +48,7 @@ async function listPayments(targetDevice = device, ledgerId = device.ledgerId) {
 
 async function editLatestEntry(fields, targetDevice = device) {
   const [{ id }] = await listRecentEntries(targetDevice.db, device.ledgerId);
-  await targetDevice.write((writer) => updateEntry(writer, { id, ledgerId: device.ledgerId, fields }));
+  await targetDevice.write((writer) => updateEntry(writer, { id, fields }));
 }
 
 async function copyNewerRecords(source, target) {

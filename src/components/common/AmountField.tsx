@@ -6,9 +6,13 @@ import type { TextInput } from 'react-native';
 import { formatAmountInput } from '@/core/money/formatMoney';
 import { parseAmount } from '@/core/money/parseAmount';
 import { IconButton, Text, TextField } from '@/src/components/ui';
+import { TEXT_STYLES } from '@/src/constants/theme';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 import type { FormTextFieldProps } from './FormTextField';
+
+/** A longer amount would not fit a narrow phone in the large font. */
+const MAX_LARGE_TEXT_LENGTH = 9;
 
 /** An amount in the current ledger's currency, bound to a form field. It accepts sums and shows their result. */
 export function AmountField<Values extends FieldValues, Output>({
@@ -39,6 +43,7 @@ export function AmountField<Values extends FieldValues, Output>({
       placeholder={formatAmountInput(0, format)}
       {...textFieldProps}
       ref={inputRef}
+      style={textFieldProps.large && text.length > MAX_LARGE_TEXT_LENGTH && { fontSize: TEXT_STYLES.headline.fontSize }}
       value={text}
       onChangeText={field.onChange}
       onBlur={field.onBlur}

@@ -20,7 +20,7 @@ export function EditEntryScreen(): ReactNode {
 
   async function saveEntry(original: Entry, { fields, photo, schedule }: EditedEntry): Promise<void> {
     const { ledgerId } = original;
-    await updateMutation.mutateAsync({ id, ledgerId, fields: pickChangedFields(original, fields), photo, schedule });
+    await updateMutation.mutateAsync({ id, fields: pickChangedFields(original, fields), photo, schedule });
     showBudgetAlerts({ savedEntries: [{ ...fields, ledgerId }], replacedEntries: [original] });
   }
 

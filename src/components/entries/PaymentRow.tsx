@@ -64,7 +64,7 @@ export function PaymentRow({
             </Text>
           )}
         </Box>
-        <Text variant="label" color={signedAmountMinor > 0 ? 'positive' : 'text'} bold tabular>
+        <Text variant="label" color={signedAmountMinor > 0 ? 'positive' : 'text'} bold tabular style={styles.amount}>
           {amountText}
         </Text>
       </Box>
@@ -83,4 +83,5 @@ const styles = StyleSheet.create({
   content: { columnGap: SPACE.sm },
   // An amount that would leave the description less than its basis wraps below it.
   description: { flexGrow: 1, flexBasis: '40%', minWidth: 0 },
+  amount: { maxWidth: '100%' },
 });
