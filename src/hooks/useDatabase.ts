@@ -30,6 +30,8 @@ export interface DatabaseQueryOptions<Data> {
   keepPrevious?: boolean;
   /** While false, commits neither run the query nor render the caller. Pass `useIsFocused()` on a costly tab. */
   subscribed?: boolean;
+  /** Set to 0 for a large result, which is then released when its last caller unmounts. */
+  gcTime?: number;
 }
 
 export function useDatabaseQuery<Data>({
@@ -39,6 +41,7 @@ export function useDatabaseQuery<Data>({
   enabled,
   keepPrevious,
   subscribed,
+  gcTime,
 }: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
   const { database } = useDatabaseContext();
   return useQuery({
@@ -47,6 +50,7 @@ export function useDatabaseQuery<Data>({
     meta: { topics },
     enabled,
     subscribed,
+    gcTime,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }
