@@ -57,6 +57,8 @@ export const INPUT_ERROR_CODES = [
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 
+export const OPPOSITE_DATE_ORDERS = { dayFirst: 'monthFirst', monthFirst: 'dayFirst' } as const;
+
 /** The multipart fields of POST /smart/parse that precede `text` or `file`. */
 export const parseOptionsSchema = z.object({
   source: z.enum(SMART_SOURCES),
@@ -75,6 +77,8 @@ const parsedDraftSchema = z.object({
   amountMinor: amountMinorSchema,
   currency: currencySchema,
   occurredAt: offsetDateTimeSchema,
+  /** The date in the order opposite to `assumedDateOrder`, if that differs. */
+  alternativeOccurredAt: offsetDateTimeSchema.optional(),
   merchant: z.string(),
   confidence: z.number().min(0).max(1),
   warnings: z.array(z.enum(DRAFT_WARNINGS)),

@@ -83,14 +83,14 @@ function readTable(table: Table, mapping: ColumnMapping, context: StatementConte
   const drafts = transactions.map((transaction): ParsedDraft => {
     const { date, amountMinor, currency, merchants, description } = transaction;
     const { type, isGuess: isTypeGuess } = resolveType(transaction);
-    const { day, isGuess: isDateGuess } = context.resolveDay(date.token);
+    const { day, alternativeDay, isGuess: isDateGuess } = context.resolveDay(date.token);
     const warnings: DraftWarning[] = [...transaction.warnings];
     const contradictsBalance = !isCard && signs.get(transaction) === (type === 'income' ? -1 : 1);
     if (isTypeGuess || (context.isReconstructed && contradictsBalance)) warnings.push('type');
     if (isDateGuess) warnings.push('date');
     if (misreadTransactions.has(transaction)) warnings.push('amount');
     const occurredAt = buildOccurredAt(day, date.time, options.now);
-    return createDraft({
+    const draft = createDraft({
       type,
       amountMinor,
       currency,
@@ -99,6 +99,8 @@ function readTable(table: Table, mapping: ColumnMapping, context: StatementConte
       context: description,
       warnings,
     });
+    if (alternativeDay === day) return draft;
+    return { ...draft, alternativeOccurredAt: buildOccurredAt(alternativeDay, date.time, options.now) };
   });
   return { drafts, skipped };
 }

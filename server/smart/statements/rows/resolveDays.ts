@@ -1,4 +1,4 @@
-import type { DateOrder, ParseOptions } from '@/core/api/smart';
+import { OPPOSITE_DATE_ORDERS, type DateOrder, type ParseOptions } from '@/core/api/smart';
 import { getDay } from '@/core/calendar/dateTime';
 import { addDays, countDaysBetween, type LocalDay } from '@/core/calendar/day';
 
@@ -16,7 +16,8 @@ import {
 import { findReferenceDay } from './referenceDay';
 
 export interface DayResolver {
-  resolveDay: (token: DateToken) => { day: LocalDay; isGuess: boolean };
+  /** `alternativeDay` is the reading in the order that was not assumed. It equals `day` if there is only one. */
+  resolveDay: (token: DateToken) => { day: LocalDay; alternativeDay: LocalDay; isGuess: boolean };
   /** Set when the file's dates are valid in both orders. */
   assumedDateOrder: DateOrder | undefined;
 }
@@ -29,7 +30,6 @@ interface RangeMeasurement {
 
 /** A list that omits the year, and names it nowhere, is trusted for this many days back. */
 const MAX_YEARLESS_AGE_DAYS = 180;
-const OPPOSITE_ORDERS = { dayFirst: 'monthFirst', monthFirst: 'dayFirst' } as const;
 
 function measureRange(tokens: readonly DateToken[], order: DateFieldOrder, today: LocalDay): RangeMeasurement {
   const days = tokens.map((token) => resolveDate(token, order, today)).sort();
@@ -65,7 +65,7 @@ function chooseOrder(
   if (!tokens.some(isAmbiguousDate)) return { order };
   if (indicatedOrder) return { order, assumedDateOrder: order };
 
-  const otherOrder = OPPOSITE_ORDERS[order];
+  const otherOrder = OPPOSITE_DATE_ORDERS[order];
   const range = measureRange(tokens, order, today);
   const otherRange = measureRange(tokens, otherOrder, today);
   if (range.hasFutureDay && !otherRange.hasFutureDay) return { order: otherOrder, assumedDateOrder: otherOrder };
@@ -88,7 +88,11 @@ export function createDayResolver(
   const resolveDay: DayResolver['resolveDay'] = (token) => {
     const day = resolveDate(token, order, referenceDay ?? today);
     const isYearGuess = token.readings[order]?.year === null && day < earliestYearlessDay;
-    return { day, isGuess: day > latestDay || isYearGuess || (isDoubtful && isAmbiguousDate(token)) };
+    const alternativeDay =
+      assumedDateOrder && isAmbiguousDate(token)
+        ? resolveDate(token, OPPOSITE_DATE_ORDERS[assumedDateOrder], referenceDay ?? today)
+        : day;
+    return { day, alternativeDay, isGuess: day > latestDay || isYearGuess || (isDoubtful && isAmbiguousDate(token)) };
   };
   return { resolveDay, assumedDateOrder };
 }
