@@ -6,16 +6,17 @@ import {
   type ParseResult,
   type SkipReason,
 } from '@/core/api/smart';
+import { getDay } from '@/core/calendar/dateTime';
 import { MAX_AMOUNT_MINOR } from '@/core/money/amount';
 import { getFractionDigits } from '@/core/money/currency';
 import { truncateText } from '@/core/records/fields';
 
 import { createDraft } from '../common/createDraft';
+import { buildOccurredAt } from '../common/dates';
 import { getLocaleDecimalSeparator, inferDecimalSeparator, isAmbiguousNumber, toMinorUnits } from '../common/numbers';
 import { collapseWhitespace } from '../common/text';
 
-import { readOccurredAt } from './readOccurredAt';
-import { getText, listMoney, type MoneyToken, type Passage, type Token } from './tokens';
+import { getText, isDayToken, listMoney, type MoneyToken, type Passage, type Token } from './tokens';
 
 /** What the alert reader or the note reader has found in a passage. */
 export interface Transaction extends Pick<ParsedDraft, 'type' | 'merchant'> {
@@ -55,24 +56,28 @@ function readAmount(
   const fractionDigits = getFractionDigits(currency);
   return {
     amountMinor: toMinorUnits(numberText, currency, fractionDigits === 3 ? separator : null),
-    isGuess: fractionDigits === 2 && numberText.includes(separator),
+    isGuess: fractionDigits === 2 && separator === '.' && numberText.includes('.'),
   };
 }
 
 /** Returns one draft, or one skipped row when the amount is out of range. */
 export function buildDraftResult(transaction: Transaction, options: ParseOptions): ParseResult {
-  const { passage, money, type, merchant, guesses } = transaction;
+  const { passage, money, type, merchant, dateTokens, guesses } = transaction;
   const currency = money.currency?.currency ?? options.currency;
   const { amountMinor, isGuess: isAmountGuess } = readAmount(transaction, currency, options.locale);
   if (amountMinor === null) return buildSkippedResult(passage, 'missingAmount');
   if (amountMinor === 0) return buildSkippedResult(passage, 'zeroAmount');
   if (amountMinor > MAX_AMOUNT_MINOR) return buildSkippedResult(passage, 'amountTooLarge');
 
-  const { occurredAt, isGuess: isDateGuess } = readOccurredAt(transaction.dateTokens, options);
+  // In "Monday, 4 January", the date is the more exact one.
+  const days = dateTokens.filter(isDayToken);
+  const dayToken = days.find(({ kind }) => kind === 'date') ?? days[0];
+  const time = dateTokens.find((token) => token.kind === 'time')?.time ?? null;
+  const occurredAt = buildOccurredAt(dayToken?.day ?? getDay(options.now), time, options.now);
   const allGuesses = {
     ...guesses,
     amount: guesses.amount || isAmountGuess,
-    date: isDateGuess,
+    date: dayToken?.isGuess,
     currency: money.currency?.isGuess,
   };
   const warnings = DRAFT_WARNINGS.filter((warning) => allGuesses[warning]);

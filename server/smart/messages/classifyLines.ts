@@ -2,6 +2,7 @@ import { hasRole, listNoteWords } from './noteWords';
 import { listCandidates } from './selectAmount';
 import { countWords, splitAfter } from './spans';
 import {
+  countBytes,
   getText,
   hasKind,
   hasLabel,
@@ -9,6 +10,7 @@ import {
   isKind,
   listMoney,
   NOTICE_KINDS,
+  OWN_ACCOUNT_KINDS,
   TOTAL_KINDS,
   TRANSACTION_KINDS,
   type Passage,
@@ -28,21 +30,22 @@ export interface Line extends Passage {
   startsParagraph: boolean;
 }
 
-const MIN_ALERT_LENGTH = 20;
+const MIN_ALERT_BYTES = 20;
 const MIN_REFERENCE_LENGTH = 3;
 const MAX_HEADING_WORDS = 4;
 const MAX_WORDS_PER_PRICE = 14;
+const MAX_WORDS_PER_PLAIN_ITEM = 4;
 const MAX_WORDS_PER_LIST_ITEM = 2.5;
 
 /** True when a line uses a word such as "debited" or "transaction", as opposed to "paid" or "salary". */
 function hasBankWording(line: Passage): boolean {
   const keywords = line.tokens.filter((token) =>
-    isKind(token, [...TRANSACTION_KINDS, 'card', 'amount', 'confirmation'])
+    isKind(token, [...TRANSACTION_KINDS, ...OWN_ACCOUNT_KINDS, 'card', 'amount', 'confirmation'])
   );
   if (keywords.length === 0) return false;
   const noteKeywords = listNoteWords(line).filter((word) => hasRole(word, 'expenseVerb', 'incomeVerb', 'incomeNoun'));
-  const noteKeywordEnds = new Set(noteKeywords.map(({ end }) => end));
-  return keywords.some(({ end }) => !noteKeywordEnds.has(end));
+  const noteKeywordStartsByEnd = new Map(noteKeywords.map(({ start, end }) => [end, start]));
+  return keywords.some(({ start, end }) => start < (noteKeywordStartsByEnd.get(end) ?? Infinity));
 }
 
 function isNote(line: Passage): boolean {
@@ -54,9 +57,10 @@ function isNote(line: Passage): boolean {
   if (money.some((token) => hasLabel(token, ['balance', 'amountDue', 'amount', ...TOTAL_KINDS]))) return false;
   if (hasKind(tokens, ['declined', 'verificationCode', 'reminder'])) return false;
 
-  const isShort = wordsPerPrice <= MAX_WORDS_PER_LIST_ITEM;
+  const hasCurrency = money.some(({ currency }) => currency !== null);
+  const isShort = wordsPerPrice <= (hasCurrency ? MAX_WORDS_PER_LIST_ITEM : MAX_WORDS_PER_PLAIN_ITEM);
   if (hasKind(tokens, ['advertisement']) && !isShort) return false;
-  if (!money.some(({ currency }) => currency !== null)) return isShort || !hasBankWording(line);
+  if (!hasCurrency) return (isShort && !hasKind(tokens, ['credited'])) || !hasBankWording(line);
   const hasFee =
     money.some(({ label }) => label === 'adjustment') &&
     (hasKind(tokens, TRANSACTION_KINDS) || getText(line).includes(':'));
@@ -85,7 +89,7 @@ function classifyLine(line: Passage): LineKind {
   const reportsTransaction =
     listCandidates(line.tokens).some(isFormattedAsMoney) &&
     hasKind(line.tokens, [...TRANSACTION_KINDS, 'card', 'reference']);
-  const isSentence = line.end - line.start >= MIN_ALERT_LENGTH;
+  const isSentence = countBytes(line) >= MIN_ALERT_BYTES;
   return isSentence && (reportsTransaction || hasKind(line.tokens, NOTICE_KINDS)) ? 'alert' : 'other';
 }
 

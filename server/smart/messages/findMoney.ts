@@ -29,7 +29,7 @@ function getTextAfter(text: string, { end }: Span): string {
 function isSuffixMarker(text: string, previous: NumberToken, marker: CurrencyToken, next: NumberToken): boolean {
   if (REFERENCE_PREFIX.test(getTextBefore(text, previous)) || marker.end === next.start) return false;
   if (previous.end === marker.start || REFERENCE_DIGITS.test(next.text)) return true;
-  if (/\D/.test(previous.text)) return true;
+  if (/\D/.test(previous.text) || getTextBefore(text, next).endsWith('(')) return true;
   return !/\D/.test(next.text) && /[^ -~£₹]/.test(text.charAt(marker.start));
 }
 
@@ -59,8 +59,10 @@ function pairCurrencies(
   return markers;
 }
 
-function isReference(text: string, number: NumberToken): boolean {
+function isReference(text: string, number: NumberToken, marker: CurrencyToken | undefined): boolean {
   if (/[.,]\d\d$/.test(number.text)) return false;
+  // An abbreviation of "account" can look like a currency: "TK 0071xxx".
+  if (marker) return /^0\d+$|^\d{10,}$/.test(number.text) || /^(?:xx|\*\*)/i.test(getTextAfter(text, number));
   return (
     REFERENCE_DIGITS.test(number.text) ||
     REFERENCE_PREFIX.test(getTextBefore(text, number)) ||
@@ -96,7 +98,7 @@ export function findMoney(text: string, context: CurrencyContext): Token[] {
   return numbers.flatMap((number): Token | [] => {
     const marker = markers.get(number);
     if (!marker && NON_MONEY_SUFFIX.test(getTextAfter(text, number))) return [];
-    if (!marker && isReference(text, number)) return { kind: 'reference', start: number.start, end: number.end };
+    if (isReference(text, number, marker)) return { kind: 'reference', start: number.start, end: number.end };
     return createMoneyToken(text, number, marker);
   });
 }

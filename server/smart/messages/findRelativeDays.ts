@@ -75,5 +75,6 @@ export function findRelativeDays(foldedText: FoldedText, today: LocalDay): Token
     start,
     end,
     day: addDays(today, -countDaysAgo(currentWeekday)),
+    isGuess: false,
   }));
 }

@@ -10,12 +10,13 @@ import {
   isKind,
   NOTICE_KINDS,
   TOTAL_KINDS,
-  TRANSACTION_KINDS,
   type Token,
+  type TokenKind,
 } from './tokens';
 
 const MIN_CODE_LENGTH = 4;
 const MAX_CODE_LENGTH = 8;
+const MAX_SEQUENCE_GAP = 12;
 
 /** Money that comes back after a failed payment is a transaction. */
 function isDeclined({ before, sentence, after }: AmountContext): boolean {
@@ -40,8 +41,28 @@ function isVerificationCode({ before, sentence, after }: AmountContext): boolean
   );
 }
 
-function isReminder({ before, sentence }: AmountContext): boolean {
-  return findKind([...sentence, ...before], ['reminder', ...COMPLETION_KINDS]) === 'reminder';
+function hasSequence(
+  tokens: readonly Token[],
+  firstKinds: readonly TokenKind[],
+  secondKinds: readonly TokenKind[]
+): boolean {
+  return tokens.some((token, index) => {
+    const next = tokens[index + 1];
+    return next && isKind(token, firstKinds) && isKind(next, secondKinds) && next.start - token.end <= MAX_SEQUENCE_GAP;
+  });
+}
+
+function isReminder({ before, sentence, after }: AmountContext): boolean {
+  // "The installment due on 5 May has been debited"
+  if (hasSequence(sentence, ['pastTense'], ['debited', 'confirmation'])) return false;
+  // "received a request", "successfully scheduled"
+  const keywords = sentence.filter((token) => !isKind(token, ['relativeDay', 'functionWord', 'payment']));
+  if (hasSequence(keywords, COMPLETION_KINDS, ['reminder'])) return true;
+  const kind = findKind([...sentence, ...before], ['reminder', ...COMPLETION_KINDS]);
+  if (kind) return kind === 'reminder';
+  // "Payment of $40 on card 1234. Pay today."
+  const namesPurchase = hasKind([...before, ...sentence], [...DIRECTION_KINDS, 'debitFlag', 'creditFlag', 'merchant']);
+  return !namesPurchase && findKind(after, ['reminder', ...COMPLETION_KINDS]) === 'reminder';
 }
 
 function isAdvertisement({ money, before, sentence }: AmountContext): boolean {
@@ -51,7 +72,10 @@ function isAdvertisement({ money, before, sentence }: AmountContext): boolean {
   const isInOtherSentence = !sentence.includes(keyword);
   return !sentence.some(
     (token) =>
-      isKind(token, keyword.start > money.start ? [...DIRECTION_KINDS, 'payment', 'merchant'] : DIRECTION_KINDS) &&
+      isKind(
+        token,
+        keyword.start > money.start ? [...DIRECTION_KINDS, 'payment', 'transfer', 'merchant'] : DIRECTION_KINDS
+      ) &&
       (isInOtherSentence || token.start < keyword.start)
   );
 }
@@ -68,7 +92,8 @@ export function findNoticeReason(tokens: readonly Token[]): SkipReason {
 export function findSkipReason(context: AmountContext): SkipReason | null {
   const { money, before, sentence, after } = context;
   // An order confirmation also advertises, and says what "will be" shipped.
-  if (hasLabel(money, TOTAL_KINDS)) return hasKind(before, ['declined']) ? 'declined' : null;
+  if (hasLabel(money, TOTAL_KINDS) && !hasKind(sentence, NOTICE_KINDS))
+    return hasKind(before, ['declined']) ? 'declined' : null;
   if (isDeclined(context)) return 'declined';
   if (isVerificationCode(context)) return 'verificationCode';
   if (isReminder(context)) return 'reminder';
@@ -76,10 +101,7 @@ export function findSkipReason(context: AmountContext): SkipReason | null {
 
   const namesTransaction =
     money.sign !== null ||
-    hasKind(
-      [...before, ...sentence],
-      TRANSACTION_KINDS.filter((kind) => kind !== 'creditFlag')
-    );
+    hasKind([...before, ...sentence], [...DIRECTION_KINDS, 'debitFlag', 'payment', 'transfer', 'reference']);
   return !namesTransaction && hasKind(after, ['reminder', 'advertisement', 'amountDue'])
     ? findNoticeReason(after)
     : null;

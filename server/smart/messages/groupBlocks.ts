@@ -3,10 +3,12 @@ import { foldText } from '../common/text';
 import type { Line } from './classifyLines';
 import { listCandidates, selectAmount } from './selectAmount';
 import {
+  countBytes,
   DIRECTION_KINDS,
   getText,
   hasKind,
   isFormattedAsMoney,
+  isKind,
   joinPassages,
   listMoney,
   NOTICE_KINDS,
@@ -26,15 +28,17 @@ export interface Block extends Passage {
   amountText: string | undefined;
 }
 
-const MIN_ONE_LINE_MESSAGE_LENGTH = 40;
+const MIN_ONE_LINE_MESSAGE_BYTES = 40;
 
 function hasAmount(line: Line): boolean {
   return listCandidates(line.tokens).some(isFormattedAsMoney);
 }
 
 function isOneLineMessage(line: Line): boolean {
-  const isLong = line.end - line.start >= MIN_ONE_LINE_MESSAGE_LENGTH;
-  return line.kind === 'alert' && (isLong || hasKind(line.tokens, ['verificationCode']));
+  const isLong = countBytes(line) >= MIN_ONE_LINE_MESSAGE_BYTES;
+  const isField =
+    isKind(line.tokens[0], ['amount']) && listMoney(line.tokens).length === 1 && !hasKind(line.tokens, ['reference']);
+  return line.kind === 'alert' && !isField && (isLong || hasKind(line.tokens, ['verificationCode']));
 }
 
 /** Messages of one sender start with the same line, apart from its numbers. */
@@ -47,9 +51,19 @@ function haveSameTemplate(a: Line, b: Line): boolean {
 function interruptsGroup(line: Line, group: readonly Line[], groupHasAmount: boolean): boolean {
   const [firstLine] = group;
   if (!firstLine) return true;
-  if (group.length === 1 && isOneLineMessage(firstLine)) {
-    const isField = getText(line).includes(':');
-    if (isOneLineMessage(line) || (line.kind === 'note' && !isField)) return true;
+  // Without an amount or a period, a line such as "Purchase declined" is the title of the next one.
+  if (
+    group.length === 1 &&
+    isOneLineMessage(firstLine) &&
+    (groupHasAmount || hasKind(firstLine.tokens, ['sentenceEnd']))
+  ) {
+    const isNote = line.kind === 'note' && !getText(line).includes(':');
+    const isTitle =
+      groupHasAmount &&
+      line.kind === 'other' &&
+      hasKind(line.tokens, TRANSACTION_KINDS) &&
+      !hasKind(line.tokens, NOTICE_KINDS);
+    if (isOneLineMessage(line) || isNote || isTitle) return true;
   }
   if (line.kind !== 'alert') return groupHasAmount && line.kind === 'other' && haveSameTemplate(line, firstLine);
   const followsNotes = firstLine.kind === 'note' && group.at(-1)?.kind === 'note';

@@ -1,4 +1,4 @@
-import { foldText, listKeywords, type Vocabulary } from '../common/text';
+import { compileKeywordPatterns, foldText, listKeywords, type Vocabulary } from '../common/text';
 
 import type { Span } from './spans';
 
@@ -36,15 +36,7 @@ export function listVocabularies<Label extends string>(vocabularies: Record<Labe
   return Object.entries(vocabularies) as [Label, Vocabulary][];
 }
 
-function compileKeywordPatterns(keywords: readonly string[]): RegExp[] {
-  const sources = keywords.map((keyword) => {
-    if (/[\u0e00-\u0e7f\u3040-\ud7af]/.test(keyword)) return foldText(keyword);
-    return `${keyword.startsWith('*') ? '' : '(?<![^ ])'}${foldText(keyword)}${keyword.endsWith('*') ? '' : '(?![^ ])'}`;
-  });
-  return [new RegExp(sources.sort((a, b) => b.length - a.length).join('|'), 'g')];
-}
-
-/** Returns a function that finds all keywords from left to right. Of two that overlap, the earlier, then the longer wins. */
+/** Returns a function that finds the leftmost-longest keywords. A keyword listed twice has its last label. */
 export function createKeywordFinder<Label>(
   vocabularies: readonly (readonly [Label, Vocabulary])[]
 ): (foldedText: FoldedText) => KeywordSpan<Label>[] {

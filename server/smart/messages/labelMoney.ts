@@ -4,6 +4,7 @@ import {
   DIRECTION_KINDS,
   isFormattedAsMoney,
   isKind,
+  OWN_ACCOUNT_KINDS,
   SECONDARY_KINDS,
   TOTAL_KINDS,
   TRANSACTION_KINDS,
@@ -14,15 +15,22 @@ import {
 
 const FIELD_KINDS: readonly TokenKind[] = [...SECONDARY_KINDS, ...TOTAL_KINDS];
 const LABEL_KINDS: readonly TokenKind[] = [...FIELD_KINDS, ...TRANSACTION_KINDS, 'amount'];
-const NUMBERED_KINDS: readonly TokenKind[] = ['identifier', 'card', 'verificationCode', 'instruction'];
+const NUMBERED_KINDS: readonly TokenKind[] = [
+  ...OWN_ACCOUNT_KINDS,
+  'identifier',
+  'card',
+  'verificationCode',
+  'instruction',
+];
 const MAX_LABEL_DISTANCE = 16;
 
 /** True for the number in "card 1234" and "Ref: 5678". */
 function isIdentifierValue(text: string, token: MoneyToken, previous: Token | undefined): boolean {
   if (!previous || !isKind(previous, NUMBERED_KINDS) || isFormattedAsMoney(token)) return false;
-  // "birthday card 5" is a purchase.
-  if (previous.kind === 'card' && token.numberText.length !== 4) return false;
-  return !hasLetters(text.slice(previous.end, token.start));
+  const gap = text.slice(previous.end, token.start);
+  // "gift card 100" and "pizza order 25" are purchases.
+  const minDigitCount = previous.kind === 'card' ? 4 : 3;
+  return !hasLetters(gap) && (gap.includes(':') || token.numberText.length >= minDigitCount);
 }
 
 function isAloneOnLine(text: string, tokens: readonly Token[], index: number): boolean {

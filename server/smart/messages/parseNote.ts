@@ -2,10 +2,9 @@ import type { ParsedDraft, ParseOptions, ParseResult } from '@/core/api/smart';
 
 import { buildDraftResult, buildSkippedResult, mergeResults } from './buildResult';
 import { hasRole, isDescriptive, listNoteWords, type NoteWord } from './noteWords';
-import { isDayToken } from './readOccurredAt';
 import { countWords, splitAfter } from './spans';
 import { listItemMoney, splitNoteItems } from './splitNoteItems';
-import { getText, isFormattedAsMoney, type MoneyToken, type Passage, type Token } from './tokens';
+import { getText, isDayToken, isFormattedAsMoney, type MoneyToken, type Passage, type Token } from './tokens';
 
 type EntryType = ParsedDraft['type'];
 type Item = readonly NoteWord[];

@@ -1,7 +1,7 @@
 import type { ParsedDraft } from '@/core/api/smart';
 
 import type { AmountContext } from './amountContext';
-import { DIRECTION_KINDS, findKind, hasKind, hasLabel, TOTAL_KINDS, type Token } from './tokens';
+import { DIRECTION_KINDS, findKind, hasKind, hasLabel, OWN_ACCOUNT_KINDS, TOTAL_KINDS, type Token } from './tokens';
 
 type EntryType = ParsedDraft['type'];
 
@@ -11,7 +11,9 @@ function readStatedDirection(tokens: readonly Token[]): EntryType | null {
   const kind = findKind(tokens, DIRECTION_KINDS);
   if (kind === 'debited' || kind === 'purchase') return 'expense';
   if (kind === 'deposit') return findKind(tokens, ['debited', 'credited']) === 'debited' ? 'expense' : 'income';
-  if (kind === 'credited' || hasKind(tokens, ['ownAccount'])) return 'income';
+  const account = findKind(tokens, OWN_ACCOUNT_KINDS);
+  if (account) return account === 'toOwnAccount' ? 'income' : 'expense';
+  if (kind === 'credited') return 'income';
   return kind === 'sent' ? 'expense' : null;
 }
 
@@ -32,6 +34,7 @@ function readFlag({ money, before, sentence }: AmountContext): EntryType | null 
 
 function inferDirection({ before, sentence, after }: AmountContext): { type: EntryType; isGuess: boolean } {
   const tokens = [...before, ...sentence, ...after];
+  if (hasKind(sentence, ['payment']) && hasKind(sentence, ['merchant'])) return { type: 'expense', isGuess: false };
   const laterType = readStatedDirection(after);
   if (laterType) return { type: laterType, isGuess: laterType === 'income' && hasKind(sentence, ['payment', 'card']) };
   if (hasKind(tokens, ['card']) && !hasKind(tokens, ['transfer'])) return { type: 'expense', isGuess: false };
@@ -40,7 +43,8 @@ function inferDirection({ before, sentence, after }: AmountContext): { type: Ent
   if (findKind(partyTokens, ['sender', 'recipient', 'merchant']) === 'sender' && !hasKind(sentence, ['recipient'])) {
     return { type: 'income', isGuess: true };
   }
-  const isPayment = hasKind(tokens, ['payment', 'merchant']) || hasKind(sentence, ['recipient']);
+  const isPayment =
+    hasKind(tokens, ['payment', 'merchant']) || (hasKind(tokens, ['transfer']) && hasKind(sentence, ['recipient']));
   return { type: 'expense', isGuess: !isPayment || hasKind(after, ['creditFlag']) };
 }
 
@@ -51,6 +55,8 @@ export function readDirection(context: AmountContext): { type: EntryType; isGues
   if (isRefund) return { type: 'income', isGuess: findKind(sentence, DIRECTION_KINDS) === 'debited' };
   if (hasLabel(money, TOTAL_KINDS)) return { type: readStatedDirection(sentence) ?? 'expense', isGuess: false };
 
-  const type = readSign(context) ?? readStatedDirection(sentence) ?? readStatedDirection(before) ?? readFlag(context);
+  // "Sent" alone leaves the side open: "You've got money! Ana sent $9."
+  const statement = findKind(sentence, DIRECTION_KINDS) === 'sent' ? [...before, ...sentence] : sentence;
+  const type = readSign(context) ?? readStatedDirection(statement) ?? readStatedDirection(before) ?? readFlag(context);
   return type ? { type, isGuess: false } : inferDirection(context);
 }

@@ -46,7 +46,7 @@ function findOrderTotal(tokens: readonly Token[], candidates: readonly MoneyToke
 function isRival(money: MoneyToken, other: MoneyToken): boolean {
   if (other.numberText === money.numberText || other.currency?.currency !== money.currency?.currency) return false;
   if (hasLabel(other, [...TOTAL_KINDS, 'creditFlag'])) return false;
-  return money.label === null || hasLabel(other, COMPLETION_KINDS);
+  return (money.label ?? money.sign) === null || hasLabel(other, [...COMPLETION_KINDS, 'amount']);
 }
 
 /** Selects the amount of the transaction among the numbers of one message. */
@@ -55,7 +55,9 @@ export function selectAmount(tokens: readonly Token[]): AmountSelection | null {
   const total = findOrderTotal(tokens, candidates);
   if (total) return { money: total, isGuess: false };
 
-  const [money, ...others] = candidates.filter(isExplicitAmount);
+  // Some carriers start every message with its price, "RM0.00".
+  const explicitAmounts = candidates.filter(isExplicitAmount);
+  const [money = explicitAmounts[0], ...others] = explicitAmounts.filter(({ numberText }) => /[1-9]/.test(numberText));
   if (money) return { money, isGuess: others.some((other) => isRival(money, other)) };
 
   // A fee is the transaction when the message reports nothing else.

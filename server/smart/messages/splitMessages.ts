@@ -1,6 +1,6 @@
 import { classifyLines } from './classifyLines';
 import { areNoteLines, groupBlocks, type Block } from './groupBlocks';
-import { getText, hasKind, joinPassages, TRANSACTION_KINDS, type Passage } from './tokens';
+import { getText, hasKind, joinPassages, TOTAL_KINDS, TRANSACTION_KINDS, type Passage } from './tokens';
 
 export interface Message extends Passage {
   isNote: boolean;
@@ -12,7 +12,7 @@ function hasDetails({ tokens }: Block): boolean {
 }
 
 function isCompleteMessage(block: Block): boolean {
-  if (block.kind === 'order') return block.amountText !== undefined;
+  if (block.kind === 'order') return hasKind(block.tokens, TOTAL_KINDS);
   if (block.kind === 'notice') return hasKind(block.tokens, ['verificationCode']);
   return block.kind === 'transaction' && hasDetails(block) && hasKind(block.tokens, TRANSACTION_KINDS);
 }
@@ -20,7 +20,9 @@ function isCompleteMessage(block: Block): boolean {
 /** Returns the index of the block with which the order starts. Notes before its greeting are not its items. */
 function findOrderStart(precedingBlocks: readonly Block[], totalBlock: Block): number {
   const firstIndex = precedingBlocks.findLastIndex(isCompleteMessage) + 1;
-  const greetingOffset = precedingBlocks.slice(firstIndex).findIndex(({ lines }) => lines[0]?.kind !== 'note');
+  const greetingOffset = precedingBlocks
+    .slice(firstIndex)
+    .findIndex(({ kind, lines }) => kind !== 'order' && lines[0]?.kind !== 'note');
   if (greetingOffset >= 0) return firstIndex + greetingOffset;
   return totalBlock.lines.some(({ kind }) => kind === 'note') ? precedingBlocks.length : firstIndex;
 }
@@ -29,7 +31,12 @@ function findOrderStart(precedingBlocks: readonly Block[], totalBlock: Block): n
 function joinOrders(blocks: readonly Block[]): Block[] {
   const joinedBlocks: Block[] = [];
   for (const block of blocks) {
-    const parts = [...(block.kind === 'order' ? joinedBlocks.splice(findOrderStart(joinedBlocks, block)) : []), block];
+    const parts = [
+      ...(block.kind === 'order' && isCompleteMessage(block)
+        ? joinedBlocks.splice(findOrderStart(joinedBlocks, block))
+        : []),
+      block,
+    ];
     joinedBlocks.push({ ...block, ...joinPassages(parts), lines: parts.flatMap(({ lines }) => lines) });
   }
   return joinedBlocks;
@@ -38,6 +45,8 @@ function joinOrders(blocks: readonly Block[]): Block[] {
 /** `mainBlock` is the first block of the message that is not a fragment. */
 function continuesMessage(block: Block, mainBlock: Block, isEmail: boolean): boolean {
   if (mainBlock.kind === 'notes') return false;
+  // A receipt can state its total first and itemize it below.
+  if (mainBlock.kind === 'order' && block.kind === 'order' && !hasKind(block.tokens, TOTAL_KINDS)) return true;
   switch (block.kind) {
     case 'fragment':
       return true;

@@ -1,10 +1,11 @@
 import type { ParseOptions } from '@/core/api/smart';
 import { getDay } from '@/core/calendar/dateTime';
 
-import { findDates, findTimes } from '../common/dates';
+import { findTimes } from '../common/dates';
 import { normalizeText } from '../common/text';
 import { ABBREVIATIONS } from '../vocabulary/messageFields';
 
+import { findCalendarDays } from './findCalendarDays';
 import { findMoney } from './findMoney';
 import { findRelativeDays } from './findRelativeDays';
 import { createKeywordFinder, foldWithIndexes, listVocabularies } from './keywordFinder';
@@ -14,22 +15,15 @@ import { MESSAGE_KEYWORDS, type Passage, type Token } from './tokens';
 
 const LINK = /https?:\/\/\S+/g;
 const SENTENCE_END = new RegExp(
-  String.raw`[!?;|。]|(?<!(?<![\p{L}\d])(?:\p{L}|${ABBREVIATIONS.join('|')})|\.)\.(?![\d.]|com\b)`,
+  String.raw`[!?;|。]|(?<!(?<![\p{L}\d])(?:\p{L}|${ABBREVIATIONS.join('|')})|\.)\.(?![\d.)]|com\b)`,
   'giu'
 );
-// "03/04", or "03.04" and "03-04" before a time. Without the time, those two are an amount and a range.
-const DATE_WITHOUT_YEAR =
-  /(?<![\w/.,*-])(?:\d\d?\/\d\d?(?![\w/]|[.,]\d)|\d\d[.-]\d\d\.?(?= \d\d:\d\d)|(?<=\bam )\d\d?\.\d\d?\.(?!\d))/g;
+const LIST_NUMBER = /^\d\d?(?=[.)] \p{L})/gmu;
+// "8€50", "35块5"
+const CURRENCY_AS_DECIMAL_POINT = /(?<=\d)([€块])(\d\d?)(?![.,]?\d)/g;
 const MASK_CHARACTER = '~';
 
 const findKeywords = createKeywordFinder(listVocabularies(MESSAGE_KEYWORDS));
-
-function findAllDates(text: string, locale: string): Token[] {
-  const datesWithoutYear = findSpans(text, DATE_WITHOUT_YEAR).flatMap((span) =>
-    findDates(text.slice(span.start, span.end), { isLenient: true }).map((date) => ({ ...date, ...span }))
-  );
-  return [...findDates(text, { locale }), ...datesWithoutYear].map((date) => ({ ...date, kind: 'date' }));
-}
 
 function maskSpans(text: string, sortedSpans: readonly Span[]): string {
   let maskedText = '';
@@ -43,13 +37,15 @@ function maskSpans(text: string, sortedSpans: readonly Span[]): string {
 export function tokenizeText(rawText: string, options: ParseOptions): Passage {
   const text = normalizeText(rawText)
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
-    .replace(/[^\S\n]+/g, ' ');
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(CURRENCY_AS_DECIMAL_POINT, '.$2$1');
   const foldedText = foldWithIndexes(text);
   const nonMoneyTokens = removeOverlaps<Token>(
     [
       ...findSpans(text, LINK).map((span): Token => ({ ...span, kind: 'reference' })),
       ...findRelativeDays(foldedText, getDay(options.now)),
-      ...findAllDates(text, options.locale),
+      ...findCalendarDays(text, options),
+      ...findSpans(text, LIST_NUMBER).map((span): Token => ({ ...span, kind: 'sentenceEnd' })),
       ...findTimes(text).map((time): Token => ({ ...time, kind: 'time' })),
     ],
     text.length

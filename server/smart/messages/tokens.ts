@@ -1,7 +1,7 @@
 import type { LocalDay } from '@/core/calendar/day';
 
 import type { CurrencyMatch } from '../common/currencies';
-import type { DateToken, TimeToken } from '../common/dates';
+import type { TimeToken } from '../common/dates';
 import { DIRECTION_KEYWORDS } from '../vocabulary/messageDirections';
 import { FIELD_KEYWORDS, PARTY_KEYWORDS } from '../vocabulary/messageFields';
 import { NOTICE_KEYWORDS } from '../vocabulary/messageNotices';
@@ -24,11 +24,16 @@ export interface MoneyToken extends Span {
   label: TokenKind | null;
 }
 
+export interface DayToken extends Span {
+  kind: 'date' | 'relativeDay';
+  day: LocalDay;
+  isGuess: boolean;
+}
+
 export type Token =
   | MoneyToken
-  | (DateToken & { kind: 'date' })
+  | DayToken
   | (TimeToken & { kind: 'time' })
-  | (Span & { kind: 'relativeDay'; day: LocalDay })
   // A reference is a link, or a card, account, phone or transaction number.
   | (Span & { kind: KeywordKind | 'reference' | 'sentenceEnd' | 'lineEnd' });
 
@@ -42,6 +47,7 @@ export interface Passage extends Span {
 }
 
 export const BOUNDARY_KINDS: readonly TokenKind[] = ['sentenceEnd', 'lineEnd'];
+export const OWN_ACCOUNT_KINDS: readonly TokenKind[] = ['toOwnAccount', 'fromOwnAccount'];
 export const TOTAL_KINDS: readonly TokenKind[] = ['total', 'grandTotal'];
 /** Keywords which state that a transaction has taken place. */
 export const COMPLETION_KINDS: readonly TokenKind[] = ['debited', 'credited', 'sent', 'confirmation'];
@@ -75,6 +81,10 @@ export function hasLabel({ label }: MoneyToken, kinds: readonly TokenKind[]): bo
   return label !== null && kinds.includes(label);
 }
 
+export function isDayToken(token: Token): token is DayToken {
+  return token.kind === 'date' || token.kind === 'relativeDay';
+}
+
 export function listMoney(tokens: readonly Token[]): MoneyToken[] {
   return tokens.filter((token) => token.kind === 'money');
 }
@@ -86,6 +96,11 @@ export function isFormattedAsMoney({ currency, sign, numberText }: MoneyToken): 
 
 export function getText({ source, start, end }: Passage): string {
   return source.slice(start, end);
+}
+
+/** Measures a passage in UTF-8, in which a sentence has a similar length in English and in Chinese. */
+export function countBytes(passage: Passage): number {
+  return Buffer.byteLength(getText(passage));
 }
 
 /** Joins consecutive passages, of which there is at least one. */

@@ -3,7 +3,7 @@ import type { Vocabulary } from '../common/text';
 /** Verbs which state that money has left the account. */
 const debited: Vocabulary = {
   en: `debited, spent, withdrawn, withdrew, deducted, charged, was used, been used, is used, just used, used at, used for,
-    for using, swiped, purchased, bought, you made, was made, credited to beneficiary, credited to the beneficiary,
+    for using, swiped, levied, you ve spent, you made a, you made an, purchased, bought, you made, was made, credited to beneficiary, credited to the beneficiary,
     credited to the account of, received your payment, received by beneficiary, thank you for your payment, cashed out,
     thanks for your payment, thank you for paying, drawn, auto paid, renewed, billed, has received your`,
   de: 'abgebucht, belastet, abgehoben, ausgegeben, eingezogen, eingesetzt',
@@ -46,7 +46,7 @@ const credited: Vocabulary = {
   nl: 'bijgeschreven, ontvangen',
   sv: 'mottagit, mottatt, modtaget, har fått',
   pl: 'otrzymał*, otrzymano',
-  cs: 'připsán*, zvýšil, zvýšen*',
+  cs: 'připsán*, zvýšil, přišla, zvýšen*',
   ro: 'creditat, primit, încasat',
   tr: 'giriş oldu, girişi, yatırıl*, geldi, gelmiştir, yattı',
   ru: 'зачисл*, поступ*, получен*, зарахуван*, надходження, перевел вам, перевела вам',
@@ -81,10 +81,11 @@ const sent: Vocabulary = {
   ru: 'оплачен*, отправлен*, переведен*',
   id: 'membayar, dibayar, mengirim, dikirim, terkirim',
   sw: 'umetuma, umelipa, imetumwa, imelipwa',
+  ar: 'تم تحويل, تم دفع',
   am: 'ከፍለዋል, ልከዋል',
 };
 
-const ownAccount: Vocabulary = {
+const toOwnAccount: Vocabulary = {
   en: `to your account, into your, to your a c, to your ac, to your acct, to your acc, to your wallet, to your bank,
     to your checking, to your savings, to you`,
   de: 'auf ihr konto, auf dein konto',
@@ -96,9 +97,19 @@ const ownAccount: Vocabulary = {
   ar: 'إلى حسابك*, الى حسابك*, لحسابك*',
 };
 
+const fromOwnAccount: Vocabulary = {
+  en: 'from your account, from your a c, from your ac, from your acct, from your acc, from your wallet, from your card',
+  de: 'von ihrem konto, von deinem konto',
+  es: 'de tu cuenta, de su cuenta, desde tu cuenta, desde su cuenta',
+  fr: 'de votre compte',
+  pt: 'da sua conta',
+  tr: 'hesabınızdan',
+  ar: 'من حسابك*',
+};
+
 const purchase: Vocabulary = {
-  en: `purchase, withdrawal, withdraw, wdl, w d, cash out, a charge, new charge, a debit, debit of, debit alert, type debit,
-    txn debit, direct debit, outward, outgoing, bill payment, send money, your order, your receipt`,
+  en: `purchase, withdrawal, *withdraw, wdl, w d, cash out, a charge, new charge, a debit, debit of, debit alert, type debit,
+    txn debit, direct debit, outward, outgoing, transfer out, money out, bill payment, send money, your order, your receipt`,
   de: 'kartenzahlung, lastschrift, abbuchung, einkauf, belastung, *abhebung, kartenumsatz, zahlungsausgang',
   es: 'compra, retiro, cargo, consumo, adeudo, giro, extracción',
   fr: 'achat, retrait, prélèvement',
@@ -110,7 +121,7 @@ const purchase: Vocabulary = {
   hu: 'vásárlás*, terhelés*, készpénzfelvét*',
   ro: 'retragere, cumpărare',
   el: 'αγορά, χρέωση, ανάληψη',
-  tr: 'harcama*, alışveriş*, giden, hesabınızdan',
+  tr: 'harcama*, alışveriş*, giden',
   ru: 'покупка, оплата, снятие, выдача, купівля, зняття, pokupka, oplata, spisanie, snyatie',
   id: 'pembelian, penarikan, tarik tunai, keluar',
   ar: '*شراء, *سحب, سداد, مشتريات, صادر*',
@@ -122,7 +133,7 @@ const purchase: Vocabulary = {
 };
 
 const deposit: Vocabulary = {
-  en: `deposit, a credit, credit of, credit alert, type credit, txn credit, inward, incoming, salary, payroll, cash in,
+  en: `deposit, a credit, credit of, credit alert, type credit, txn credit, inward, incoming, transfer in, cashback of, interest of, salary, payroll, cash in,
     dividend, interest paid, interest payment, payout, money in, add money`,
   de: 'gutschrift, *eingang, gehalt, einzahlung',
   es: 'abono, depósito, ingreso, nómina, consignación, recepción',
@@ -219,7 +230,8 @@ export const DIRECTION_KEYWORDS = {
   debited,
   credited,
   sent,
-  ownAccount,
+  toOwnAccount,
+  fromOwnAccount,
   purchase,
   deposit,
   refund,

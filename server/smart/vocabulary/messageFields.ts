@@ -57,7 +57,7 @@ const subtotal: Vocabulary = {
 
 /** Fees, taxes, discounts and conversions that are named next to the amount. */
 const adjustment: Vocabulary = {
-  en: `fee, fees, charges, service charge, transaction cost, transaction charge, commission, levy, tax, taxes, vat, gst,
+  en: `fee, fees, fee charged, tax charged, charges, service charge, transaction cost, transaction charge, commission, levy, tax, taxes, vat, gst,
     duty, shipping, postage, discount, you saved, total savings, total tax, total discount, tip, tendered, change,
     equivalent, approx, exchange rate, markup`,
   de: '*gebühr, *gebühren, entgelt, mwst, versand*, rabatt, trinkgeld',
@@ -82,7 +82,7 @@ const adjustment: Vocabulary = {
 const balance: Vocabulary = {
   en: `balance, bal, avlbal, avbal, availbal, avlbl, avbl, avl, avail, available, available credit, credit available,
     limit, lmt, credit limit, credit line, credit balance, outstanding, remaining, left to spend, spent today, so far,
-    total spent, spent this month, threshold, more than, greater than, exceeds, exceeded, exceeding, above, below`,
+    total spent, last payment, spent this month, threshold, more than, greater than, exceeds, exceeded, exceeding, above, below`,
   de: '*kontostand, *guthaben, verfügbar*, *limit',
   es: 'saldo, disponible, disp, cupo, límite',
   fr: 'solde, plafond, encours',
@@ -96,7 +96,7 @@ const balance: Vocabulary = {
   tr: 'bakiye*, limiti*, kalan',
   ru: 'баланс, остаток, ост, доступно, лимит, залишок, бал, ostatok, dostupno, balans',
   id: 'baki, sisa',
-  vi: 'số dư, sd, hạn mức',
+  vi: 'số dư, sd, sdc, hạn mức',
   sw: 'salio',
   ar: '*رصيد*, المتاح, المتبقي, الحد',
   fa: 'مانده, موجودی, موجودي',
@@ -142,7 +142,7 @@ const card: Vocabulary = {
 
 /** Words that introduce a number which is not money. */
 const identifier: Vocabulary = {
-  en: `account, acct, acc, a c, ac, ending, ending in, ending with, ref, refno, reference, rrn, utr, id, no, number,
+  en: `account, acct, acc, a c, ac, ending, ending in, ending with, ref, refno, reference, rrn, utr, code, id, no, number,
     transaction id, txn id, trxid, txnid, upi, imps, neft, iban, po box, p o box, suite, auth code, approval code,
     authorization code, quantity, qty, order`,
   de: 'konto, nr, *nummer, endziffer*, endung, referenz',
@@ -177,7 +177,7 @@ export const FIELD_KEYWORDS = {
   },
   /** Introduces a date that is not the transaction's. */
   otherDate: {
-    en: 'arriving, arrives, delivery, deliver by, valid, expires, expiry, until, till, renews, next billing, check in',
+    en: 'arriving, arrives, delivery, deliver by, valid, expires, expiry, until, till, renews, next billing, next billing date, check in',
     de: 'lieferung, zustellung, gültig',
     es: 'entrega, llega',
     ja: 'お届け',
@@ -202,15 +202,16 @@ export const PARTY_KEYWORDS = {
     zh: '在, 商户, 商家, 收款方, 收款人',
   },
   merchantSuffix: { tr: 'firmasında*, işyerinde*, tarafından', ja: 'にて' },
-  recipient: { en: 'to, towards', de: 'an', es: 'a, para', fr: 'vers', nl: 'aan', id: 'ke', ar: 'إلى, الى', zh: '向' },
+  recipient: { en: 'to, towards', es: 'para', fr: 'vers', nl: 'aan', id: 'ke', ar: 'إلى, الى', zh: '向' },
   sender: { en: 'from, by', de: 'von', es: 'de', it: 'da', nl: 'van', pl: 'od', ru: 'от', id: 'dari', ar: 'من' },
   purpose: { en: 'for, with, as', de: 'für', es: 'por', fr: 'pour' },
+  pastTense: { en: 'was, were, been' },
   functionWord: {
-    en: `on, in, of, via, using, through, thru, is, was, has, have, been, your, you, ur, not, et, gmt, new, date, time, dated,
+    en: `a, an, on, in, of, via, using, through, thru, is, has, have, your, you, ur, not, et, gmt, new, date, time, dated, details, updated,
       dear, customer, thank, thanks, please, current, alert, transaction alert, credit union, sent from my,
       email was sent, as requested, as you requested, you received this, refund policy, no reply`,
     de: 'am, mit, wurde, wurden, ihr, ihre, ihrem, ihrer, dein, deine, deiner, du hast, sie haben, über',
-    es: 'el, con, desde, tu, su, fue, fecha',
+    es: 'el, a la, con, desde, tu, su, fue, fecha',
     fr: 'le, du, avec, votre, vous, sur, a été',
     pt: 'foi, seu, sua, você',
     tr: 'tarihinde, tutarında, ile biten, hesabınıza bağlı',
@@ -222,6 +223,6 @@ export const PARTY_KEYWORDS = {
 
 /** A period after one of these words does not end a sentence. */
 export const ABBREVIATIONS: readonly string[] =
-  'no nr ac acc acct avl avbl avail bal amt lmt dr cr ref txn trx min mr mrs ms st disp cta rek approx incl inkl'.split(
+  'no nr ac acc acct avl avbl avail bal amt lmt dr cr ref txn trx min mr mrs ms st disp cta rek approx incl inkl mwst'.split(
     ' '
   );

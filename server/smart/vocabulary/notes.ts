@@ -11,7 +11,7 @@ export const NOTE_KEYWORDS = {
     zh: '花了, 花费, 买了, 付了, 用了, 支出',
   },
   incomeVerb: {
-    en: `received, receive, earned, earn, got paid, was paid, sold, won, gave me, paid me, sent me, paid me back, got back,
+    en: `received, receive, earned, earn, got paid, got pay, was paid, sold, won, gave me, paid me, sent me, paid me back, got back,
       refunded, reimbursed, came in`,
     es: 'recibí, cobré, gané, vendí, me pagaron, me pagó, me dio',
     de: 'erhalten, bekommen, verdient, verkauft',

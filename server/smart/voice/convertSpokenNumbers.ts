@@ -30,7 +30,14 @@ const CENTS = matchAny(CENT_WORDS);
 const HOMOPHONE = matchAny(Object.keys(NUMBER_HOMOPHONES));
 
 const PUNCTUATION_IN_NUMBER = new RegExp(
-  `(?<=${NUMBER})-|,(?= (?:point|${CURRENCY}))|(?<=${SCALE}),(?= (?:and )?${NUMBER})|(?<=${CURRENCY}),(?= and)|(?<=${TENS}),(?= ${DIGIT} (?:point|${CURRENCY}))`,
+  [
+    // "forty-five", "eight, seventy five", "six, point two", "ten, dollars"
+    `(?<=${NUMBER})(?:-|,(?= (?:${TENS}|point|${CURRENCY})))`,
+    // "fifty, six dollars"
+    `(?<=${TENS}),(?= ${DIGIT} (?:point|${CURRENCY}))`,
+    // "two thousand, three hundred", "six dollars, and ten cents"
+    `(?<=${SCALE}),(?= (?:and )?${NUMBER})|(?<=${CURRENCY}),(?= and)`,
+  ].join('|'),
   'gi'
 );
 const MISSPELLED_NUMBER = new RegExp(
@@ -38,9 +45,11 @@ const MISSPELLED_NUMBER = new RegExp(
     // "forty to dollars", "three thousand to hundred"
     `${HOMOPHONE}(?= (?:${CURRENCY}|${CENTS}|hundred|thousand|point))`,
     // "twenty for ninety nine"
-    `(?<=${TENS} )${HOMOPHONE}(?= ${NUMBER})`,
+    `(?<=${TENS} )${HOMOPHONE}(?= (?!${DIGIT})${NUMBER})`,
+    // "six point to five"
     `(?<=point )${HOMOPHONE}`,
-    `(?<=${NUMBER} )${HOMOPHONE}(?=[.,]?$| on | for )`,
+    // "twenty to on lunch"
+    `(?<=${TENS} )${HOMOPHONE}(?=[.,]?$| on | for )`,
     // "ticket to seventy five", but not "came to seventy five"
     String.raw`(?<!came |comes |up )\b(?:too?|ate)(?= ${TENS})`,
   ].join('|'),
@@ -50,14 +59,15 @@ const NUMBER_PHRASE = new RegExp(
   String.raw`(?:\ba ${SCALE}|${NUMBER})(?: (?:point )?(?:oh )?${NUMBER}| ${SCALE}|(?<=${SCALE}) and ${NUMBER}(?!(?: ${DIGIT})? ${CENTS}))*`,
   'gi'
 );
-const UNITS_AND_CENTS = new RegExp(String.raw`(\d+)( ${CURRENCY})?(?: and)? (\d\d?) ${CENTS}`, 'gi');
+const UNITS_AND_CENTS = new RegExp(String.raw`(\d+)( ${CURRENCY})?(?: and| in)? (\d\d?) ${CENTS}`, 'gi');
 const UNITS_AND_IMPLIED_CENTS = new RegExp(
   String.raw`(?<![\d.])(\d+)( ${CURRENCY}) (\d\d)(?![.,]?\d| ${CURRENCY})`,
   'gi'
 );
 const CENTS_ONLY = new RegExp(String.raw`\b(\d\d?) ${CENTS}`, 'gi');
+const AND_A_HALF = new RegExp(`(?<=${NUMBER}) and a half`, 'gi');
 const ONE_UNIT = /\ba(?= (?:dollar|euro|buck)\b)/gi;
-// Converted first, so that "twenty two days ago" after a description is 20 and 2.
+// Converted first, so that "taxi twenty two days ago" has the numbers 20 and 2.
 const DAY_COUNT = new RegExp(`${DIGIT}(?= (?:day|week)s? ago)`, 'gi');
 // "12 50" and "12:50", but not the time in "at 12:50" and "12:50 pm"
 const DIGIT_PAIR = /(?<![\d.,]|\bat )(\d{1,3})[ :-](\d\d)(?![.,]?\d| ?[ap]\.?m\b| days? | cents?\b)/gi;
@@ -72,11 +82,11 @@ const AMBIGUOUS_AMOUNT = new RegExp(
 );
 
 /** Reads consecutive numbers: "twelve fifty" gives 12 and 50, and "twelve hundred fifty" gives 1250. */
-function readCardinals(phrase: string): number[] {
+function readCardinals(words: readonly string[]): number[] {
   const cardinals: number[] = [];
   // A word continues the current number only if its value is below this bound.
   let bound = 0;
-  for (const value of phrase.split(' ').flatMap((word) => NUMBER_VALUES.get(word) ?? [])) {
+  for (const value of words.flatMap((word) => NUMBER_VALUES.get(word) ?? [])) {
     if (value >= 100) {
       const current = cardinals.pop() ?? 1;
       const multiplicand = current % (value === 100 ? 1000 : value);
@@ -90,11 +100,19 @@ function readCardinals(phrase: string): number[] {
   return cardinals;
 }
 
+/** A scale after the decimals multiplies the whole number: "two point five thousand". */
+function convertDecimal(integerDigits: string, fractionPhrase: string): string {
+  const words = fractionPhrase.split(' ');
+  const scale = SCALE_WORDS[words.at(-1) ?? ''];
+  const decimal = `${integerDigits}.${readCardinals(scale ? words.slice(0, -1) : words).join('')}`;
+  return scale ? String(Math.round(Number(decimal) * scale)) : decimal;
+}
+
 function convertPhrase(phrase: string, usesCents: boolean): string {
   const [integerPhrase = '', fractionPhrase] = phrase.toLowerCase().split(' point ');
-  const cardinals = readCardinals(integerPhrase);
+  const cardinals = readCardinals(integerPhrase.split(' '));
   const digits = cardinals.join('');
-  if (fractionPhrase) return `${digits}.${readCardinals(fractionPhrase).join('')}`;
+  if (fractionPhrase) return convertDecimal(digits, fractionPhrase);
 
   const [last = 0, secondLast] = cardinals.toReversed();
   const endsWithTwoDigits = secondLast !== undefined && last < 100 && (last >= 10 || secondLast === 0);
@@ -116,6 +134,7 @@ export function convertSpokenNumbers(transcript: string, currency: string): stri
     .replace(MISSPELLED_NUMBER, (word) => NUMBER_HOMOPHONES[word.toLowerCase()] ?? word)
     .replace(DIGIT_PAIR, usesCents ? '$1.$2' : '$1$2')
     .replace(ONE_UNIT, 'one')
+    .replace(AND_A_HALF, ' point five')
     .replace(DAY_COUNT, (word) => convertPhrase(word, false))
     .replace(NUMBER_PHRASE, (phrase) => convertPhrase(phrase, usesCents))
     .replace(UNITS_AND_CENTS, joinUnitsAndCents)

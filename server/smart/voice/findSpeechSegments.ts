@@ -42,7 +42,9 @@ function findSpeechRanges(levels: Float32Array): FrameRange[] {
     else ranges.push({ start: frameIndex, end: frameIndex + 1 });
   });
   return ranges
-    .filter(({ start, end }) => end - start >= MIN_SPEECH_FRAMES)
+    .filter(
+      ({ start, end }) => levels.subarray(start, end).filter((level) => level > threshold).length >= MIN_SPEECH_FRAMES
+    )
     .map(({ start, end }) => ({ start: Math.max(0, start - MARGIN_FRAMES), end: end + MARGIN_FRAMES }));
 }
 

@@ -1,52 +1,11 @@
-import type { ParsedDraft, ParseOptions, ParseResult } from '@/core/api/smart';
-import { getDay } from '@/core/calendar/dateTime';
+import type { ParseOptions, ParseResult } from '@/core/api/smart';
 
-import { createDraft } from '../common/createDraft';
 import { InputError } from '../common/InputError';
-import { parseNote } from '../messages/parseNote';
-import { countWords } from '../messages/spans';
-import { tokenizeText } from '../messages/tokenizeText';
 
-import { convertSpokenNumbers, hasAmbiguousAmount } from './convertSpokenNumbers';
 import { decodeClip } from './decodeClip';
 import { findSpeechSegments } from './findSpeechSegments';
+import { readHypotheses } from './readHypotheses';
 import { transcribeSegment, type Hypothesis } from './transcribeSegment';
-
-/** The share of a segment's probability that has to give the same draft. */
-const MIN_AGREEMENT = 0.9;
-const MIN_LOG_PROBABILITY_PER_WORD = -1;
-
-function parseTranscript(segmentTexts: readonly string[], options: ParseOptions): ParseResult {
-  return parseNote(tokenizeText(convertSpokenNumbers(segmentTexts.join(' '), options.currency), options), options);
-}
-
-function getDraftKey({ type, amountMinor, currency, occurredAt }: ParsedDraft): string {
-  return [type, amountMinor, currency, getDay(occurredAt)].join();
-}
-
-function isUnclear({ text, logProbability }: Hypothesis): boolean {
-  return hasAmbiguousAmount(text) || logProbability < MIN_LOG_PROBABILITY_PER_WORD * (countWords(text) + 1);
-}
-
-/** Returns the drafts that change when one segment is heard in another likely way. */
-function findDoubtfulDrafts(
-  drafts: readonly ParsedDraft[],
-  hypotheses: readonly Hypothesis[],
-  parseAlternative: (segmentText: string) => ParseResult
-): ParsedDraft[] {
-  const [best] = hypotheses;
-  if (!best) return [];
-  // An unclear segment supports no draft, which is the same as having heard nothing in it.
-  const alternatives = (isUnclear(best) ? [{ ...best, text: '' }] : hypotheses).map(({ text, score }) => ({
-    weight: Math.exp(score - best.score),
-    draftKeys: parseAlternative(text).drafts.map(getDraftKey),
-  }));
-  const sumWeights = (items: typeof alternatives): number => items.reduce((sum, { weight }) => sum + weight, 0);
-  return drafts.filter((draft) => {
-    const agreeing = alternatives.filter(({ draftKeys }) => draftKeys.includes(getDraftKey(draft)));
-    return sumWeights(agreeing) < MIN_AGREEMENT * sumWeights(alternatives);
-  });
-}
 
 /** Transcribes a clip of English speech and reads the entries in it. Throws InputError for a clip that it cannot use. */
 export async function parseVoice(file: Uint8Array, options: ParseOptions): Promise<ParseResult> {
@@ -54,19 +13,7 @@ export async function parseVoice(file: Uint8Array, options: ParseOptions): Promi
   for (const segment of findSpeechSegments(await decodeClip(file))) {
     hypothesesBySegment.push(await transcribeSegment(segment));
   }
-  const segmentTexts = hypothesesBySegment.map(([best]) => best?.text ?? '');
-  const transcript = segmentTexts.join(' ').trim();
-  if (transcript === '') throw new InputError('no_speech', 'file contains no speech');
-
-  const { drafts, skipped } = parseTranscript(segmentTexts, options);
-  const doubtfulDrafts = hypothesesBySegment.flatMap((hypotheses, segmentIndex) =>
-    findDoubtfulDrafts(drafts, hypotheses, (text) => parseTranscript(segmentTexts.with(segmentIndex, text), options))
-  );
-  const addWarning = (draft: ParsedDraft): ParsedDraft =>
-    createDraft({ ...draft, warnings: [...draft.warnings, 'transcript'] });
-  return {
-    drafts: drafts.map((draft) => (doubtfulDrafts.includes(draft) ? addWarning(draft) : draft)),
-    skipped,
-    transcript,
-  };
+  const result = readHypotheses(hypothesesBySegment, options);
+  if (!result.transcript) throw new InputError('no_speech', 'file contains no speech');
+  return result;
 }

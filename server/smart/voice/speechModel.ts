@@ -1,4 +1,6 @@
-import { fileURLToPath } from 'node:url';
+import { existsSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
 
 import type { InferenceSession, Tensor } from 'onnxruntime-node';
 
@@ -26,6 +28,9 @@ interface SpeechModel {
 
 type Tensors = Readonly<Record<string, Tensor>>;
 
+const MODEL_PACKAGE = '@moonshine-ai/moonshine-js';
+const MODEL_DIRECTORY = 'dist/model/tiny/quantized';
+
 export const END_TOKEN_ID = 2;
 const START_TOKEN_ID = 1;
 const CACHE_INPUT_PREFIX = 'past_key_values';
@@ -34,9 +39,14 @@ const EMPTY_CACHE_SHAPE = [0, 8, 1, 36];
 
 let modelPromise: Promise<SpeechModel> | undefined;
 
+/** The package's own loader needs a browser and downloads the model, so only the ONNX files that it ships are used. */
 function resolveModelPath(fileName: string): string {
-  // The package's own loader needs a browser and downloads the model, so only its ONNX files are used.
-  return fileURLToPath(new URL(`model/tiny/quantized/${fileName}`, import.meta.resolve('@moonshine-ai/moonshine-js')));
+  const modelPath = createRequire(import.meta.url)
+    .resolve.paths(MODEL_PACKAGE)
+    ?.map((directory) => path.join(directory, MODEL_PACKAGE, MODEL_DIRECTORY, fileName))
+    .find(existsSync);
+  if (!modelPath) throw new Error(`${MODEL_PACKAGE} is not installed or has no ${fileName}`);
+  return modelPath;
 }
 
 async function createSpeechModel(): Promise<SpeechModel> {

@@ -1,7 +1,5 @@
 import tokenizer from 'llama-tokenizer-js';
 
-import { foldText } from '../common/text';
-
 import { SAMPLE_RATE } from './decodeClip';
 import { scoreWording } from './scoreWording';
 import { END_TOKEN_ID, startDecoding, type Continuation } from './speechModel';
@@ -18,6 +16,7 @@ type Candidate = Hypothesis & Continuation;
 
 const BEAM_WIDTH = 6;
 const MAX_TOKENS_PER_SECOND = 8;
+const MIN_CHARACTERS_PER_SECOND = 4;
 const MAX_CONTINUATION_COUNT = 30;
 /** A token or a hypothesis this far below the best one, in log probability, is discarded. */
 const PRUNING_MARGIN = 8;
@@ -41,11 +40,15 @@ function listLikelyTokens(logits: Float32Array): { tokenId: number; logProbabili
     .map(({ tokenId, weight }) => ({ tokenId, logProbability: Math.log(weight / totalWeight) }));
 }
 
-function extendHypothesis(hypothesis: Hypothesis, rowIndex: number, logits: Float32Array): Candidate[] {
+function extendHypothesis(
+  hypothesis: Hypothesis,
+  rowIndex: number,
+  logits: Float32Array,
+  minTextLength: number
+): Candidate[] {
   return listLikelyTokens(logits).flatMap(({ tokenId, logProbability: tokenLogProbability }) => {
     const tokenText = TOKEN_TEXTS[tokenId];
-    // The model often prefers to end at once, although the segment contains speech.
-    if (tokenText === undefined || (tokenId === END_TOKEN_ID && foldText(hypothesis.text) === '')) return [];
+    if (tokenText === undefined || (tokenId === END_TOKEN_ID && hypothesis.text.length < minTextLength)) return [];
     const text = hypothesis.text + tokenText;
     const logProbability = hypothesis.logProbability + tokenLogProbability;
     return { text, logProbability, score: logProbability + scoreWording(text), rowIndex, tokenId };
@@ -64,14 +67,17 @@ function selectBeam(candidates: readonly Candidate[]): Candidate[] {
 
 /** Transcribes one speech segment by beam search, and returns the hypotheses from the best to the worst. */
 export async function transcribeSegment(samples: Float32Array): Promise<Hypothesis[]> {
-  const maxTokenCount = MAX_TOKENS_PER_SECOND * (samples.length / SAMPLE_RATE + 1);
+  const seconds = samples.length / SAMPLE_RATE;
+  const maxTokenCount = MAX_TOKENS_PER_SECOND * (seconds + 1);
+  // In noise, the model prefers to end at once or after one word.
+  const minTextLength = MIN_CHARACTERS_PER_SECOND * seconds;
   const finished: Hypothesis[] = [];
   let state = await startDecoding(samples);
   let beam: Hypothesis[] = [{ text: '', logProbability: 0, score: 0 }];
 
   for (let tokenCount = 0; tokenCount < maxTokenCount; tokenCount += 1) {
     const candidates = state.logits.flatMap((logits, rowIndex) =>
-      beam[rowIndex] ? extendHypothesis(beam[rowIndex], rowIndex, logits) : []
+      beam[rowIndex] ? extendHypothesis(beam[rowIndex], rowIndex, logits, minTextLength) : []
     );
     const minScore = Math.max(...[...candidates, ...finished].map(({ score }) => score)) - PRUNING_MARGIN;
     const likelyCandidates = candidates.filter(({ score }) => score > minScore);

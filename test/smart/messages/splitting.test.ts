@@ -1,0 +1,78 @@
+import { describe, expect, it } from 'vitest';
+
+import { readAmounts, readPaste } from './readPaste';
+
+const PURCHASE = 'Card 7031 was charged $18.40 at Harbor Bakery. Balance $950.10';
+const DEPOSIT = 'Acct 7031 was credited with $600.00 from Lumen Ltd. Balance $1,550.10';
+const CODE = 'Your verification code is 550912.';
+const FIELD_ALERT = 'Debit\nAmt: $7.00\nAcct: **7031\nBal: $943.10';
+const ORDER = `Hi Noor,
+
+Here is your receipt from Paper Lane
+
+Notebook $12.00
+
+2 x Pen $6.00
+
+Subtotal $18.00
+Shipping $4.00
+Total (incl. tax) $23.50
+
+Visa ending 7031 $23.50
+
+Get $10 off your next order
+
+Paper Lane, 48 Mill Road, Dayton 45402`;
+
+describe('several messages', () => {
+  it.each([
+    ['blank lines', '\n\n'],
+    ['line breaks', '\n'],
+    ['Windows line breaks', '\r\n'],
+  ])('splits at %s', (_, separator) => {
+    expect(readAmounts([PURCHASE, CODE, DEPOSIT, 'tea 2'].join(separator))).toEqual([-1840, 60_000, -200]);
+  });
+
+  it('lists the skipped message between two alerts', () => {
+    expect(readPaste([PURCHASE, CODE, DEPOSIT].join('\n')).skipped).toEqual([
+      { text: CODE, reason: 'verificationCode' },
+    ]);
+  });
+
+  it('keeps two equal alerts', () => {
+    expect(readAmounts(`${PURCHASE}\n\n${PURCHASE}`)).toEqual([-1840, -1840]);
+  });
+
+  it('splits multi-line alerts where their first line repeats', () => {
+    expect(readAmounts(`${FIELD_ALERT}\n${FIELD_ALERT}`)).toEqual([-700, -700]);
+  });
+
+  it('keeps an alert before an order and a note after it', () => {
+    expect(readAmounts([PURCHASE, ORDER, 'tea 2'].join('\n\n'))).toEqual([-1840, -2350, -200]);
+  });
+});
+
+describe('one message of several paragraphs', () => {
+  it('takes only the total of an order', () => {
+    expect(readPaste(ORDER)).toMatchObject({
+      drafts: [{ amountMinor: 2350, merchant: 'Paper Lane', warnings: [] }],
+      skipped: [],
+    });
+  });
+
+  it('reads a total below its label', () => {
+    expect(readAmounts('Subtotal\n$18.00\n\nTax\n$1.50\n\nTotal\n$19.50')).toEqual([-1950]);
+  });
+
+  it('reads a total above its items', () => {
+    expect(readAmounts('Total $19.50\n\nFare $18.00\n\nSubtotal $18.00\nTip $1.50')).toEqual([-1950]);
+  });
+
+  it('counts an amount once when an e-mail repeats it', () => {
+    expect(readAmounts('Hello Noor,\n\nYou sent $30.00 to Ivo\n\nAmount: $30.00\nRef 552190')).toEqual([-3000]);
+  });
+
+  it('joins fields that blank lines separate', () => {
+    expect(readAmounts(FIELD_ALERT.replace('Debit', 'Credit').replaceAll('\n', '\n\n'))).toEqual([700]);
+  });
+});
