@@ -42,7 +42,8 @@ export function Text({
 const styles = StyleSheet.create({
   ...TEXT_STYLES,
   // Yoga does not shrink text by default, so a long text in a row would overflow instead of wrapping.
-  base: { flexShrink: 1 },
+  // In a browser, `minWidth` also lets it become narrower than its longest word.
+  base: { flexShrink: 1, minWidth: 0 },
   bold: { fontWeight: '700' },
   tabular: { fontVariant: ['tabular-nums'] },
 });
