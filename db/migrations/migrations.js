@@ -7,6 +7,7 @@ import m0002 from './0002_repeat_schedule.sql';
 import m0003 from './0003_sync_tables.sql';
 import m0004 from './0004_category_index.sql';
 import m0005 from './0005_drafts.sql';
+import m0006 from './0006_tips.sql';
 
   export default {
     journal,
@@ -16,7 +17,8 @@ m0001,
 m0002,
 m0003,
 m0004,
-m0005
+m0005,
+m0006
     }
   }
   

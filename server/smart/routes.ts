@@ -1,4 +1,5 @@
 import { parseResultSchema } from '@/core/api/smart';
+import { tipsRequestSchema, tipsResponseSchema } from '@/core/api/tips';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
@@ -9,6 +10,7 @@ import { InputError } from './common/InputError';
 import { getSubscriberId, requireEntitlement } from './entitlement';
 import { QueueFullError } from './pool/parserPool';
 import { readParseRequest } from './readParseRequest';
+import { generateTips } from './tips/generateTips';
 
 /** The response is observed because the request already emits 'close' when its body has been read. */
 function createDisconnectSignal({ raw: response }: FastifyReply): AbortSignal {
@@ -35,4 +37,7 @@ export const smartRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, con
       throw new ApiError('server_busy', 'the parser queue is full', { retryAfterSeconds: 10 });
     }
   });
+
+  const tipsSchema = { body: tipsRequestSchema, response: { 200: tipsResponseSchema } };
+  app.post('/smart/tips', { schema: tipsSchema }, async ({ body }) => generateTips(body));
 };

@@ -12,6 +12,7 @@ import { definePullTests } from './pullContract';
 import { definePushTests } from './pushContract';
 import { defineSignInTests } from './signInContract';
 import { defineSmartEntryTests } from './smartEntryContract';
+import { defineTipsTests } from './tipsContract';
 
 const realServer = await startTestServer({
   services: { parserPool: { parse: async ({ options }) => createFixedParseResult(options), close: async () => {} } },
@@ -31,4 +32,5 @@ describe.each([
   describe('pull', () => definePullTests(server));
   describe('media', () => defineMediaTests(server));
   describe('smart entry', () => defineSmartEntryTests(server));
+  describe('tips', () => defineTipsTests(server));
 });

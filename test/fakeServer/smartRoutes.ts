@@ -1,9 +1,11 @@
 import { ratesQuerySchema } from '@/core/api/rates';
 import { ENTITLEMENT_HEADER, type ParseOptions, parseOptionsSchema, type ParseResult } from '@/core/api/smart';
+import { tipsRequestSchema } from '@/core/api/tips';
 import { ApiError } from '@/server/http/ApiError';
 import { rebaseRates } from '@/server/rates/rebaseRates';
+import { generateTips } from '@/server/smart/tips/generateTips';
 
-import { type FakeRequest, type FakeRoutes, parseInput, readForm } from './fakeHttp';
+import { type FakeRequest, type FakeRoutes, parseInput, parseJsonBody, readForm } from './fakeHttp';
 import { FAKE_EURO_RATES, FAKE_PROOF } from './fixedData';
 
 function requireProof({ headers }: FakeRequest) {
@@ -23,6 +25,11 @@ export function createSmartRoutes(createParseResult: (options: ParseOptions) => 
         throw new ApiError('invalid_request', 'the body has no "text" or "file" part');
       }
       return createParseResult(options);
+    },
+
+    'POST /smart/tips'(request) {
+      requireProof(request);
+      return generateTips(parseJsonBody(tipsRequestSchema, request));
     },
 
     'GET /rates': ({ query }) => rebaseRates(FAKE_EURO_RATES, parseInput(ratesQuerySchema, query).base),
