@@ -13,6 +13,8 @@ export const SIZES = {
   /** The width below which two fields in a row are stacked. */
   minFieldWidth: 150,
   floatingButton: 60,
+  recordButton: 88,
+  textArea: 200,
   progressBar: 10,
   heroOverlap: 32,
   tabBar: 60,
