@@ -13,6 +13,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-audio', () => jest.requireActual('./fakeAudio'));
 jest.mock('expo-network', () => ({ useNetworkState: jest.fn(() => ({ isConnected: true })) }));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
