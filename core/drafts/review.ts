@@ -1,12 +1,19 @@
 import { exceedsFutureLimit, getDay } from '../calendar/dateTime';
 import type { Category, Entry } from '../records/kinds';
 
-import type { Draft } from './draft';
+import type { Draft, DraftBatch } from './draft';
 
 /** The reason that a draft cannot be saved. */
 export type DraftBlocker = 'rateUnavailable' | 'tooFarAhead' | 'missingCategory';
 
 export type MatchingEntry = Pick<Entry, 'id' | 'type' | 'amountMinor' | 'occurredAt' | 'categoryId' | 'note'>;
+
+/** The input of `reviewDrafts`. Matches are not stored, because any edit or sync can change them. */
+export interface DraftReview {
+  batch: DraftBatch;
+  drafts: Draft[];
+  matchingEntries: MatchingEntry[];
+}
 
 export interface ReviewContext {
   /** The ledger's currency. */
@@ -85,10 +92,12 @@ export function reviewDrafts(
   });
 }
 
-export function filterReviewRows(rows: ReviewRow[], filter: ReviewFilter): ReviewRow[] {
-  if (filter === 'toCheck') return rows.filter(({ draft, blocker }) => blocker !== null || draft.warnings.length > 0);
-  if (filter === 'duplicates') return rows.filter(({ duplicateOf }) => duplicateOf !== null);
-  return rows;
+export function groupRowsByFilter(rows: ReviewRow[]): Record<ReviewFilter, ReviewRow[]> {
+  return {
+    all: rows,
+    toCheck: rows.filter(({ draft, blocker }) => blocker !== null || draft.warnings.length > 0),
+    duplicates: rows.filter(({ duplicateOf }) => duplicateOf !== null),
+  };
 }
 
 export function listSelectedDrafts(rows: readonly ReviewRow[]): Draft[] {

@@ -1,0 +1,1 @@
+export { EditDraftScreen as default } from '@/src/components/drafts/EditDraftScreen';

@@ -1,0 +1,1 @@
+export { ReviewDraftsScreen as default } from '@/src/components/drafts/ReviewDraftsScreen';

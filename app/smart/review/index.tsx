@@ -1,0 +1,1 @@
+export { BatchListScreen as default } from '@/src/components/drafts/BatchListScreen';

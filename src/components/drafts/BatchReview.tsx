@@ -1,0 +1,52 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { groupRowsByFilter, reviewDrafts, type DraftReview, type ReviewFilter } from '@/core/drafts/review';
+import { Screen } from '@/src/components/ui';
+import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
+import { useDraftSelection } from '@/src/hooks/useDrafts';
+import { useServices } from '@/src/hooks/useServices';
+import type { CategoryList } from '@/src/utils/categoryList';
+
+import { DraftList } from './DraftList';
+import { ReviewFilters } from './ReviewFilters';
+import { ReviewFooter } from './ReviewFooter';
+import { ReviewHeader } from './ReviewHeader';
+import { SelectionToolbar } from './SelectionToolbar';
+
+export function BatchReview({ review, categoryList }: { review: DraftReview; categoryList: CategoryList }): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { name: ledgerName, currency } = useCurrentLedger();
+  const { batch, drafts, matchingEntries } = review;
+  const selectDrafts = useDraftSelection(batch.id);
+  const [selectedFilter, setSelectedFilter] = useState<ReviewFilter>('all');
+
+  const rowsByFilter = useMemo(() => {
+    const context = { currency, categories: categoryList.categories, nowMs: clock.now() };
+    return groupRowsByFilter(reviewDrafts(drafts, matchingEntries, context));
+  }, [drafts, matchingEntries, currency, categoryList, clock]);
+  // A filter ends when its last draft has been corrected, saved or discarded.
+  const filter = rowsByFilter[selectedFilter].length > 0 ? selectedFilter : 'all';
+
+  return (
+    <Screen
+      title={t('drafts.title')}
+      subtitle={[ledgerName, batch.fileName].filter(Boolean).join(' · ')}
+      scrollable={false}
+      footer={<ReviewFooter batchId={batch.id} rows={rowsByFilter.all} />}
+    >
+      <SelectionToolbar batchId={batch.id} rows={rowsByFilter[filter]} onSelect={selectDrafts} />
+      <DraftList
+        rows={rowsByFilter[filter]}
+        categoryList={categoryList}
+        onSelect={selectDrafts}
+        header={
+          <ReviewHeader batch={batch}>
+            <ReviewFilters rowsByFilter={rowsByFilter} value={filter} onChange={setSelectedFilter} />
+          </ReviewHeader>
+        }
+      />
+    </Screen>
+  );
+}

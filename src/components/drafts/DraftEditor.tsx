@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { EditableDraft } from '@/core/drafts/edits';
+import { DiscardChangesGuard } from '@/src/components/common/DiscardChangesGuard';
+import { LockNotice } from '@/src/components/common/LockNotice';
+import { DeleteButton } from '@/src/components/entries/DeleteButton';
+import { EntryAmountFields } from '@/src/components/entries/EntryAmountFields';
+import { EntryDateTimeFields } from '@/src/components/entries/EntryDateTimeFields';
+import { EntryNoteField } from '@/src/components/entries/EntryNoteField';
+import { Button, Notice, RowGroup, Screen, SwitchRow } from '@/src/components/ui';
+import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useDiscardDrafts, useUpdateDraft } from '@/src/hooks/useDraftActions';
+import { useValidationContext } from '@/src/hooks/useValidationContext';
+import { createEntryFormSchema, createEntryFormValues, type EntryFormOutput } from '@/src/validation/entryForm';
+
+import { BatchSourceCard } from './BatchSourceCard';
+import { OriginalAmountNotice } from './OriginalAmountNotice';
+
+export function DraftEditor({ batch, draft, sameMerchantIds }: EditableDraft): ReactNode {
+  const { t } = useTranslation();
+  const isReadOnly = useIsLedgerReadOnly();
+  const validationContext = useValidationContext();
+  const updateMutation = useUpdateDraft();
+  const discardMutation = useDiscardDrafts();
+  const [isFinished, setIsFinished] = useState(false);
+  const [isCurrencyCorrected, setIsCurrencyCorrected] = useState(false);
+  const [isCategoryShared, setIsCategoryShared] = useState(false);
+
+  const { format } = validationContext;
+  const needsAmount = draft.currency !== format.currency;
+  const resolver = useMemo(
+    () =>
+      zodResolver(createEntryFormSchema({ ...validationContext, initialOccurredAt: draft.occurredAt, isNew: true })),
+    [validationContext, draft.occurredAt]
+  );
+  const initialEntry = {
+    ...draft,
+    amountMinor: needsAmount ? undefined : draft.amountMinor,
+    categoryId: draft.categoryId ?? undefined,
+  };
+  const form = useForm({ resolver, defaultValues: createEntryFormValues(initialEntry, format) });
+  const { isDirty, dirtyFields } = form.formState;
+  const canShareCategory = sameMerchantIds.length > 0 && dirtyFields.categoryId && !dirtyFields.type;
+
+  async function confirmDraft({ fields }: EntryFormOutput): Promise<void> {
+    await updateMutation.mutateAsync({
+      draftId: draft.id,
+      edit: { ...fields, currency: format.currency, isCurrencyCorrected },
+      recategorizedIds: canShareCategory && isCategoryShared ? sameMerchantIds : undefined,
+    });
+    setIsFinished(true);
+  }
+
+  async function discardDraft(): Promise<void> {
+    await discardMutation.mutateAsync({ batchId: batch.id, draftIds: [draft.id] });
+    setIsFinished(true);
+  }
+
+  function correctCurrency(amountText: string): void {
+    setIsCurrencyCorrected(true);
+    form.setValue('amount', amountText, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <Screen
+      title={t('drafts.editor.title')}
+      subtitle={draft.note}
+      headerActions={
+        <DeleteButton
+          label={t('drafts.discard.single')}
+          title={t('drafts.discard.title', { count: 1 })}
+          message={t('drafts.discard.message')}
+          confirmLabel={t('drafts.discard.confirm')}
+          onConfirmed={discardDraft}
+        />
+      }
+      footer={<Button label={t('common.done')} disabled={isReadOnly} onPress={form.handleSubmit(confirmDraft)} />}
+    >
+      <LockNotice />
+      <BatchSourceCard batch={batch} />
+      {draft.warnings.map((warning) => (
+        <Notice key={warning} color="warning" message={t(`drafts.warnings.${warning}`)} />
+      ))}
+      {!isCurrencyCorrected && <OriginalAmountNotice draft={draft} onCorrectCurrency={correctCurrency} />}
+      <EntryAmountFields form={form} disabled={isReadOnly} autoFocus={needsAmount} />
+      {canShareCategory && (
+        <RowGroup>
+          <SwitchRow
+            label={t('drafts.editor.sameMerchant', { count: sameMerchantIds.length })}
+            value={isCategoryShared}
+            onChange={setIsCategoryShared}
+          />
+        </RowGroup>
+      )}
+      <EntryDateTimeFields form={form} disabled={isReadOnly} />
+      <EntryNoteField form={form} disabled={isReadOnly} />
+      <DiscardChangesGuard isDirty={isDirty} isFinished={isFinished} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import type { ReviewRow } from '@/core/drafts/review';
+import { Box } from '@/src/components/ui';
+import { SHADOWS, SPACE } from '@/src/constants/theme';
+import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import type { CategoryList } from '@/src/utils/categoryList';
+
+import { DraftRow } from './DraftRow';
+
+interface DraftListProps {
+  rows: ReviewRow[];
+  categoryList: CategoryList;
+  header: ReactElement;
+  onSelect: (draftIds: string[], isSelected: boolean) => void;
+}
+
+export function DraftList({ rows, categoryList, header, onSelect }: DraftListProps): ReactNode {
+  const isReadOnly = useIsLedgerReadOnly();
+  const { height } = useWindowDimensions();
+
+  function renderItem({ item }: ListRenderItemInfo<ReviewRow>): ReactElement {
+    return (
+      <Box background="card" radius="card" style={styles.card}>
+        <DraftRow {...item} categoryList={categoryList} isReadOnly={isReadOnly} onSelect={onSelect} />
+      </Box>
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderItem}
+      keyExtractor={({ draft }) => draft.id}
+      ListHeaderComponent={header}
+      drawDistance={height}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.md },
+  card: { marginBottom: SPACE.sm, boxShadow: SHADOWS.card },
+});

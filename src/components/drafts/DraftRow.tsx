@@ -1,0 +1,92 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ReviewRow } from '@/core/drafts/review';
+import { getSignedAmount } from '@/core/entries';
+import { formatMoney } from '@/core/money/formatMoney';
+import { Box, Icon, Text, Touchable } from '@/src/components/ui';
+import { SPACE } from '@/src/constants/theme';
+import { useDateTimeLabel } from '@/src/hooks/useDateTimeLabel';
+import { useLocale } from '@/src/hooks/useLocale';
+import type { CategoryList } from '@/src/utils/categoryList';
+
+import { Checkbox } from './Checkbox';
+import { DraftFlags } from './DraftFlags';
+import { openDraftEditor } from './draftNavigation';
+
+interface DraftRowProps extends ReviewRow {
+  categoryList: CategoryList;
+  isReadOnly: boolean;
+  onSelect: (draftIds: string[], isSelected: boolean) => void;
+}
+
+export const DraftRow = memo(function DraftRow({
+  categoryList,
+  isReadOnly,
+  onSelect,
+  ...row
+}: DraftRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { numberLocale: locale } = useLocale();
+  const { draft, blocker, isSelected } = row;
+  const dateTimeLabel = useDateTimeLabel(draft.occurredAt);
+
+  const category = categoryList.getAppearance(draft.categoryId ?? '');
+  const isIncome = draft.type === 'income';
+  const label = draft.note || category.label;
+  const amountText = `${isIncome ? '+' : ''}${formatMoney(getSignedAmount(draft), { locale, currency: draft.currency })}`;
+  const caption = `${category.label} · ${dateTimeLabel}`;
+  const description = `${label}, ${amountText}, ${caption}`;
+
+  return (
+    <>
+      <Box row align="stretch">
+        <Checkbox
+          label={description}
+          checked={isSelected}
+          disabled={isReadOnly || blocker !== null}
+          onChange={(checked) => onSelect([draft.id], checked)}
+        />
+        <Touchable
+          aria-label={t('drafts.editRow', { description })}
+          onPress={() => openDraftEditor(draft.id)}
+          style={styles.button}
+        >
+          <Box fill gap="xs">
+            <Box row wrap style={styles.titleLine}>
+              <Text variant="label" numberOfLines={1} style={styles.label}>
+                {label}
+              </Text>
+              <Text variant="label" color={isIncome ? 'positive' : 'text'} bold tabular>
+                {amountText}
+              </Text>
+            </Box>
+            <Box row gap="xs">
+              <Icon name={category.icon} size="sm" color={category.color} />
+              <Text variant="caption" color="muted">
+                {caption}
+              </Text>
+            </Box>
+          </Box>
+          <Icon name="chevron-forward" size="sm" color="muted" />
+        </Touchable>
+      </Box>
+      <DraftFlags row={row} categoryList={categoryList} />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.md,
+    paddingRight: SPACE.sm,
+  },
+  titleLine: { columnGap: SPACE.sm },
+  // An amount that would leave the label less than its basis wraps below it.
+  label: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Box, ListRow } from '@/src/components/ui';
+import { useDraftBatches } from '@/src/hooks/useDrafts';
+
+import { getReviewHref } from './draftNavigation';
+
+/** Leads back to the current ledger's drafts, on any plan. Renders nothing if there are none. */
+export function PendingDraftsLink({ onOpen }: { onOpen?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const batches = useDraftBatches().data ?? [];
+  const [newestBatch] = batches;
+  if (!newestBatch) return null;
+
+  const count = batches.reduce((total, { draftCount }) => total + draftCount, 0);
+  const href = batches.length === 1 ? getReviewHref(newestBatch.id) : '/smart/review';
+
+  function openDrafts(): void {
+    onOpen?.();
+    router.navigate(href);
+  }
+
+  return (
+    <Box tint="primary" radius="card">
+      <ListRow
+        icon="file-tray-full-outline"
+        label={t('drafts.pending', { count })}
+        caption={t('drafts.pendingCaption')}
+        onPress={openDrafts}
+      />
+    </Box>
+  );
+}

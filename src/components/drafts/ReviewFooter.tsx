@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Draft } from '@/core/drafts/draft';
+import { listSelectedDrafts, type ReviewRow } from '@/core/drafts/review';
+import { getSignedAmount } from '@/core/entries';
+import { sumAmounts } from '@/core/money/amount';
+import { ENTRY_TYPES, type EntryType } from '@/core/records/fields';
+import { Box, Button, Text } from '@/src/components/ui';
+import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useSaveDrafts } from '@/src/hooks/useDraftActions';
+import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
+
+import { DiscardDraftsSheet } from './DiscardDraftsSheet';
+
+function TypeTotal({ type, drafts }: { type: EntryType; drafts: Draft[] }): ReactNode {
+  const { formatSignedMoney } = useMoneyFormat();
+  const totalMinor = sumAmounts(drafts.filter((draft) => draft.type === type).map(getSignedAmount));
+  if (totalMinor === 0) return null;
+  return (
+    <Text variant="label" color={type === 'income' ? 'positive' : 'text'} bold tabular>
+      {formatSignedMoney(totalMinor)}
+    </Text>
+  );
+}
+
+export function ReviewFooter({ batchId, rows }: { batchId: string; rows: ReviewRow[] }): ReactNode {
+  const { t } = useTranslation();
+  const isReadOnly = useIsLedgerReadOnly();
+  const saveDrafts = useSaveDrafts();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const selectedDrafts = listSelectedDrafts(rows);
+  const hasSelection = selectedDrafts.length > 0;
+
+  return (
+    <>
+      <Box row wrap justify="space-between" gap="sm" aria-live="polite">
+        <Text color="muted">
+          {t('drafts.selectedCount', { selectedCount: selectedDrafts.length, totalCount: rows.length })}
+        </Text>
+        <Box row wrap shrink gap="md">
+          {ENTRY_TYPES.map((type) => (
+            <TypeTotal key={type} type={type} drafts={selectedDrafts} />
+          ))}
+        </Box>
+      </Box>
+      {!hasSelection && (
+        <Button
+          variant="dangerSecondary"
+          label={t('drafts.discard.all')}
+          disabled={isReadOnly}
+          onPress={() => setIsDiscarding(true)}
+        />
+      )}
+      <Button
+        label={t('drafts.save')}
+        disabled={isReadOnly || !hasSelection}
+        onPress={() => saveDrafts({ batchId, draftIds: selectedDrafts.map(({ id }) => id) })}
+      />
+      {isDiscarding && (
+        <DiscardDraftsSheet
+          batchId={batchId}
+          drafts={rows.map(({ draft }) => draft)}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
+    </>
+  );
+}

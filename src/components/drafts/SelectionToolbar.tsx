@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listSelectedDrafts, type ReviewRow } from '@/core/drafts/review';
+import { Box, Divider, IconButton, Text } from '@/src/components/ui';
+import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+
+import { BulkCategorySheet } from './BulkCategorySheet';
+import { Checkbox } from './Checkbox';
+import { DiscardDraftsSheet } from './DiscardDraftsSheet';
+
+interface SelectionToolbarProps {
+  batchId: string;
+  /** The rows that the current filter shows. The actions do not affect any other. */
+  rows: ReviewRow[];
+  onSelect: (draftIds: string[], isSelected: boolean) => void;
+}
+
+export function SelectionToolbar({ batchId, rows, onSelect }: SelectionToolbarProps): ReactNode {
+  const { t } = useTranslation();
+  const isReadOnly = useIsLedgerReadOnly();
+  const [openSheet, setOpenSheet] = useState<'category' | 'discard' | null>(null);
+
+  const selectableIds = rows.filter(({ blocker }) => blocker === null).map(({ draft }) => draft.id);
+  const selectedDrafts = listSelectedDrafts(rows);
+  const hasSelection = selectedDrafts.length > 0;
+  const isPartial = hasSelection && selectedDrafts.length < selectableIds.length;
+  const areActionsDisabled = isReadOnly || !hasSelection;
+  const sheetProps = { batchId, drafts: selectedDrafts, onClose: () => setOpenSheet(null) };
+
+  return (
+    <>
+      <Box row background="card" paddingHorizontal="gutter" paddingVertical="xs">
+        <Box fill>
+          <Checkbox
+            label={t('drafts.selectAll')}
+            checked={isPartial ? 'mixed' : hasSelection}
+            disabled={isReadOnly || selectableIds.length === 0}
+            onChange={(checked) => onSelect(selectableIds, checked)}
+          >
+            <Text bold>{t('drafts.selectAll')}</Text>
+          </Checkbox>
+        </Box>
+        <IconButton
+          icon="pricetag-outline"
+          label={t('drafts.category.title')}
+          disabled={areActionsDisabled}
+          onPress={() => setOpenSheet('category')}
+        />
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          label={t('drafts.discard.selected')}
+          disabled={areActionsDisabled}
+          onPress={() => setOpenSheet('discard')}
+        />
+      </Box>
+      <Divider />
+      {openSheet === 'category' && <BulkCategorySheet {...sheetProps} />}
+      {openSheet === 'discard' && <DiscardDraftsSheet {...sheetProps} />}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, ActivityIndicator } from 'react-native';
+
+import { Box, Button, Text } from '@/src/components/ui';
+import { useAppTheme } from '@/src/hooks/useAppTheme';
+import type { SmartParse } from '@/src/hooks/useSmartParse';
+
+export function ParseProgress({ parse }: { parse: SmartParse }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const message = t(`smart.${parse.source}.progress`);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+
+  return (
+    <>
+      <Box row justify="center" gap="md" paddingVertical="sm">
+        <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+        <Text variant="label">{message}</Text>
+      </Box>
+      <Button variant="secondary" label={t('common.cancel')} onPress={parse.cancelRequest} />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SMART_SOURCES, type SmartSource } from '@/core/api/smart';
+import { PendingDraftsLink } from '@/src/components/drafts/PendingDraftsLink';
+import { Badge, Box, ListRow, Sheet, type SheetProps } from '@/src/components/ui';
+import { SOURCE_APPEARANCES } from '@/src/constants/smart.config';
+import { usePlan } from '@/src/hooks/usePlan';
+import { openPaywall } from '@/src/utils/navigation';
+
+import { SmartOfflineNotice } from './SmartOfflineNotice';
+
+export function SmartEntryMenu({ visible, onClose }: Pick<SheetProps, 'visible' | 'onClose'>): ReactNode {
+  const { t } = useTranslation();
+  const isVip = usePlan() === 'vip';
+
+  function openSource(source: SmartSource): void {
+    onClose();
+    if (isVip) router.navigate(`/smart/${source}`);
+    else openPaywall('smartEntry');
+  }
+
+  return (
+    <Sheet title={t('smart.title')} visible={visible} onClose={onClose} padded={false}>
+      <Box gap="sm" paddingHorizontal="lg">
+        {isVip && <SmartOfflineNotice />}
+        <PendingDraftsLink onOpen={onClose} />
+      </Box>
+      {SMART_SOURCES.map((source) => (
+        <ListRow
+          key={source}
+          icon={SOURCE_APPEARANCES[source].icon}
+          iconColor={SOURCE_APPEARANCES[source].color}
+          label={t(`smart.${source}.title`)}
+          caption={t(`smart.${source}.caption`)}
+          trailing={isVip ? undefined : <Badge icon="diamond-outline" label={t('common.vip')} />}
+          onPress={() => openSource(source)}
+        />
+      ))}
+    </Sheet>
+  );
+}
