@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SmartEntryMenu } from '@/src/components/smart/SmartEntryMenu';
 import { Box, Icon, Touchable } from '@/src/components/ui';
 import { RADII, SHADOWS, SIZES, SPACE } from '@/src/constants/theme';
 
@@ -11,12 +12,25 @@ export const ADD_BUTTON_CLEARANCE = SIZES.floatingButton + SPACE.gutter * 2;
 
 export function AddEntryButton(): ReactNode {
   const { t } = useTranslation();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const openMenu = (): void => setIsMenuVisible(true);
+
   return (
-    <Touchable aria-label={t('entry.add')} onPress={() => router.navigate('/entry/new')} style={styles.position}>
-      <Box background="primary" radius="pill" align="center" justify="center" style={styles.circle}>
-        <Icon name="add" size="xl" color="onFill" />
-      </Box>
-    </Touchable>
+    <>
+      <Touchable
+        aria-label={t('entry.add')}
+        onPress={() => router.navigate('/entry/new')}
+        onLongPress={openMenu}
+        accessibilityActions={[{ name: 'longpress', label: t('smart.title') }]}
+        onAccessibilityAction={openMenu}
+        style={styles.position}
+      >
+        <Box background="primary" radius="pill" align="center" justify="center" style={styles.circle}>
+          <Icon name="add" size="xl" color="onFill" />
+        </Box>
+      </Touchable>
+      <SmartEntryMenu visible={isMenuVisible} onClose={() => setIsMenuVisible(false)} />
+    </>
   );
 }
 

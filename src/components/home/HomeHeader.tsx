@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LedgerSwitcher } from '@/src/components/ledgers/LedgerSwitcher';
+import { SmartEntryButton } from '@/src/components/smart/SmartEntryButton';
 import { Box, GradientHeader, Text } from '@/src/components/ui';
 import { SIZES, SPACE } from '@/src/constants/theme';
 import { useToday } from '@/src/hooks/useClock';
@@ -19,6 +20,7 @@ export function HomeHeader(): ReactNode {
           <Text color="onGradient">{formatDay(today, 'weekdayLong')}</Text>
           <LedgerSwitcher />
         </Box>
+        <SmartEntryButton />
       </Box>
     </GradientHeader>
   );
