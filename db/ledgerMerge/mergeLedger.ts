@@ -5,8 +5,10 @@ import { DEFAULT_CATEGORY_KEYS } from '@/core/defaultCategories';
 import { deriveCategoryId } from '@/core/records/derivedIds';
 import { getNextStamp } from '@/core/records/stamps';
 
+import { isInList } from '../bulk';
 import type { Transaction } from '../database';
 import { enqueueRecords, findRecords, storeRecords } from '../queries/records';
+import { draftBatches, drafts } from '../schema/drafts';
 import { categories, RECORD_TABLES } from '../schema/records';
 import { syncQueue } from '../schema/sync';
 
@@ -57,11 +59,29 @@ async function moveRecordsOfKind(
   transaction.markChanged('syncQueue');
 }
 
+async function moveDrafts(
+  transaction: Transaction,
+  { sourceLedgerId, targetLedgerId }: LedgerPair,
+  categoryIdMap: CategoryIdMap
+): Promise<void> {
+  const { db } = transaction;
+  const isInSource = eq(draftBatches.ledgerId, sourceLedgerId);
+  if ((await db.$count(draftBatches, isInSource)) === 0) return;
+
+  await db.update(draftBatches).set({ ledgerId: targetLedgerId }).where(isInSource);
+  await db
+    .update(drafts)
+    .set({ categoryId: mapCategoryId(drafts.categoryId, categoryIdMap) })
+    .where(isInList(drafts.categoryId, Object.keys(categoryIdMap)));
+  transaction.markChanged('draft');
+}
+
 /** Moves the source's undeleted records to the target and queues them. Repeating it moves only what has arrived since. */
 export async function moveLedgerRecords(transaction: Transaction, ledgerPair: LedgerPair): Promise<void> {
   const categoryIdMap = createCategoryIdMap(ledgerPair);
   await copyDerivedRecords(transaction, ledgerPair, categoryIdMap);
   for (const kind of KINDS_WITH_RANDOM_IDS) await moveRecordsOfKind(transaction, kind, ledgerPair, categoryIdMap);
+  await moveDrafts(transaction, ledgerPair, categoryIdMap);
 }
 
 /** Moves the source's records to the target and deletes the source. It checks neither the plan nor the currencies. */

@@ -1,6 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
-import { RECORD_KINDS, type RecordKind, type RecordMetadata } from '@/core/records/kinds';
+import type { RecordKind, RecordMetadata } from '@/core/records/kinds';
 import { SEED_STAMP } from '@/core/records/stamps';
 
 import type { QueryBuilder } from '../database';
@@ -54,7 +54,7 @@ export async function correctEditStamps(db: QueryBuilder, measurement: ClockMeas
   const { kind: editKind, recordId, editedAt, replacedStamp } = unverifiedEdits;
   const editTime = estimateEditTime(measurement);
 
-  for (const kind of RECORD_KINDS) {
+  for (const { kind } of await db.selectDistinct({ kind: editKind }).from(unverifiedEdits)) {
     const table = RECORD_TABLES[kind];
     const corrections = db
       .select({ recordId, stamp: sql`max(${editTime}, ${replacedStamp} + 1)`.as('stamp') })

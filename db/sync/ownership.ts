@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm';
 
+import { upsertRows } from '../bulk';
 import { DATA_TOPICS, type Database, type Transaction } from '../database';
 import { findAttachmentBytes } from '../queries/attachments';
 import { listLedgers } from '../queries/ledgers';
 import { enqueueRecords } from '../queries/records';
+import { draftBatches, drafts } from '../schema/drafts';
 import { syncState, unverifiedEdits } from '../schema/sync';
 
 import { insertPhoto, listKeysToUpload } from './photoQueue';
@@ -59,10 +61,21 @@ async function copyRecords(source: Database, target: Database, afterSequence = 0
   await copyRecords(source, target, lastVersion.sequence);
 }
 
-/** Merges the records and photos of `source` into `target`, then erases `source`. It is safe to repeat after a crash. */
+async function copyDrafts(source: Database, target: Database): Promise<void> {
+  const batchRows = await source.db.select().from(draftBatches);
+  const draftRows = await source.db.select().from(drafts);
+  await target.runTransaction(async ({ db, markChanged }) => {
+    for (const batch of batchRows) await db.insert(draftBatches).values(batch).onConflictDoNothing();
+    await upsertRows(db, drafts, draftRows);
+    markChanged('draft');
+  });
+}
+
+/** Merges the content of `source` into `target`, then erases `source`. It is safe to repeat after a crash. */
 export async function moveDatabaseContent(source: Database, target: Database): Promise<void> {
   await source.runTransaction(enqueueAllData);
   await copyRecords(source, target);
+  await copyDrafts(source, target);
   for (const key of await listKeysToUpload(source.db)) {
     const bytes = await findAttachmentBytes(source.db, key);
     if (bytes)

@@ -8,6 +8,7 @@ import { listRecentEntries } from '@/db/queries/entries';
 import { createLedger, listLedgers } from '@/db/queries/ledgers';
 import { listRepeatRules } from '@/db/queries/repeats';
 import { listDayTotals } from '@/db/queries/totals';
+import { draftBatches, drafts } from '@/db/schema/drafts';
 import { syncQueue } from '@/db/schema/sync';
 import { buildEntry, createOnboardedDevice, TEST_NOW_MS, VIP_ENTITLEMENT } from '@/test/support/testDevice';
 
@@ -84,6 +85,29 @@ describe('mergeLedger', () => {
     await write((writer) => writer.saveRecords('repeatRule', [{ ...buildEntry(sourceLedgerId), ...schedule }]));
     await runMerge();
     expect(await listRepeatRules(db, targetLedgerId)).toMatchObject([{ categoryId: targetFoodId }]);
+  });
+
+  it('moves a draft and its category', async () => {
+    const { db, runMerge, sourceLedgerId, targetLedgerId, targetFoodId } = await createTwoLedgers();
+    const entry = buildEntry(sourceLedgerId);
+    const amounts = { currency: 'USD', originalAmountMinor: entry.amountMinor, originalCurrency: 'USD' };
+    await db
+      .insert(draftBatches)
+      .values({
+        id: 'batch',
+        ledgerId: sourceLedgerId,
+        source: 'paste',
+        createdAt: entry.occurredAt,
+        skippedCount: 0,
+        skippedRows: [],
+      });
+    await db
+      .insert(drafts)
+      .values({ ...entry, ...amounts, batchId: 'batch', rowIndex: 0, warnings: [], isTransfer: false });
+    await runMerge();
+
+    expect(await db.select().from(draftBatches)).toMatchObject([{ ledgerId: targetLedgerId }]);
+    expect(await db.select().from(drafts)).toMatchObject([{ categoryId: targetFoodId }]);
   });
 
   it('queues nothing when the records are moved a second time', async () => {
