@@ -1,4 +1,4 @@
-import { and, asc, between, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gt, sql } from 'drizzle-orm';
 
 import type { DayRange } from '@/core/calendar/day';
 import type { CategoryTotal, DayTotal } from '@/core/totals';
@@ -10,15 +10,20 @@ import { entries } from '../schema/records';
 import { isEntryInLedger, isEntryInRange } from './entryConditions';
 
 /** Returns one total per day that has entries, oldest first. */
-export function listDayTotals(db: QueryBuilder, ledgerId: string, range: DayRange): Promise<DayTotal[]> {
+export async function listDayTotals(db: QueryBuilder, ledgerId: string, range: DayRange): Promise<DayTotal[]> {
   const { day, incomeMinor, expenseMinor, loggedCount } = dayTotals;
-  return db
-    .select({ day, incomeMinor, expenseMinor, loggedCount })
+  // A long goal reads years of days after every save, and one JSON value leaves SQLite faster than a row per day.
+  const totalsJson = sql<string>`json_group_array(json_object(
+    'day', ${day}, 'incomeMinor', ${incomeMinor}, 'expenseMinor', ${expenseMinor}, 'loggedCount', ${loggedCount}
+  ) order by ${day})`;
+  const row = await db
+    .select({ totalsJson })
     .from(dayTotals)
     .where(
       and(eq(dayTotals.ledgerId, ledgerId), between(day, range.startDay, range.endDay), gt(dayTotals.entryCount, 0))
     )
-    .orderBy(asc(day));
+    .get();
+  return row ? JSON.parse(row.totalsJson) : [];
 }
 
 /** Returns one total per category and type, largest first. */
