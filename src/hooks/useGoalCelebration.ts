@@ -22,8 +22,8 @@ function recordAchievements(goals: readonly GoalWithProgress[]): GoalWithProgres
   return achievedGoals;
 }
 
-/** Returns a goal's name for a few seconds, the first time that a focused screen finds it achieved. */
-export function useGoalCelebration(): string | null {
+/** `goalName` is set for a few seconds, the first time that a focused screen finds the goal achieved. */
+export function useGoalCelebration(): { goalName: string | null; dismissCelebration: () => void } {
   const isFocused = useIsFocused();
   const goals = useGoalList().data;
   const [goalName, setGoalName] = useState<string | null>(null);
@@ -40,5 +40,5 @@ export function useGoalCelebration(): string | null {
     return () => clearTimeout(timeout);
   }, [goalName]);
 
-  return goalName;
+  return { goalName, dismissCelebration: () => setGoalName(null) };
 }

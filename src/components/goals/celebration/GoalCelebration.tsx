@@ -2,18 +2,18 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { Box, Card, IconTile, Text } from '@/src/components/ui';
+import { Box, Card, IconTile, Text, Touchable } from '@/src/components/ui';
 import { SHADOWS } from '@/src/constants/theme';
 import { useGoalCelebration } from '@/src/hooks/useGoalCelebration';
 import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 
 import { Confetti } from './Confetti';
 
-/** Appears briefly above its screen when a goal is newly achieved. Touches pass through it. */
+/** Appears briefly above its screen when a goal is newly achieved. A tap ends it early. */
 export function GoalCelebration(): ReactNode {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
-  const goalName = useGoalCelebration();
+  const { goalName, dismissCelebration } = useGoalCelebration();
   const title = t('goals.celebration');
 
   useEffect(() => {
@@ -22,9 +22,9 @@ export function GoalCelebration(): ReactNode {
 
   if (goalName === null) return null;
   return (
-    <Box align="center" justify="center" padding="xxl" style={styles.overlay}>
+    <Box background="scrim" align="center" justify="center" padding="xxl" style={styles.overlay}>
       {!isMotionReduced && <Confetti />}
-      <Card role="status" align="center" radius="hero" padding="xl" gap="sm" style={styles.message}>
+      <Card role="status" align="center" radius="hero" padding="xxl" gap="sm" style={styles.message}>
         <IconTile name="trophy" color="gold" large />
         <Text variant="headline" align="center">
           {title}
@@ -33,11 +33,12 @@ export function GoalCelebration(): ReactNode {
           {goalName}
         </Text>
       </Card>
+      <Touchable aria-label={t('common.close')} onPress={dismissCelebration} style={StyleSheet.absoluteFill} />
     </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
   message: { maxWidth: '100%', boxShadow: SHADOWS.raised },
 });
