@@ -1,4 +1,4 @@
-import { hasRole, listNoteWords } from './noteWords';
+import { hasRole, isVerb, listNoteWords } from './noteWords';
 import { listCandidates } from './selectAmount';
 import { countWords, splitAfter } from './spans';
 import {
@@ -34,6 +34,7 @@ const MIN_ALERT_BYTES = 20;
 const MIN_REFERENCE_LENGTH = 3;
 const MAX_HEADING_WORDS = 4;
 const MAX_WORDS_PER_PRICE = 14;
+const MAX_WORDS_WITHOUT_VERB = 8;
 const MAX_WORDS_PER_PLAIN_ITEM = 4;
 const MAX_WORDS_PER_LIST_ITEM = 2.5;
 
@@ -61,6 +62,8 @@ function isNote(line: Passage): boolean {
   const isShort = wordsPerPrice <= (hasCurrency ? MAX_WORDS_PER_LIST_ITEM : MAX_WORDS_PER_PLAIN_ITEM);
   if (hasKind(tokens, ['advertisement']) && !isShort) return false;
   if (!hasCurrency) return (isShort && !hasKind(tokens, ['credited'])) || !hasBankWording(line);
+  // A long sentence without a known verb is an alert in an unknown wording, whose direction needs a warning.
+  if (wordsPerPrice > MAX_WORDS_WITHOUT_VERB && !listNoteWords(line).some(isVerb)) return false;
   const hasFee =
     money.some(({ label }) => label === 'adjustment') &&
     (hasKind(tokens, TRANSACTION_KINDS) || getText(line).includes(':'));
@@ -77,6 +80,7 @@ function isHeading(line: Passage): boolean {
     'card',
     'amount',
     'money',
+    'greeting',
   ]);
   return !isAboutBanking && countWords(getText(line)) <= MAX_HEADING_WORDS;
 }

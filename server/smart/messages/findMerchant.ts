@@ -38,7 +38,7 @@ const NAME_KINDS: readonly TokenKind[] = [
   'transfer',
 ];
 const MAX_PHRASE_LENGTH = 120;
-const LINK_OR_CODE = /https?:\S+|\w*(?:\d{4}|xxx)\w*/gi;
+const LINK_OR_CODE = /https?:\S+|\w*(?:\d{4}|xx[x\d])\w*/gi;
 const LINK_DOMAIN = /https?:\/\/(?:www\.)?([a-z\d.-]{4,60})/i;
 
 function isPartOfName(source: string, token: Token, phraseStart: number): boolean {

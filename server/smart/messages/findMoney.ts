@@ -13,6 +13,7 @@ const MULTIPLIER_SUFFIX = /^(?:k(?!\p{L})|[千천万만])/u;
 const REFERENCE_PREFIX = /(?:[*•#]|© ?|[*•x]{2} |\.\.|[a-z_]|\w\/|\d[-:])$/i;
 const REFERENCE_SUFFIX = /^(?:[*#@]|[-/:]\d|(?!(?:[cd]r|k|x|kg|g|l|ml)\b)[a-z])/i;
 const REFERENCE_DIGITS = /^0\d+$|^\d{9,}$/;
+const CARD_DIGITS_IN_PARENTHESES = /^\(\d{4}\)$/;
 const NON_MONEY_SUFFIX = new RegExp(`^(?: ?%|[${COUNTER_CHARACTERS}])`);
 const LEADING_SIGN = /(?:(?<![\w.)-])-|(?<!\d ?)\+ ?)$/;
 const TRAILING_SIGN = /^[-+](?=\n|$)/;
@@ -65,6 +66,7 @@ function isReference(text: string, number: NumberToken, marker: CurrencyToken | 
   if (marker) return /^0\d+$|^\d{10,}$/.test(number.text) || /^(?:xx|\*\*)/i.test(getTextAfter(text, number));
   return (
     REFERENCE_DIGITS.test(number.text) ||
+    CARD_DIGITS_IN_PARENTHESES.test(text.slice(number.start - 1, number.end + 1)) ||
     REFERENCE_PREFIX.test(getTextBefore(text, number)) ||
     REFERENCE_SUFFIX.test(getTextAfter(text, number))
   );

@@ -28,6 +28,10 @@ export function hasRole(word: NoteWord | undefined, ...roles: WordRole[]): boole
   return word !== undefined && roles.includes(word.role);
 }
 
+export function isVerb(word: NoteWord): boolean {
+  return hasRole(word, 'expenseVerb', 'incomeVerb', 'receivingVerb');
+}
+
 export function isDescriptive(word: NoteWord | undefined): boolean {
   return hasRole(word, 'text', 'incomeNoun', 'unit');
 }

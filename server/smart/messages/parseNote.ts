@@ -1,7 +1,7 @@
 import type { ParsedDraft, ParseOptions, ParseResult } from '@/core/api/smart';
 
 import { buildDraftResult, buildSkippedResult, mergeResults } from './buildResult';
-import { hasRole, isDescriptive, listNoteWords, type NoteWord } from './noteWords';
+import { hasRole, isDescriptive, isVerb, listNoteWords, type NoteWord } from './noteWords';
 import { countWords, splitAfter } from './spans';
 import { listItemMoney, splitNoteItems } from './splitNoteItems';
 import { getText, isDayToken, isFormattedAsMoney, type MoneyToken, type Passage, type Token } from './tokens';
@@ -21,10 +21,6 @@ function toPassage(source: string, item: Item): Passage {
   };
 }
 
-function isVerb(word: NoteWord): boolean {
-  return hasRole(word, 'expenseVerb', 'incomeVerb', 'receivingVerb');
-}
-
 /** Returns the item's text without its price, day and verb, and without the fillers next to them. */
 function describeItem(source: string, item: Item): string {
   return splitAfter(item, (word) => isVerb(word) || hasRole(word, 'number', 'dateOrTime'))
@@ -42,6 +38,8 @@ function readType(item: Item, money: MoneyToken, previousType: EntryType): Entry
   if (hasRole(wordBeforePrice, 'receivingVerb')) return 'income';
   const keyword = item.find((word) => hasRole(word, 'expenseVerb', 'incomeVerb', 'incomeNoun'));
   if (keyword) return keyword.role === 'expenseVerb' ? 'expense' : 'income';
+  const [first, second] = item.filter((word) => isDescriptive(word) || hasRole(word, 'number', 'sourcePreposition'));
+  if (hasRole(first, 'number') && hasRole(second, 'sourcePreposition')) return 'income';
   // "earned 50 from tutoring and 20 from tips" has one verb for both items.
   return hasRole(wordBeforePrice, 'conjunction') ? previousType : 'expense';
 }

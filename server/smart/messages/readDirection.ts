@@ -44,7 +44,8 @@ function inferDirection({ before, sentence, after }: AmountContext): { type: Ent
     return { type: 'income', isGuess: true };
   }
   const isPayment =
-    hasKind(tokens, ['payment', 'merchant']) || (hasKind(tokens, ['transfer']) && hasKind(sentence, ['recipient']));
+    hasKind(tokens, ['payment', 'merchant']) ||
+    (hasKind(tokens, ['transfer']) && hasKind(sentence, ['recipient', 'confirmation']));
   return { type: 'expense', isGuess: !isPayment || hasKind(after, ['creditFlag']) };
 }
 

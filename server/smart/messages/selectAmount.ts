@@ -4,6 +4,7 @@ import {
   hasKind,
   hasLabel,
   isFormattedAsMoney,
+  isKind,
   listMoney,
   SECONDARY_KINDS,
   TOTAL_KINDS,
@@ -42,6 +43,15 @@ function findOrderTotal(tokens: readonly Token[], candidates: readonly MoneyToke
   return first && hasLabel(first, AMOUNT_LABELS) ? undefined : total;
 }
 
+/** Finds the line "Visa *1234 $16.72", with which a receipt without a total ends its items. */
+function findCardCharge(tokens: readonly Token[]): MoneyToken | undefined {
+  const content = tokens.filter((token) => !isKind(token, ['lineEnd', 'identifier']));
+  const afterCardNumber = content.filter(
+    (_, index) => isKind(content[index - 2], ['card']) && isKind(content[index - 1], ['reference'])
+  );
+  return listCandidates(afterCardNumber).find(isExplicitAmount);
+}
+
 /** True when `other` is as likely to be the amount as `money`. The same amount in another currency is a conversion. */
 function isRival(money: MoneyToken, other: MoneyToken): boolean {
   if (other.numberText === money.numberText || other.currency?.currency !== money.currency?.currency) return false;
@@ -58,6 +68,8 @@ export function selectAmount(tokens: readonly Token[]): AmountSelection | null {
   // Some carriers start every message with its price, "RM0.00".
   const explicitAmounts = candidates.filter(isExplicitAmount);
   const [money = explicitAmounts[0], ...others] = explicitAmounts.filter(({ numberText }) => /[1-9]/.test(numberText));
+  const cardCharge = money?.label === null && hasKind(tokens, ['greeting']) ? findCardCharge(tokens) : undefined;
+  if (cardCharge) return { money: cardCharge, isGuess: false };
   if (money) return { money, isGuess: others.some((other) => isRival(money, other)) };
 
   // A fee is the transaction when the message reports nothing else.

@@ -29,11 +29,11 @@ export function countWords(text: string): number {
 }
 
 /** Splits `items` into groups, each of which ends with an item that satisfies `isLast` or with the final item. */
-export function splitAfter<T>(items: readonly T[], isLast: (item: T) => boolean): T[][] {
+export function splitAfter<T>(items: readonly T[], isLast: (item: T, index: number) => boolean): T[][] {
   const groups: T[][] = [[]];
-  for (const item of items) {
+  for (const [index, item] of items.entries()) {
     groups.at(-1)?.push(item);
-    if (isLast(item)) groups.push([]);
+    if (isLast(item, index)) groups.push([]);
   }
   return groups.filter((group) => group.length > 0);
 }

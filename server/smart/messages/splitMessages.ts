@@ -42,6 +42,14 @@ function joinOrders(blocks: readonly Block[]): Block[] {
   return joinedBlocks;
 }
 
+/** Separate alerts are both complete, start with the same word, or are both notes. */
+function areSeparateAlerts(a: Block, b: Block): boolean {
+  const getFirstWord = (block: Block): string | undefined => /\p{L}+/u.exec(getText(block))?.[0];
+  return (
+    (hasDetails(a) && hasDetails(b)) || getFirstWord(a) === getFirstWord(b) || areNoteLines([...a.lines, ...b.lines])
+  );
+}
+
 /** `mainBlock` is the first block of the message that is not a fragment. */
 function continuesMessage(block: Block, mainBlock: Block, isEmail: boolean): boolean {
   if (mainBlock.kind === 'notes') return false;
@@ -52,8 +60,8 @@ function continuesMessage(block: Block, mainBlock: Block, isEmail: boolean): boo
       return true;
     case 'transaction':
     case 'order':
-      // An e-mail repeats its amount. Two alerts for equal amounts have the same details.
-      return block.amountText === mainBlock.amountText && (isEmail || hasDetails(block) !== hasDetails(mainBlock));
+      // An e-mail repeats its amount. Two alerts can also have equal amounts.
+      return block.amountText === mainBlock.amountText && (isEmail || !areSeparateAlerts(block, mainBlock));
     case 'notice':
       return isEmail && !hasKind(block.tokens, ['verificationCode', 'declined']);
     case 'notes':
@@ -62,29 +70,41 @@ function continuesMessage(block: Block, mainBlock: Block, isEmail: boolean): boo
   }
 }
 
+/** After the greeting of an e-mail, lines with prices are its items and not notes. */
+function isEmailItem(block: Block, [firstBlock]: readonly Block[]): boolean {
+  const followsGreeting = firstBlock?.kind === 'fragment' && hasKind(firstBlock.tokens, ['greeting']);
+  return followsGreeting && block.kind === 'notes' && block.amountText !== undefined;
+}
+
+function startsMessage(block: Block, message: readonly Block[], mainBlock: Block | undefined): boolean {
+  if (mainBlock) return !continuesMessage(block, mainBlock, message.length > 1 || mainBlock.kind === 'order');
+  // Notes keep a heading such as "Yesterday", but no other text before them.
+  return (
+    block.kind === 'notes' &&
+    !isEmailItem(block, message) &&
+    !areNoteLines([...message, block].flatMap(({ lines }) => lines))
+  );
+}
+
+/** True for a paragraph such as "Credit alert", which belongs to the transaction after it. */
+function isTitle(block: Block | undefined): boolean {
+  return block?.kind === 'fragment' && hasKind(block.tokens, TRANSACTION_KINDS) && !hasDetails(block);
+}
+
 function groupMessages(blocks: readonly Block[]): Block[][] {
-  const messages: Block[][] = [[]];
+  let message: Block[] = [];
   let mainBlock: Block | undefined;
+  const messages = [message];
   for (const block of blocks) {
-    const message = messages.at(-1) ?? [];
-    const isEmail = message.length > 1 || mainBlock?.kind === 'order';
-    const followsUnrelatedText =
-      block.kind === 'notes' && !mainBlock && !areNoteLines([...message, block].flatMap(({ lines }) => lines));
-    if (followsUnrelatedText || (mainBlock && !continuesMessage(block, mainBlock, isEmail))) {
-      // A fragment such as "Credit alert" is the title of the message after it.
-      const lastBlock = message.at(-1);
-      const hasTitle =
-        block.kind === 'transaction' &&
-        lastBlock?.kind === 'fragment' &&
-        hasKind(lastBlock.tokens, TRANSACTION_KINDS) &&
-        !hasDetails(lastBlock);
-      messages.push(hasTitle ? message.splice(-1) : []);
+    if (startsMessage(block, message, mainBlock)) {
+      message = block.kind === 'transaction' && isTitle(message.at(-1)) ? message.splice(-1) : [];
       mainBlock = undefined;
+      messages.push(message);
     }
-    messages.at(-1)?.push(block);
-    if (block.kind !== 'fragment') mainBlock ??= block;
+    if (block.kind !== 'fragment' && !isEmailItem(block, message)) mainBlock ??= block;
+    message.push(block);
   }
-  return messages.filter((message) => message.length > 0);
+  return messages.filter(({ length }) => length > 0);
 }
 
 /** Splits a paste into messages. One message can be a line, a paragraph, or the many paragraphs of an e-mail. */

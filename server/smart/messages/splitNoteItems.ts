@@ -1,4 +1,4 @@
-import { hasRole, isDescriptive, type NoteWord } from './noteWords';
+import { hasRole, isDescriptive, isVerb, type NoteWord } from './noteWords';
 import { splitAfter } from './spans';
 import { isFormattedAsMoney, listMoney, type MoneyToken } from './tokens';
 
@@ -10,6 +10,13 @@ export function listItemMoney(words: readonly NoteWord[]): MoneyToken[] {
 
 function isSeparator(word: NoteWord): boolean {
   return hasRole(word, 'comma', 'conjunction', 'sentenceEnd', 'lineEnd');
+}
+
+/** True for the price in "3 tickets, $23", which belongs to the clause before it. */
+function isLonePrice(words: readonly NoteWord[], index: number): boolean {
+  const [word, nextWord] = words.slice(index, index + 2);
+  if (word?.token?.kind !== 'money' || word.token.currency === null) return false;
+  return !nextWord || isSeparator(nextWord) || hasRole(nextWord, 'dateOrTime');
 }
 
 /** True when the first number counts what the second one pays for: "2 coffees 7", but not "5 metro 40 lunch". */
@@ -43,10 +50,11 @@ function markQuantities(clause: readonly NoteWord[]): NoteWord[] {
 /** Returns how many of the words between two prices belong to the first one. */
 function countTrailingWords(words: readonly NoteWord[], isPriceFirst: boolean): number {
   const separatorIndex = [
-    words.findIndex((word) => hasRole(word, 'sentenceEnd')),
-    words.findIndex((word) => hasRole(word, 'comma')),
+    // "lunch 12, yesterday. Taxi 5"
+    words.findIndex((word, index) => hasRole(word, 'sentenceEnd') && hasRole(words[index - 1], 'dateOrTime')),
+    words.findIndex((word) => hasRole(word, 'comma', 'sentenceEnd')),
     isPriceFirst ? words.findLastIndex(isSeparator) : words.findIndex(isSeparator),
-    words.findIndex((word) => hasRole(word, 'expenseVerb', 'incomeVerb', 'receivingVerb') && isPriceFirst),
+    isPriceFirst ? words.findIndex(isVerb) : -1,
   ].find((index) => index >= 0);
   if (separatorIndex !== undefined) return separatorIndex;
   if (isPriceFirst) return words.length;
@@ -55,7 +63,9 @@ function countTrailingWords(words: readonly NoteWord[], isPriceFirst: boolean): 
 
 /** Splits the words of one line into items with one price each. A line without a price is one item. */
 export function splitNoteItems(line: readonly NoteWord[]): NoteWord[][] {
-  const words = splitAfter(line, isSeparator).flatMap(markQuantities);
+  const words = splitAfter(line, (word, index) => isSeparator(word) && !isLonePrice(line, index + 1)).flatMap(
+    markQuantities
+  );
   const priceIndexes = words.flatMap(({ role }, index) => (role === 'number' ? index : []));
   const items: NoteWord[][] = [];
   let startIndex = 0;

@@ -21,6 +21,8 @@ const SENTENCE_END = new RegExp(
 const LIST_NUMBER = /^\d\d?(?=[.)] \p{L})/gmu;
 // "8€50", "35块5"
 const CURRENCY_AS_DECIMAL_POINT = /(?<=\d)([€块])(\d\d?)(?![.,]?\d)/g;
+// "7.00,15-10-2026"
+const COMMA_AFTER_DECIMALS = /(?<=\d\.\d\d),(?=\d)/g;
 const MASK_CHARACTER = '~';
 
 const findKeywords = createKeywordFinder(listVocabularies(MESSAGE_KEYWORDS));
@@ -38,6 +40,7 @@ export function tokenizeText(rawText: string, options: ParseOptions): Passage {
   const text = normalizeText(rawText)
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
+    .replace(COMMA_AFTER_DECIMALS, ', ')
     .replace(CURRENCY_AS_DECIMAL_POINT, '.$2$1');
   const foldedText = foldWithIndexes(text);
   const nonMoneyTokens = removeOverlaps<Token>(

@@ -13,7 +13,9 @@ export const CURRENCY_MARKERS: Readonly<Record<string, string>> = {
   'CNY TWD HKD': '元, 块, 块钱, 塊, 圓',
   'GBP EGP': 'pound, pounds',
   'SEK NOK DKK ISK': 'kr, kr., kronor, kroner',
-  'INR PKR LKR NPR MUR': 'rs, rs., rupee, rupees',
+  'INR PKR LKR NPR MUR': 'rupee, rupees',
+  // Brazilian text messages write "R$" as "RS".
+  'INR PKR LKR NPR MUR BRL': 'rs, rs.',
   'CHF XOF XAF': 'fr., sfr, franken, francs',
   'XOF XAF': 'fcfa, f cfa, cfa',
   USD: 'us$, u$s, u$, 美元, 美金, ドル, 달러',

@@ -3,7 +3,7 @@ import type { Vocabulary } from '../common/text';
 /** Verbs which state that money has left the account. */
 const debited: Vocabulary = {
   en: `debited, spent, withdrawn, withdrew, deducted, charged, was used, been used, is used, just used, used at, used for,
-    for using, swiped, levied, you ve spent, you made a, you made an, purchased, bought, you made, was made, credited to beneficiary, credited to the beneficiary,
+    for using, swiped, levied, recharged, cleared from, took out, you ve spent, you made a, you made an, purchased, bought, you made, was made, credited to beneficiary, credited to the beneficiary,
     credited to the account of, received your payment, received by beneficiary, thank you for your payment, cashed out,
     thanks for your payment, thank you for paying, drawn, auto paid, renewed, billed, has received your`,
   de: 'abgebucht, belastet, abgehoben, ausgegeben, eingezogen, eingesetzt',
@@ -20,7 +20,7 @@ const debited: Vocabulary = {
   ru: 'списан*, снято, знято, потрачено',
   id: 'didebet, didebit*, terdebet, terpotong, ditolak daripada',
   vi: 'ghi nợ, bị trừ',
-  sw: 'umetoa, umenunua, imetolewa',
+  sw: 'umetoa, umenunua, *metolewa',
   ar: '*خصم, قيد على',
   fa: 'برداشت, کسر',
   he: 'חויב, חיוב',
@@ -36,7 +36,7 @@ const debited: Vocabulary = {
 const credited: Vocabulary = {
   en: `credited, received, deposited, sent you, paid you, transferred you, got paid, were paid, ve been paid, paid into,
     you have been paid, paid in to, added to, been added, you added, you got, ve got, you earned, ve earned, has arrived,
-    loaded, cashed in, disbursed, recd, rcvd`,
+    loaded, cashed in, disbursed, completed your request, recd, rcvd`,
   de: 'erhalten, gutgeschrieben, eingegangen, hat dir, hat ihnen, eingezahlt',
   es: `recibiste, recibido, recibida, recibió, te envió, te enviaron, te ha enviado, te transfirió, te transfirieron,
     te pagó, abonado, acreditado, acreditó, acreditamos, depositado, depositaron`,
@@ -52,7 +52,7 @@ const credited: Vocabulary = {
   ru: 'зачисл*, поступ*, получен*, зарахуван*, надходження, перевел вам, перевела вам',
   id: 'menerima, diterima, masuk, dikredit*',
   vi: 'ghi có, nhận được, đã nhận, vừa nhận',
-  sw: 'umepokea, imewekwa, umeweka',
+  sw: 'umepokea, *mewekwa, umeweka',
   ar: '*إيداع, *ايداع, إضافة, اضافة, أضيف, استلام, استلمت, وارد*',
   fa: 'واریز, واريز',
   he: 'זוכה, זיכוי, קיבלת',
@@ -80,7 +80,7 @@ const sent: Vocabulary = {
   tr: 'ödendi, ödenmiştir, gönderil*',
   ru: 'оплачен*, отправлен*, переведен*',
   id: 'membayar, dibayar, mengirim, dikirim, terkirim',
-  sw: 'umetuma, umelipa, imetumwa, imelipwa',
+  sw: 'umetuma, umelipa, *metumwa, imelipwa',
   ar: 'تم تحويل, تم دفع',
   am: 'ከፍለዋል, ልከዋል',
 };

@@ -36,7 +36,7 @@ const total: Vocabulary = {
 /** The sum that was paid, which outranks any other total of an order. */
 const grandTotal: Vocabulary = {
   en: `grand total, order total, total paid, total charged, amount paid, amount charged, total amount paid, payment total,
-    total payment, total incl vat, total including tax, total including vat, total inc vat, total with tax`,
+    total payment, total refund, refund total, total incl vat, total including tax, total including vat, total inc vat, total with tax`,
   de: 'gesamtbetrag, gesamtsumme, endbetrag, rechnungsbetrag',
   es: 'total del pedido, total pagado, importe total',
   fr: 'total ttc, montant total, total de la commande, total payé',
@@ -80,9 +80,9 @@ const adjustment: Vocabulary = {
 
 /** Balances, limits and running totals. */
 const balance: Vocabulary = {
-  en: `balance, bal, avlbal, avbal, availbal, avlbl, avbl, avl, avail, available, available credit, credit available,
+  en: `balance, bal, baln, avlbal, avbal, availbal, avlbl, avbl, avl, avail, available, available credit, credit available,
     limit, lmt, credit limit, credit line, credit balance, outstanding, remaining, left to spend, spent today, so far,
-    total spent, last payment, spent this month, threshold, more than, greater than, exceeds, exceeded, exceeding, above, below`,
+    total spent, last payment, total points, reward points, spent this month, threshold, more than, greater than, exceeds, exceeded, exceeding, above, below`,
   de: '*kontostand, *guthaben, verfügbar*, *limit',
   es: 'saldo, disponible, disp, cupo, límite',
   fr: 'solde, plafond, encours',
@@ -137,7 +137,7 @@ const card: Vocabulary = {
   th: 'บัตร',
   ja: 'カード',
   zh: '信用卡, 储蓄卡, 借记卡',
-  ko: '카드',
+  ko: '카드, 체크',
 };
 
 /** Words that introduce a number which is not money. */
@@ -152,6 +152,7 @@ const identifier: Vocabulary = {
   cs: 'účet, účtu, rachunku',
   ru: 'счет*, рахун*',
   id: 'rekening, rek',
+  sw: 'akaunti, inayoishia',
   ar: '*حساب*, رقم, *مرجع*, المنتهية',
   th: 'บัญชี, บช',
   ja: '番号, 口座, 末尾',
@@ -168,10 +169,19 @@ export const FIELD_KEYWORDS = {
   amountDue,
   card,
   identifier,
+  /** Opens an e-mail. */
+  greeting: {
+    en: 'hi, hello, dear, thanks for, thank you for, receipt, order confirmation',
+    de: 'hallo, guten tag, sehr geehrte*, vielen dank für, bestellbestätigung',
+    es: 'hola, estimado, estimada, gracias por',
+    fr: 'bonjour, merci pour',
+    ja: 'ありがとうございます',
+    zh: '您好, 感谢您',
+  },
   /** Starts the advice with which a message ends. */
   instruction: {
     en: `call, dial, sms, tel, contact, click, visit, view, reply, forward, if, not you, in case of, for dispute, to block,
-      for help, for queries, for enquiries, helpline, for banking, powered by, download, never share, do not share`,
+      for help, for queries, for enquiries, helpline, for banking, thank you for banking, powered by, download, never share, do not share`,
     es: 'llama al, llame al, si no, dudas, inquietudes, revisa',
     pt: 'ligue, caso não',
   },
@@ -208,7 +218,7 @@ export const PARTY_KEYWORDS = {
   pastTense: { en: 'was, were, been' },
   functionWord: {
     en: `a, an, on, in, of, via, using, through, thru, is, has, have, your, you, ur, not, et, gmt, new, date, time, dated, details, updated,
-      dear, customer, thank, thanks, please, current, alert, transaction alert, credit union, sent from my,
+      customer, thank, thanks, please, current, alert, transaction alert, credit union, sent from my,
       email was sent, as requested, as you requested, you received this, refund policy, no reply`,
     de: 'am, mit, wurde, wurden, ihr, ihre, ihrem, ihrer, dein, deine, deiner, du hast, sie haben, über',
     es: 'el, a la, con, desde, tu, su, fue, fecha',

@@ -59,7 +59,7 @@ const reminder: Vocabulary = {
     upcoming, scheduled, request, requests, requested, requesting, pay now, pay today, avoid late, please pay, kindly pay, pay by, pay before,
     payable, unpaid, statement for, statement is, e statement, stmt, generated, is ready, bill is, for processing,
     mandate created, mandate is, mandate has been, mandate for, mandate with, created a mandate, successfully created,
-    set up, registered for, successfully registered, revoked, maintain, if already paid, if paid, you owe, did you,
+    set up, registered for, successfully registered, revoked, maintain, if already paid, if paid, you owe, you can, matures, sufficient balance, did you,
     converted, limit has been, limit is now, approve`,
   de: 'fällig, *erinnerung, mahnung, wird am, werden am, buchen wir, wir buchen, fordert, angefordert, geplant*',
   es: 'vence, vencimiento, vencid*, recordatorio, recuerda pagar, recordamos, será, se cobrará, se cargará, solicit*, programad*, fecha límite, te pide',

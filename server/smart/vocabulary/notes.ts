@@ -33,10 +33,12 @@ export const NOTE_KEYWORDS = {
   conjunction: { en: 'and, then, plus, also', es: 'y', de: 'und', fr: 'et, puis', ja: 'そして', zh: '然后, 还有' },
   /** Connects a quantity or a description to its price. */
   pricePreposition: { en: 'for', es: 'por, para', de: 'für', fr: 'pour' },
+  /** Makes income of an item that starts with its amount: "50 from Ana". */
+  sourcePreposition: { en: 'from', de: 'von' },
   filler: {
-    en: 'i, we, you, have, ve, just, on, at, of, to, from, in, as, a, an, the, my, was, were, is, it, about, around, um, uh',
+    en: 'i, we, you, have, ve, just, on, at, of, to, in, as, a, an, the, my, was, were, is, it, about, around, um, uh',
     es: 'en, de, el, un, una',
-    de: 'ich, du, habe, hast, an, beim, bei, im, von',
+    de: 'ich, du, habe, hast, an, beim, bei, im',
     fr: 'j ai, au, une, du',
   },
   /** Follows a number that is a quantity. */

@@ -19,6 +19,10 @@ const DIGIT_SCORE = -1.5;
 // The model tends to repeat a short clip.
 const REPETITION_SCORE = -3;
 
+const MALFORMED_NUMBER_SCORE = -3;
+// "eighteen nine" for "eighty nine", and "hundred" without a count for "earned"
+const MALFORMED_NUMBER = new RegExp(`teen[ -](?:${SMALL_NUMBER_WORDS.slice(1, 10).join('|')})\\W|^ hundred`, 'i');
+
 const VOCABULARIES = [
   ...Object.values({ ...NOTE_KEYWORDS, ...EXPENSE_CATEGORY_KEYWORDS, ...INCOME_CATEGORY_KEYWORDS }),
   ...RECENT_DAY_KEYWORDS,
@@ -46,6 +50,7 @@ export function scoreWording(transcript: string): number {
   return (
     EXPECTED_WORD_SCORE * expectedCount +
     UNEXPECTED_WORD_SCORE * (words.length - expectedCount) +
+    (MALFORMED_NUMBER.test(transcript) ? MALFORMED_NUMBER_SCORE : 0) +
     DIGIT_SCORE * transcript.replace(/\D/g, '').length +
     REPETITION_SCORE * (wordPairs.length - new Set(wordPairs).size)
   );

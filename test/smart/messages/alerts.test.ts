@@ -30,6 +30,7 @@ describe('amount', () => {
     ['a total that includes a fee', 'Acct 7031 debited $18.40. Fee $0.50, total $18.90'],
     ['a card number before the currency', 'Purchase card 7031 USD 18.40 Kiosk'],
     ['a reference number', 'Ref 552190. Transaction 88213 of $18.40 approved'],
+    ['a date directly after it', 'Acct 7031 debited $18.40,12-06-2026'],
     ['a conversion', 'Purchase of 18.40 USD (16.90 EUR) on card 7031'],
     ['the price of the message', 'USD0.00 Card 7031 charged USD18.40 at Kiosk'],
     ['a phone number, without a currency', 'A/c X7031 debited by 18.4 for Kiosk. Call 18005550100'],
@@ -116,6 +117,7 @@ describe('merchant', () => {
 describe('warnings', () => {
   it.each([
     ['type', 'Acct 7031 USD 25.00 Ref 552190'],
+    ['type', 'We have now moved $25.00 between the two places that you chose'],
     ['amount', 'Card 7031: $25.00, $31.00'],
     ['date', 'Card 7031 charged $25.00 on Dec 24, 2026'],
     ['currency', 'Card 7031 charged 250 kr at Kiosk'],

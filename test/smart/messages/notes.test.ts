@@ -22,7 +22,7 @@ it.each([
   expect(readAmounts(text)).toEqual([-300, -800]);
 });
 
-it.each(['3 bagels 9', '3 bagels for $9', '2 kg apples 9', 'bus 42 9', '3个面包9'])(
+it.each(['3 bagels 9', '3 bagels for $9', '3 bagels, $9', '2 kg apples 9', 'bus 42 9', '3个面包9'])(
   'does not take the count in "%s" for a price',
   (text) => {
     expect(readAmounts(text)).toEqual([-900]);
@@ -36,6 +36,7 @@ it.each([
   ['salary 2,400', 240_000],
   ['got 30 from Noor', 3000],
   ['got stamps for 30', -3000],
+  ['30 from Noor', 3000],
   ['+30 tutoring', 3000],
 ])('reads "%s" as %i', (text, amount) => {
   expect(readAmounts(text)).toEqual([amount]);

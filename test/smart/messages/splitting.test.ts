@@ -72,6 +72,10 @@ describe('one message of several paragraphs', () => {
     expect(readAmounts('Hello Noor,\n\nYou sent $30.00 to Ivo\n\nAmount: $30.00\nRef 552190')).toEqual([-3000]);
   });
 
+  it('takes the charge to the card when a receipt has no total', () => {
+    expect(readAmounts('Thanks for riding\n\nFare $18.00\nToll $1.50\n\nVisa *7031 $19.50')).toEqual([-1950]);
+  });
+
   it('joins fields that blank lines separate', () => {
     expect(readAmounts(FIELD_ALERT.replace('Debit', 'Credit').replaceAll('\n', '\n\n'))).toEqual([700]);
   });
