@@ -24,6 +24,8 @@ export interface Pace {
   /** What would be spent by the end of today if variable spending were spread evenly over the month. */
   evenPaceMinor: number;
   upcomingRepeatMinor: number;
+  /** The forecast spending at the end of the month. */
+  projectedMinor: number;
   /** The day on which the limit will be used up. Null if it already is, or if the month will end within it. */
   runOutDay: LocalDay | null;
 }
@@ -58,17 +60,21 @@ function getEvenPace(input: PaceInput, { elapsedDayCount, laterDayCount }: Month
   return Math.min(limitMinor, repeatSpentMinor + variableShareMinor);
 }
 
-function findRunOutDay(input: PaceInput, { today, endDay, elapsedDayCount }: MonthPosition): LocalDay | null {
-  const { limitMinor, spentMinor, repeatSpentMinor, upcomingRepeats } = input;
+/** Returns the forecast spending at the end of `day`. */
+function projectSpending(input: PaceInput, { today, elapsedDayCount }: MonthPosition, day: LocalDay): number {
+  const { spentMinor, repeatSpentMinor, upcomingRepeats } = input;
   const variableSpentMinor = elapsedDayCount < MIN_EXTRAPOLATION_DAY_COUNT ? 0 : spentMinor - repeatSpentMinor;
+  const extrapolatedMinor = Math.floor((variableSpentMinor * countDaysBetween(today, day)) / elapsedDayCount);
+  return spentMinor + extrapolatedMinor + sumRepeats(upcomingRepeats.filter((repeat) => repeat.day <= day));
+}
 
-  function projectSpending(day: LocalDay): number {
-    const extrapolatedMinor = Math.floor((variableSpentMinor * countDaysBetween(today, day)) / elapsedDayCount);
-    return spentMinor + extrapolatedMinor + sumRepeats(upcomingRepeats.filter((repeat) => repeat.day <= day));
-  }
+function findRunOutDay(input: PaceInput, position: MonthPosition): LocalDay | null {
+  const { limitMinor, spentMinor } = input;
+  const { today, endDay } = position;
+  if (spentMinor >= limitMinor || projectSpending(input, position, endDay) <= limitMinor) return null;
 
-  if (spentMinor >= limitMinor || projectSpending(endDay) <= limitMinor) return null;
-  return listDays({ startDay: addDays(today, 1), endDay }).find((day) => projectSpending(day) >= limitMinor) ?? null;
+  const laterDays = listDays({ startDay: addDays(today, 1), endDay });
+  return laterDays.find((day) => projectSpending(input, position, day) >= limitMinor) ?? null;
 }
 
 /** Evaluates one limit for the month that contains `today`. */
@@ -84,6 +90,7 @@ export function computePace(input: PaceInput, today: LocalDay): Pace {
     safeToSpendMinor: getSafeToSpend(input, position),
     evenPaceMinor: getEvenPace(input, position),
     upcomingRepeatMinor: sumRepeats(input.upcomingRepeats),
+    projectedMinor: projectSpending(input, position, endDay),
     runOutDay: findRunOutDay(input, position),
   };
 }

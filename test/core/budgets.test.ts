@@ -97,6 +97,12 @@ describe('the run-out day', () => {
   });
 });
 
+test('the month-end forecast extrapolates variable spending and counts each repeat once', () => {
+  const upcomingRepeats = [{ day: '2026-04-20', amountMinor: 500 }];
+  const input = buildPaceInput({ spentMinor: 21_000, repeatSpentMinor: 20_000, upcomingRepeats });
+  expect(computePace(input, '2026-04-10').projectedMinor).toBe(23_500);
+});
+
 describe('the even pace', () => {
   test('is the elapsed share of the limit', () => {
     expect(computePace(buildPaceInput({}), '2026-04-10').evenPaceMinor).toBe(10_000);

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Snackbar } from 'react-native-snackbar';
 
 import { DEFAULT_CATEGORY_KEYS } from '@/core/defaultCategories';
@@ -6,6 +7,7 @@ import { FREE_ENTITLEMENT } from '@/core/plans';
 import { deriveCategoryId } from '@/core/records/derivedIds';
 import * as budgetQueries from '@/db/queries/budgets';
 import { createLedger } from '@/db/queries/ledgers';
+import * as reportQueries from '@/db/queries/reports';
 import type { Writer } from '@/db/write/writer';
 import { useEntitlementStore } from '@/src/store/entitlementStore';
 import { usePreferencesStore } from '@/src/store/preferencesStore';
@@ -109,6 +111,22 @@ describe('Reports', () => {
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
 
     expect(screen.getByText('300', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('does not reload after a save while its tab is hidden', async () => {
+    await renderApp({ initialUrl: '/reports' });
+    await screen.findByText('Nothing recorded in this period.');
+    const loadReport = jest.spyOn(reportQueries, 'loadReport');
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
+    await act(async () => router.navigate('/entry/new'));
+    await saveFoodExpense('184');
+    await screen.findByText('$184.00 spent this month');
+    expect(loadReport).not.toHaveBeenCalled();
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Reports' }));
+    await screen.findByRole('img', { name: 'Expenses by category: Food $184.00' });
+    expect(loadReport).toHaveBeenCalledTimes(1);
   });
 
   test('says that a period is empty', async () => {

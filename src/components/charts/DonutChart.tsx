@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 
+import { sumAmounts } from '@/core/money/amount';
 import { Box, Text } from '@/src/components/ui';
 import { DONUT_CHART } from '@/src/constants/charts.config';
 import { SPACE, type ColorToken } from '@/src/constants/theme';
@@ -18,13 +19,23 @@ interface DonutChartProps {
 /** A longer value needs a smaller text style to fit inside the ring. */
 const MAX_LARGE_VALUE_LENGTH = 11;
 
+const NORMALIZED_TOTAL = 10_000;
+
+/** Scales the slices to a constant sum, because the library mounts its SVG a second time whenever the sum changes. */
+function normalizeSlices(slices: DonutChartProps['slices']): { value: number; color: ColorToken }[] {
+  const amountsMinor = slices.map(({ totalMinor }) => totalMinor);
+  const getOffset = (index: number): number =>
+    Math.round((sumAmounts(amountsMinor.slice(0, index)) / sumAmounts(amountsMinor)) * NORMALIZED_TOTAL);
+  return slices.map(({ color }, index) => ({ color, value: getOffset(index + 1) - getOffset(index) }));
+}
+
 export function DonutChart({ description, slices, centerCaption, centerValue }: DonutChartProps): ReactNode {
   const { colors } = useAppTheme();
   return (
     <Box accessible role="img" aria-label={description} align="center" justify="center" style={styles.chart}>
       <PieChart
         donut
-        data={slices.map(({ totalMinor, color }) => ({ value: totalMinor, color: colors[color] }))}
+        data={normalizeSlices(slices).map(({ value, color }) => ({ value, color: colors[color] }))}
         radius={DONUT_CHART.radius}
         innerRadius={DONUT_CHART.innerRadius}
         innerCircleColor={colors.card}

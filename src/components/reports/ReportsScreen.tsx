@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@/core/calendar/day';
@@ -11,6 +11,19 @@ import { useReport } from '@/src/hooks/useReport';
 import { useSelectedPeriod } from '@/src/hooks/useSelectedPeriod';
 
 import { ReportSections } from './ReportSections';
+
+interface UnitControlProps {
+  unit: PeriodUnit;
+  onChange: (unit: PeriodUnit) => void;
+}
+
+const UnitControl = memo(function UnitControl({ unit, onChange }: UnitControlProps): ReactNode {
+  const { t } = useTranslation();
+  const options = PERIOD_UNITS.map((value) => ({ value, label: t(`reports.units.${value}`) }));
+  return (
+    <SegmentedControl label={t('reports.period')} options={options} value={unit} onChange={onChange} isOnGradient />
+  );
+});
 
 function ReportContent({ period }: { period: Period }): ReactNode {
   const reportQuery = useReport(period);
@@ -26,22 +39,13 @@ export function ReportsScreen(): ReactNode {
   const [unit, setUnit] = useState<PeriodUnit>('month');
   const selection = useSelectedPeriod(unit);
   const latestEntryDay = addDays(useToday(), 1);
-  const unitOptions = PERIOD_UNITS.map((value) => ({ value, label: t(`reports.units.${value}`) }));
 
   return (
     <PeriodScreen
       title={t('shell.tabs.reports')}
       selection={selection}
       maxDay={latestEntryDay}
-      unitControl={
-        <SegmentedControl
-          label={t('reports.period')}
-          options={unitOptions}
-          value={unit}
-          onChange={setUnit}
-          isOnGradient
-        />
-      }
+      unitControl={<UnitControl unit={unit} onChange={setUnit} />}
     >
       <ReportContent period={selection.period} />
     </PeriodScreen>

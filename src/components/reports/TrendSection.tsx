@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { shiftPeriod } from '@/core/calendar/period';
@@ -21,7 +21,10 @@ interface TrendSectionProps {
 }
 
 /** Plots the period as a solid line, and the previous period as a dashed line if it has amounts. */
-export function TrendSection({ report: { period, trend, previousTrend }, type }: TrendSectionProps): ReactNode {
+const TrendCard = memo(function TrendCard({
+  report: { period, trend, previousTrend },
+  type,
+}: TrendSectionProps): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const today = useToday();
@@ -46,15 +49,24 @@ export function TrendSection({ report: { period, trend, previousTrend }, type }:
   const pointTexts = trend.map((point, index) => `${xLabels[index]} ${formatMoney(getAmount(point))}`);
 
   return (
+    <Card>
+      <Text color="muted">{caption}</Text>
+      <LineChart
+        description={`${caption}: ${pointTexts.join('; ')}`}
+        xLabels={xLabels}
+        series={hasPreviousAmounts ? [currentSeries, previousSeries] : [currentSeries]}
+      />
+    </Card>
+  );
+});
+
+/** The chart is costly to render and starts below the fold, so it updates after the rest of the report. */
+export function TrendSection({ report, type }: TrendSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const deferredReport = useDeferredValue(report);
+  return (
     <Section title={t('reports.trend.title')}>
-      <Card>
-        <Text color="muted">{caption}</Text>
-        <LineChart
-          description={`${caption}: ${pointTexts.join('; ')}`}
-          xLabels={xLabels}
-          series={hasPreviousAmounts ? [currentSeries, previousSeries] : [currentSeries]}
-        />
-      </Card>
+      <TrendCard report={deferredReport} type={type} />
     </Section>
   );
 }
