@@ -1,10 +1,11 @@
-import { and, between, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gt, gte, lt, sql } from 'drizzle-orm';
 
-import type { DayRange } from '@/core/calendar/day';
+import { addDays, getMonth, type DayRange } from '@/core/calendar/day';
 import type { CategoryTotal, DayTotal } from '@/core/totals';
 
 import type { QueryBuilder } from '../database';
 import { dayTotals } from '../schema/dayTotals';
+import { monthCategoryTotals } from '../schema/monthCategoryTotals';
 import { entries } from '../schema/records';
 
 import { isEntryInLedger, isEntryInRange } from './entryConditions';
@@ -26,13 +27,38 @@ export async function listDayTotals(db: QueryBuilder, ledgerId: string, range: D
   return row ? JSON.parse(row.totalsJson) : [];
 }
 
-/** Returns one total per category and type, largest first. */
-export function listCategoryTotals(db: QueryBuilder, ledgerId: string, range: DayRange): Promise<CategoryTotal[]> {
-  const totalMinor = sql<number>`sum(${entries.amountMinor})`;
-  return db
-    .select({ categoryId: entries.categoryId, type: entries.type, totalMinor })
+/**
+ * Returns one total per category and type, largest first. The whole months at the start of `range` are read from
+ * `month_category_totals`, and only the days after them from the entries.
+ */
+export function listCategoryTotals(
+  db: QueryBuilder,
+  ledgerId: string,
+  { startDay, endDay }: DayRange
+): Promise<CategoryTotal[]> {
+  const firstEntryDay = startDay.endsWith('-01') ? `${getMonth(addDays(endDay, 1))}-01` : startDay;
+  const { categoryId, type, month } = monthCategoryTotals;
+  const monthAmounts = db
+    .select({ categoryId, type, amountMinor: monthCategoryTotals.totalMinor })
+    .from(monthCategoryTotals)
+    .where(
+      and(
+        eq(monthCategoryTotals.ledgerId, ledgerId),
+        gte(month, getMonth(startDay)),
+        lt(month, getMonth(firstEntryDay))
+      )
+    );
+  const entryAmounts = db
+    .select({ categoryId: entries.categoryId, type: entries.type, amountMinor: entries.amountMinor })
     .from(entries)
-    .where(and(isEntryInLedger(ledgerId), isEntryInRange(range)))
-    .groupBy(entries.categoryId, entries.type)
+    .where(and(isEntryInLedger(ledgerId), isEntryInRange({ startDay: firstEntryDay, endDay })));
+
+  const amounts = monthAmounts.unionAll(entryAmounts).as('amounts');
+  const totalMinor = sql<number>`sum(${amounts.amountMinor})`;
+  return db
+    .select({ categoryId: amounts.categoryId, type: amounts.type, totalMinor })
+    .from(amounts)
+    .groupBy(amounts.categoryId, amounts.type)
+    .having(gt(totalMinor, 0))
     .orderBy(desc(totalMinor));
 }
