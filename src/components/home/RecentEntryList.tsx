@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,18 +20,21 @@ export function RecentEntryList(listProps: RecentEntryListProps): ReactNode {
   const entriesQuery = useRecentEntries();
   const { list: categories, query: categoriesQuery } = useCategoryList();
   const entries = categories && entriesQuery.data;
+  const lastIndex = (entries?.length ?? 0) - 1;
 
-  function renderEntry({ item: entry, index }: ListRenderItemInfo<EntrySummary>): ReactElement {
-    return (
+  // FlashList renders every row again when this function's identity changes.
+  const renderEntry = useCallback(
+    ({ item: entry, index }: ListRenderItemInfo<EntrySummary>): ReactElement => (
       <Box
         background="card"
-        style={[styles.row, index === 0 && styles.firstRow, entry === entries?.at(-1) && styles.lastRow]}
+        style={[styles.row, index === 0 && styles.firstRow, index === lastIndex && styles.lastRow]}
       >
         {index > 0 && <Divider />}
         {categories && <EntryRow entry={entry} category={categories.getAppearance(entry.categoryId)} />}
       </Box>
-    );
-  }
+    ),
+    [categories, lastIndex]
+  );
 
   return (
     <FlashList
