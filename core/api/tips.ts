@@ -59,8 +59,8 @@ const goalSummarySchema = z.object({
 });
 
 const categorySummarySchema = z.object({
-  id: idSchema,
-  name: nameSchema,
+  categoryId: idSchema,
+  categoryName: nameSchema,
   /** The expenses in the two ranges of `getComparisonRanges`. Both are 0 if it returns null. */
   recentMinor: totalSchema,
   previousMinor: totalSchema,
@@ -70,7 +70,8 @@ const categorySummarySchema = z.object({
 });
 
 const budgetSummarySchema = z.object({
-  /** Null for the monthly total. */
+  /** Both are null for the monthly total. */
+  categoryId: idSchema.nullable(),
   categoryName: nameSchema.nullable(),
   limitMinor: amountMinorSchema,
   /** The amount over the limit: so far if `runOutDay` is null, and otherwise as forecast for the end of the month. */
@@ -79,8 +80,10 @@ const budgetSummarySchema = z.object({
 });
 
 const chargeSummarySchema = z.object({
-  name: nameSchema,
   categoryId: idSchema,
+  categoryName: nameSchema,
+  /** If it is empty, the tip names the category. */
+  note: nameSchema,
   amountMinor: amountMinorSchema,
   frequency: z.enum(REPEAT_FREQUENCIES),
   /** The number of occurrences in the next 12 months. */

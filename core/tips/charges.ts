@@ -4,7 +4,7 @@ import { getMerchantKeys } from '../drafts/merchantKeys';
 import type { RepeatRule } from '../records/kinds';
 import { listOccurrenceDays } from '../repeats';
 
-export type RepeatingCharge = Omit<ChargeSummary, 'name'> & { note: string };
+export type RepeatingCharge = Omit<ChargeSummary, 'categoryName'>;
 
 export interface Payment {
   day: LocalDay;

@@ -31,7 +31,7 @@ export function defineTipsTests({ client, createProof }: ContractServer) {
     ['summary.today', { summary: buildSummary({ today: '0000-01-01' }) }],
     ['summary.expenseMinor', { summary: buildSummary({ expenseMinor: 12.5 }) }],
     ['summary.charges', { summary: buildSummary({ charges: Array(21).fill(buildChargeSummary()) }) }],
-    ['summary.charges.0.name', { summary: buildSummary({ charges: [buildChargeSummary({ name: 'a'.repeat(41) })] }) }],
+    ['summary.charges.0.note', { summary: buildSummary({ charges: [buildChargeSummary({ note: 'a'.repeat(41) })] }) }],
   ])('rejects an invalid %s', async (_field, overrides) => {
     expect(await requestTips({ ...REQUEST, ...overrides })).toMatchObject({ status: 400, code: 'invalid_request' });
   });

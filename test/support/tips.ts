@@ -30,8 +30,8 @@ export function buildSummary(overrides: Partial<SpendingSummary> = {}): Spending
 
 export function buildCategorySummary(overrides: Partial<CategorySummary> = {}): CategorySummary {
   return {
-    id: 'food',
-    name: 'Food',
+    categoryId: 'food',
+    categoryName: 'Food',
     recentMinor: 0,
     previousMinor: 0,
     smallPurchaseCount: 0,
@@ -42,8 +42,9 @@ export function buildCategorySummary(overrides: Partial<CategorySummary> = {}): 
 
 export function buildChargeSummary(overrides: Partial<ChargeSummary> = {}): ChargeSummary {
   return {
-    name: 'Film club',
+    note: 'Film club',
     categoryId: 'fun',
+    categoryName: 'Fun',
     amountMinor: 1200,
     frequency: 'monthly',
     yearlyCount: 12,

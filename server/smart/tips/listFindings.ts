@@ -25,7 +25,7 @@ function findRisingCategories(summary: SpendingSummary, formatter: TipFormatter)
   const ranges = getComparisonRanges(summary.firstExpenseDay, summary.today);
   if (!ranges) return [];
 
-  return summary.categories.flatMap(({ id, name, recentMinor, previousMinor }): Finding[] => {
+  return summary.categories.flatMap(({ categoryId, categoryName: name, recentMinor, previousMinor }): Finding[] => {
     const increaseMinor = recentMinor - previousMinor;
     const isRising = previousMinor > 0 && increaseMinor * 100 >= previousMinor * MIN_RISE_PERCENT;
     if (!isRising || !isSignificant(increaseMinor, summary)) return [];
@@ -39,7 +39,7 @@ function findRisingCategories(summary: SpendingSummary, formatter: TipFormatter)
       previousStart: formatDay(ranges.previous.startDay),
       previousEnd: formatDay(ranges.previous.endDay),
     });
-    const target = { screen: 'history', categoryId: id, ...ranges.recent } as const;
+    const target = { screen: 'history', categoryId, ...ranges.recent } as const;
     return [{ kind: 'risingCategory', text, target, impactMinor: increaseMinor, comparedMinor: increaseMinor }];
   });
 }
@@ -65,9 +65,13 @@ function findBudgetExcesses({ budgets }: SpendingSummary, formatter: TipFormatte
 
 function findChargeCosts({ charges, today }: SpendingSummary, { templates, formatMoney }: TipFormatter): Finding[] {
   return charges.map((charge) => {
-    const { name, categoryId, amountMinor, frequency, yearlyCount } = charge;
+    const { note, categoryId, categoryName, amountMinor, frequency, yearlyCount } = charge;
     const yearlyCostMinor = getYearlyCostMinor(charge);
-    const values = { name, amount: formatMoney(amountMinor), interval: templates.intervals[frequency] };
+    const values = {
+      name: note || categoryName,
+      amount: formatMoney(amountMinor),
+      interval: templates.intervals[frequency],
+    };
     return {
       kind: 'repeatingCharge',
       text:
@@ -85,19 +89,21 @@ function findSmallPurchases(summary: SpendingSummary, formatter: TipFormatter): 
   const { templates, formatMoney, formatDay, formatCount } = formatter;
   const pastMonth = getPastMonthRange(summary.today);
 
-  return summary.categories.flatMap(({ id, name, smallPurchaseCount, smallPurchaseMinor: totalMinor }): Finding[] => {
-    if (smallPurchaseCount < MIN_SMALL_PURCHASE_COUNT || !isSignificant(totalMinor, summary)) return [];
+  return summary.categories.flatMap(
+    ({ categoryId, categoryName: name, smallPurchaseCount, smallPurchaseMinor: totalMinor }): Finding[] => {
+      if (smallPurchaseCount < MIN_SMALL_PURCHASE_COUNT || !isSignificant(totalMinor, summary)) return [];
 
-    const text = templates.smallPurchases({
-      name,
-      count: formatCount(smallPurchaseCount).text,
-      maxAmount: formatMoney(summary.smallPurchaseMaxMinor),
-      total: formatMoney(totalMinor),
-      start: formatDay(pastMonth.startDay),
-    });
-    const target = { screen: 'history', categoryId: id, ...pastMonth } as const;
-    return [{ kind: 'smallPurchases', text, target, impactMinor: totalMinor, comparedMinor: totalMinor }];
-  });
+      const text = templates.smallPurchases({
+        name,
+        count: formatCount(smallPurchaseCount).text,
+        maxAmount: formatMoney(summary.smallPurchaseMaxMinor),
+        total: formatMoney(totalMinor),
+        start: formatDay(pastMonth.startDay),
+      });
+      const target = { screen: 'history', categoryId, ...pastMonth } as const;
+      return [{ kind: 'smallPurchases', text, target, impactMinor: totalMinor, comparedMinor: totalMinor }];
+    }
+  );
 }
 
 function findMissedDays({ goal, today }: SpendingSummary, formatter: TipFormatter): Finding[] {

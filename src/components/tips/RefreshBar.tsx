@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { canRefreshTips, type TipSet } from '@/core/tips/tipSet';
+import { Box, Button, Text } from '@/src/components/ui';
+import { useToday } from '@/src/hooks/useClock';
+import { useDayLabel } from '@/src/hooks/useDayLabel';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+
+interface RefreshBarProps {
+  tipSet: TipSet;
+  onRefresh: () => Promise<void>;
+}
+
+export function RefreshBar({ tipSet, onRefresh }: RefreshBarProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const canRefresh = canRefreshTips(tipSet, useToday());
+  const day = useDayLabel(tipSet.summary.today, 'short');
+
+  return (
+    <Box row wrap justify="space-between" gap="md">
+      <Box shrink aria-live="polite">
+        <Text variant="label">{t('tips.updated', { day })}</Text>
+        {!canRefresh && (
+          <Text variant="caption" color="muted">
+            {t('tips.refreshTomorrow')}
+          </Text>
+        )}
+      </Box>
+      <Button
+        label={t('tips.refresh')}
+        icon="refresh-outline"
+        variant="secondary"
+        disabled={!canRefresh || !isOnline}
+        onPress={onRefresh}
+      />
+    </Box>
+  );
+}
