@@ -15,6 +15,7 @@ export function resampleAudio(samples: Float32Array, inputRate: number, outputRa
   if (inputRate === outputRate) return samples;
   const ratio = inputRate / outputRate;
   const lobeWidth = Math.max(1, ratio);
+  const stepsPerSample = STEPS_PER_LOBE / lobeWidth;
   const radius = LOBE_COUNT * lobeWidth;
 
   return new Float32Array(Math.floor(samples.length / ratio)).map((_, outputIndex) => {
@@ -22,7 +23,7 @@ export function resampleAudio(samples: Float32Array, inputRate: number, outputRa
     const lastIndex = Math.min(samples.length - 1, center + radius);
     let sum = 0;
     for (let index = Math.max(0, Math.ceil(center - radius)); index <= lastIndex; index += 1) {
-      const step = Math.round((Math.abs(index - center) * STEPS_PER_LOBE) / lobeWidth);
+      const step = Math.floor(Math.abs(index - center) * stepsPerSample + 0.5);
       sum += (samples[index] ?? 0) * (LANCZOS_KERNEL[step] ?? 0);
     }
     return sum / lobeWidth;

@@ -37,6 +37,13 @@ const CACHE_INPUT_PREFIX = 'past_key_values';
 // No rows, 8 attention heads, 1 position, 36 values per head.
 const EMPTY_CACHE_SHAPE = [0, 8, 1, 36];
 
+/** Unlike those of `createOnnxSession`, these keep the memory arena: every decoder step allocates the same buffers. */
+const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+  intraOpNumThreads: 1,
+  // Dequantizes the output layer's weights once, when the model loads, and not in every decoder step.
+  extra: { session: { disable_quant_qdq: '1' } },
+};
+
 let modelPromise: Promise<SpeechModel> | undefined;
 
 /** The package's own loader needs a browser and downloads the model, so only the ONNX files that it ships are used. */
@@ -51,9 +58,8 @@ function resolveModelPath(fileName: string): string {
 
 async function createSpeechModel(): Promise<SpeechModel> {
   const runtime = await loadOnnxRuntime();
-  // Unlike `createOnnxSession`, this keeps the memory arena: every decoder step allocates the same large buffers.
   const createSession = (fileName: string): Promise<InferenceSession> =>
-    runtime.InferenceSession.create(resolveModelPath(fileName), { intraOpNumThreads: 1 });
+    runtime.InferenceSession.create(resolveModelPath(fileName), SESSION_OPTIONS);
   return {
     runtime,
     encoder: await createSession('encoder_model.onnx'),

@@ -15,6 +15,7 @@ export interface Hypothesis {
 type Candidate = Hypothesis & Continuation;
 
 const BEAM_WIDTH = 6;
+const MAX_HYPOTHESIS_COUNT = 12;
 const MAX_TOKENS_PER_SECOND = 8;
 const MIN_CHARACTERS_PER_SECOND = 4;
 const MAX_CONTINUATION_COUNT = 30;
@@ -28,11 +29,15 @@ const TOKEN_TEXTS = tokenizer.vocabById.map((piece, tokenId) => {
 });
 
 function listLikelyTokens(logits: Float32Array): { tokenId: number; logProbability: number }[] {
-  const maxLogit = logits.reduce((a, b) => Math.max(a, b));
+  // Index loops, because this runs over the whole vocabulary for every row of every step.
+  let maxLogit = -Infinity;
+  for (let tokenId = 0; tokenId < logits.length; tokenId += 1)
+    maxLogit = Math.max(maxLogit, logits[tokenId] ?? -Infinity);
   const tokens: { tokenId: number; weight: number }[] = [];
-  logits.forEach((logit, tokenId) => {
-    if (logit > maxLogit - PRUNING_MARGIN) tokens.push({ tokenId, weight: Math.exp(logit - maxLogit) });
-  });
+  for (let tokenId = 0; tokenId < logits.length; tokenId += 1) {
+    const difference = (logits[tokenId] ?? -Infinity) - maxLogit;
+    if (difference > -PRUNING_MARGIN) tokens.push({ tokenId, weight: Math.exp(difference) });
+  }
   const totalWeight = tokens.reduce((sum, { weight }) => sum + weight, 0);
   return tokens
     .sort((a, b) => b.weight - a.weight)
@@ -90,5 +95,6 @@ export async function transcribeSegment(samples: Float32Array): Promise<Hypothes
   }
   return (finished.length > 0 ? finished : beam)
     .map((hypothesis) => ({ ...hypothesis, text: hypothesis.text.trim() }))
-    .sort((a, b) => b.score - a.score);
+    .sort((a, b) => b.score - a.score)
+    .slice(0, MAX_HYPOTHESIS_COUNT);
 }
