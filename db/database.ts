@@ -53,7 +53,8 @@ export class Database {
   static async open(driver: SqlDriver, migrationScripts: readonly string[]): Promise<Database> {
     try {
       // `synchronous = full` makes each commit durable across a power loss.
-      await driver.executeScript('pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -16000;');
+      // The cache grows only as pages are read. Its limit holds the pages that a search of 100,000 entries scans.
+      await driver.executeScript('pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -64000;');
       await applyMigrations(driver, migrationScripts);
     } catch (error) {
       await driver.close();

@@ -41,3 +41,16 @@ test('scrolling History loads page after page, back to the oldest year', async (
     await expect(page.getByRole('heading', { name: /2021/ }).first()).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [0], timeout: 60_000 });
 });
+
+test('History still renders only a window of its rows after an entry was opened', async ({ page }) => {
+  await loadDemoData(page, '1,000 entries');
+  await page.goto('/history');
+  const rows = page.getByRole('button', { name: /\$/ });
+
+  await rows.first().click();
+  await getTextField(page, 'Note').fill('Edited');
+  await saveEntryForm(page);
+
+  await expect(rows.filter({ hasText: 'Edited' })).toBeVisible();
+  expect(await rows.count()).toBeLessThan(100);
+});

@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { ImageManipulator } from 'expo-image-manipulator';
@@ -18,6 +17,7 @@ import { useEntitlementStore } from '@/src/store/entitlementStore';
 import { updatePreferences } from '@/src/store/preferencesStore';
 import { buildEntry } from '@/test/support/testDevice';
 
+import { pickDateTime } from './support/dateTimePicker';
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-haptics', () => ({
@@ -41,16 +41,6 @@ async function pressSheetButton(name) {
   const modal = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
   await pressButton(name);
   if (Platform.OS === 'ios') await act(async () => modal.props.onDismiss());
-}
-
-async function pickDateTime(fieldName, date) {
-  await pressButton(fieldName);
-  const pickerProps =
-    Platform.OS === 'ios'
-      ? screen.UNSAFE_getByType('DateTimePicker').props
-      : DateTimePickerAndroid.open.mock.lastCall[0];
-  await act(async () => pickerProps.onChange({ type: 'set' }, date));
-  if (Platform.OS === 'ios') await pressButton('Done');
 }
 
 async function fillEditor() {
