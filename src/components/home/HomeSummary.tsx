@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { MonthBudgetCard } from '@/src/components/budgets/MonthBudgetCard';
 import { LockNotice } from '@/src/components/common/LockNotice';
+import { PendingDraftsLink } from '@/src/components/drafts/PendingDraftsLink';
 import { ReminderOffer } from '@/src/components/reminder/ReminderOffer';
 import { Box, Section } from '@/src/components/ui';
 import { SIZES } from '@/src/constants/theme';
@@ -24,6 +25,7 @@ export const HomeSummary = memo(function HomeSummary(): ReactNode {
       </Box>
       <Box gap="md" paddingHorizontal="gutter">
         <LockNotice />
+        <PendingDraftsLink />
         <ReminderOffer />
         <MonthBudgetCard />
         <MonthStats />
