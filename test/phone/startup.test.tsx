@@ -25,3 +25,15 @@ test('a database that fails to open shows the recovery screen, which can retry',
 
   expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
 });
+
+test('a screen that throws is replaced by the recovery screen', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const SettingsExtension = () => {
+    throw new Error('simulated render error');
+  };
+
+  await renderApp({ initialUrl: '/settings', services: { SettingsExtension } });
+
+  expect(await screen.findByText('Everything you saved is still on this device.')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
