@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { canRefreshTips, type TipSet } from '@/core/tips/tipSet';
 import { Box, Button, Text } from '@/src/components/ui';
 import { useToday } from '@/src/hooks/useClock';
-import { useDayLabel } from '@/src/hooks/useDayLabel';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useLocale } from '@/src/hooks/useLocale';
 
 interface RefreshBarProps {
   tipSet: TipSet;
@@ -15,13 +15,17 @@ interface RefreshBarProps {
 export function RefreshBar({ tipSet, onRefresh }: RefreshBarProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const canRefresh = canRefreshTips(tipSet, useToday());
-  const day = useDayLabel(tipSet.summary.today, 'short');
+  const { formatDay } = useLocale();
+  const today = useToday();
+  const canRefresh = canRefreshTips(tipSet, today);
+  const updateDay = tipSet.summary.today;
 
   return (
     <Box row wrap justify="space-between" gap="md">
       <Box shrink aria-live="polite">
-        <Text variant="label">{t('tips.updated', { day })}</Text>
+        <Text variant="label">
+          {updateDay === today ? t('tips.updatedToday') : t('tips.updatedOn', { day: formatDay(updateDay) })}
+        </Text>
         {!canRefresh && (
           <Text variant="caption" color="muted">
             {t('tips.refreshTomorrow')}

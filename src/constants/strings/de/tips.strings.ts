@@ -4,7 +4,8 @@ export const tips: Catalog['tips'] = {
   title: 'Tipps',
   caption: 'Sieh, wo du sparen kannst',
   refresh: 'Aktualisieren',
-  updated: 'Stand: {{day}}',
+  updatedToday: 'Heute aktualisiert',
+  updatedOn: 'Stand: {{day}}',
   refreshTomorrow: 'Morgen kannst du wieder aktualisieren.',
   privacy:
     'Für deine Tipps sendet Dreamward Summen und die Namen deiner Kategorien, deines Ziels und deiner laufenden Kosten. Der Server speichert nichts davon.',

@@ -2,7 +2,8 @@ export const tips = {
   title: 'Tips',
   caption: 'See where you can save',
   refresh: 'Refresh',
-  updated: 'Updated: {{day}}',
+  updatedToday: 'Updated today',
+  updatedOn: 'Updated {{day}}',
   refreshTomorrow: 'You can refresh again tomorrow.',
   privacy:
     'To write your tips, Dreamward sends totals and the names of your categories, goal and repeating charges. The server keeps none of it.',

@@ -4,7 +4,8 @@ export const tips: Catalog['tips'] = {
   title: 'Consejos',
   caption: 'Mira dónde puedes ahorrar',
   refresh: 'Actualizar',
-  updated: 'Actualizado: {{day}}',
+  updatedToday: 'Actualizado hoy',
+  updatedOn: 'Actualizado el {{day}}',
   refreshTomorrow: 'Podrás actualizar de nuevo mañana.',
   privacy:
     'Para crear tus consejos, Dreamward envía totales y los nombres de tus categorías, tu meta y tus cargos recurrentes. El servidor no guarda nada de ello.',

@@ -4,7 +4,8 @@ export const tips: Catalog['tips'] = {
   title: 'Conseils',
   caption: 'Voyez où économiser',
   refresh: 'Actualiser',
-  updated: 'Mise à jour : {{day}}',
+  updatedToday: 'Mis à jour aujourd’hui',
+  updatedOn: 'Mis à jour le {{day}}',
   refreshTomorrow: 'Vous pourrez actualiser à nouveau demain.',
   privacy:
     'Pour rédiger vos conseils, Dreamward envoie des totaux et les noms de vos catégories, de votre objectif et de vos dépenses récurrentes. Le serveur n’en conserve rien.',

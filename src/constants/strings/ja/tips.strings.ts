@@ -4,7 +4,8 @@ export const tips: CatalogWithoutSingular['tips'] = {
   title: 'ヒント',
   caption: '節約できるところを見つける',
   refresh: '更新',
-  updated: '更新日：{{day}}',
+  updatedToday: '今日更新しました',
+  updatedOn: '{{day}}に更新',
   refreshTomorrow: '次の更新は明日からできます。',
   privacy: 'ヒントの作成には、合計額と、カテゴリ・目標・定期的な支払いの名前を送信します。サーバーには保存されません。',
   locked: {

@@ -4,7 +4,8 @@ export const tips: CatalogWithoutSingular['tips'] = {
   title: '建议',
   caption: '看看哪里可以省钱',
   refresh: '刷新',
-  updated: '更新于：{{day}}',
+  updatedToday: '今天已更新',
+  updatedOn: '更新于{{day}}',
   refreshTomorrow: '明天可以再次刷新。',
   privacy: '为生成建议，Dreamward 会发送汇总金额，以及分类、目标和周期性支出的名称。服务器不会保存这些内容。',
   locked: {
