@@ -4,7 +4,7 @@ import { RECORD_KINDS, type RecordKind } from '@/core/records/kinds';
 
 import type { QueryBuilder } from '../database';
 import type { AttachmentInput } from '../queries/attachments';
-import { forEachIdPage, forEachRecordPage } from '../queries/recordPages';
+import { forEachRecordPage, forEachRowPage } from '../queries/recordPages';
 import { attachments } from '../schema/attachments';
 import { entries, RECORD_TABLES } from '../schema/records';
 import { rawRecords } from '../schema/sync';
@@ -60,15 +60,8 @@ async function forEachPage(
   await forEachRecordPage(db, { kind }, (rows) =>
     handlePage({ kind, records: rows.map((row) => toVersion(kind, row)) })
   );
-  await forEachIdPage(
-    (afterId, limit) =>
-      db
-        .select()
-        .from(rawRecords)
-        .where(and(isPurgedTombstone(kind), gt(rawRecords.id, afterId)))
-        .orderBy(asc(rawRecords.id))
-        .limit(limit),
-    (rows) => handlePage({ kind, records: rows.map((row) => ({ ...row, kind })) })
+  await forEachRowPage(db, { table: rawRecords, condition: isPurgedTombstone(kind) }, (rows) =>
+    handlePage({ kind, records: rows.map((row) => ({ ...row, kind })) })
   );
 }
 

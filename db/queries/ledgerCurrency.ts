@@ -20,23 +20,25 @@ const AMOUNT_COLUMNS = [
   goals.startMinor,
 ];
 
-/** Counts the amounts in a ledger's undeleted records. `condition` refers to each one as `amount`. */
-async function sampleAmounts(
-  db: QueryBuilder,
-  ledgerId: string,
-  condition: SQL = sql`amount > 0`
-): Promise<AmountSample> {
+/** A subquery with one column, `amount`, and a row for each amount in the ledger's undeleted records. */
+function selectAmounts(ledgerId: string): SQL {
   const selections = AMOUNT_COLUMNS.map(
-    (column) =>
-      sql`select ${column} as amount from ${column.table} where ledger_id = ${ledgerId} and deleted_at is null`
+    (column) => sql`
+      select ${column} as amount from ${column.table}
+      where ledger_id = ${ledgerId} and deleted_at is null and ${column} > 0`
   );
-  const [count, exampleMinor] = await db.get<[number, number]>(sql`
-    select count(*), coalesce(max(amount), 0) from (${sql.join(selections, sql` union all `)}) where ${condition}`);
+  return sql`(${sql.join(selections, sql` union all `)})`;
+}
+
+async function sampleAmounts(db: QueryBuilder, ledgerId: string, condition: SQL = sql`true`): Promise<AmountSample> {
+  const [count, exampleMinor] = await db.get<[number, number]>(
+    sql`select count(*), coalesce(max(amount), 0) from ${selectAmounts(ledgerId)} where ${condition}`
+  );
   return { count, exampleMinor };
 }
 
 export async function hasAmounts(db: QueryBuilder, ledgerId: string): Promise<boolean> {
-  return (await sampleAmounts(db, ledgerId)).count > 0;
+  return (await db.all(sql`select amount from ${selectAmounts(ledgerId)} limit 1`)).length > 0;
 }
 
 export async function previewRelabel(
@@ -44,15 +46,18 @@ export async function previewRelabel(
   ledger: Pick<Ledger, 'id' | 'currency'>,
   currency: string
 ): Promise<RelabelPreview> {
+  const amounts = await sampleAmounts(db, ledger.id);
   const decimalShift = getDecimalShift(ledger.currency, currency);
+  if (decimalShift === 0) return { amounts, blockedAmounts: { count: 0, exampleMinor: 0 } };
+
   const factor = 10 ** Math.abs(decimalShift);
   const isBlocked = decimalShift < 0 ? sql`amount % ${factor} != 0` : sql`amount * ${factor} > ${MAX_AMOUNT_MINOR}`;
-  return { amounts: await sampleAmounts(db, ledger.id), blockedAmounts: await sampleAmounts(db, ledger.id, isBlocked) };
+  return { amounts, blockedAmounts: await sampleAmounts(db, ledger.id, isBlocked) };
 }
 
 async function shiftLedgerAmounts(writer: Writer, ledgerId: string, decimalShift: number): Promise<void> {
   const shiftMinor = (amountMinor: number): number => shiftAmount(amountMinor, decimalShift);
-  // The unary plus keeps SQLite on the primary key. With the time index, it would sort the ledger for every page.
+  // The unary plus keeps SQLite from using the time index, which would make it sort the ledger for every page.
   const condition = sql`+ledger_id = ${ledgerId} and deleted_at is null`;
 
   function updateRecords<Kind extends RecordKind>(

@@ -55,7 +55,7 @@ export async function setLedgerArchived(
   await writer.updateRecord('ledger', id, { archived });
 }
 
-/** Requires VIP, because it edits a ledger that is not yet the default. */
+/** Requires VIP, except to choose between two default ledgers that sync or a restore has brought together. */
 export async function setDefaultLedger(writer: Writer, ledgerId: string): Promise<void> {
   const previousDefaults = (await listLedgers(writer.db)).filter(({ id, isDefault }) => isDefault && id !== ledgerId);
   await writer.updateRecord('ledger', ledgerId, { isDefault: true, archived: false });

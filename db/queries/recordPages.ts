@@ -1,22 +1,31 @@
-import { and, asc, gt, type SQL } from 'drizzle-orm';
+import { and, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { RecordKind, RecordMetadata, StoredRecord } from '@/core/records/kinds';
+import type { RecordKind, StoredRecord } from '@/core/records/kinds';
 
 import type { QueryBuilder } from '../database';
 import { RECORD_TABLES } from '../schema/records';
 
 const PAGE_SIZE = 1000;
+const ROWID = sql<number>`rowid`;
 
-/** Reads one page at a time. `listPage` must return the first `limit` rows after `afterId`, in order of id. */
-export async function forEachIdPage<Row extends { id: string }>(
-  listPage: (afterId: string, limit: number) => Promise<Row[]>,
-  handlePage: (rows: Row[]) => Promise<void>
+/** Reads one page at a time, in storage order. Ids are random, so their order would read a disk page per row. */
+export async function forEachRowPage<Table extends SQLiteTable>(
+  db: QueryBuilder,
+  { table, condition }: { table: Table; condition?: SQL },
+  handlePage: (rows: Table['$inferSelect'][]) => Promise<void>
 ): Promise<void> {
-  let afterId: string | undefined = '';
-  while (afterId !== undefined) {
-    const rows = await listPage(afterId, PAGE_SIZE);
-    if (rows.length > 0) await handlePage(rows);
-    afterId = rows.at(-1)?.id;
+  const columns = getTableColumns<SQLiteTable>(table);
+  const listPage = (afterRowid = 0): Promise<{ rowid: number; row: SQLiteTable['$inferSelect'] }[]> =>
+    db
+      .select({ rowid: ROWID, row: columns })
+      .from<SQLiteTable>(table)
+      .where(and(gt(ROWID, afterRowid), condition))
+      .orderBy(ROWID)
+      .limit(PAGE_SIZE);
+
+  for (let page = await listPage(); page.length > 0; page = await listPage(page.at(-1)?.rowid)) {
+    await handlePage(page.map(({ row }) => row));
   }
 }
 
@@ -26,16 +35,7 @@ export function forEachRecordPage<Kind extends RecordKind>(
   { kind, condition }: { kind: Kind; condition?: SQL },
   handlePage: (records: StoredRecord<Kind>[]) => Promise<void>
 ): Promise<void> {
-  const table: (typeof RECORD_TABLES)[RecordKind] = RECORD_TABLES[kind];
-  return forEachIdPage<RecordMetadata>(
-    (afterId, limit) =>
-      db
-        .select()
-        .from(table)
-        .where(and(gt(table.id, afterId), condition))
-        .orderBy(asc(table.id))
-        .limit(limit),
-    // TypeScript cannot relate a generic `kind` to the row type of its table.
-    (rows) => handlePage(rows as StoredRecord<Kind>[])
-  );
+  const table: SQLiteTable = RECORD_TABLES[kind];
+  // TypeScript cannot relate a generic `kind` to the row type of its table.
+  return forEachRowPage(db, { table, condition }, (rows) => handlePage(rows as StoredRecord<Kind>[]));
 }

@@ -2,7 +2,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import type { RelabelPreview } from '@/core/money/relabel';
 import { RECORD_KINDS, type Ledger } from '@/core/records/kinds';
-import { changeLedgerCurrency, previewRelabel } from '@/db/queries/ledgerCurrency';
+import { changeLedgerCurrency, hasAmounts, previewRelabel } from '@/db/queries/ledgerCurrency';
 import { createLedger, renameLedger, setDefaultLedger, setLedgerArchived } from '@/db/queries/ledgers';
 import { updatePreferences, usePreferencesStore } from '@/src/store/preferencesStore';
 
@@ -32,10 +32,20 @@ export function useChangeLedgerCurrency(): UseMutationResult<void, Error, Pick<L
   return useDatabaseWrite(changeLedgerCurrency);
 }
 
+export function useHasAmounts(ledgerId: string): UseQueryResult<boolean> {
+  return useDatabaseQuery({
+    queryKey: ['hasAmounts', ledgerId],
+    topics: RECORD_KINDS,
+    query: (db) => hasAmounts(db, ledgerId),
+  });
+}
+
+/** Has no data while `currency` is the ledger's own. */
 export function useRelabelPreview(ledger: Ledger, currency: string): UseQueryResult<RelabelPreview> {
   return useDatabaseQuery({
     queryKey: ['relabelPreview', ledger.id, ledger.currency, currency],
     topics: RECORD_KINDS,
     query: (db) => previewRelabel(db, ledger, currency),
+    enabled: currency !== ledger.currency,
   });
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { cleanupAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 
@@ -20,8 +20,6 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(() => new Promise(() => u
 const PICKED_FILE_URI = 'file:///cache/DocumentPicker/copy.dreamward';
 
 beforeEach(() => fileContents.clear());
-// React Navigation updates its state in a microtask after the restore screen unmounts.
-afterEach(cleanupAsync);
 
 async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));

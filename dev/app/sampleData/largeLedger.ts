@@ -21,7 +21,7 @@ export function generateEntries(ledger: SampleLedger, entryCount: number, today:
   });
 }
 
-/** Adds `entryCount` entries and an active goal that began five years ago. It also runs under Node. */
+/** Adds `entryCount` entries and an active goal that began five years ago. */
 export async function loadLargeLedger(writer: Writer, ledger: SampleLedger, entryCount: number): Promise<void> {
   const today = toLocalDay(writer.nowMs);
   const entries = generateEntries(ledger, entryCount, today);

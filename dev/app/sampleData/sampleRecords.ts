@@ -1,5 +1,6 @@
 import type { RecordData } from '@/core/records/kinds';
 import type { Writer } from '@/db/write/writer';
+import { DEFAULT_GOAL_BACKGROUND_ID } from '@/src/constants/theme/goalBackgrounds';
 
 type GoalPlan = Omit<RecordData<'goal'>, 'backgroundId' | 'pauses' | 'completedOn' | 'archived'>;
 
@@ -14,7 +15,7 @@ export function saveSampleGoal(writer: Writer, plan: GoalPlan): Promise<void> {
   const goal = {
     ...plan,
     id: writer.createId(),
-    backgroundId: 'default',
+    backgroundId: DEFAULT_GOAL_BACKGROUND_ID,
     pauses: [],
     completedOn: null,
     archived: false,

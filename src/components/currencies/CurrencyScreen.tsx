@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LockNotice } from '@/src/components/common/LockNotice';
 import { Button, QueryFallback, Screen, Text } from '@/src/components/ui';
 import { useCurrentLedger, useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
-import { useChangeLedgerCurrency, useRelabelPreview } from '@/src/hooks/useLedgerActions';
+import { useChangeLedgerCurrency, useHasAmounts, useRelabelPreview } from '@/src/hooks/useLedgerActions';
 import { playSaveHaptic } from '@/src/services/haptics';
 import { showSnackbar } from '@/src/services/snackbar';
 import { navigateBack } from '@/src/utils/navigation';
@@ -22,7 +22,7 @@ export function CurrencyScreen(): ReactNode {
 
   const preview = previewQuery.data;
   const isChanged = currency !== ledger.currency;
-  const hasAmounts = preview !== undefined && preview.amounts.count > 0;
+  const hasAmounts = useHasAmounts(ledger.id).data;
   const canSave = isChanged && !isReadOnly && preview?.blockedAmounts.count === 0;
 
   async function saveCurrency(): Promise<void> {
@@ -41,12 +41,11 @@ export function CurrencyScreen(): ReactNode {
     >
       <LockNotice />
       <CurrencyField value={currency} onChange={setCurrency} disabled={isReadOnly} />
-      {preview ? (
+      {hasAmounts !== undefined && (
         <Text color="muted">{t(hasAmounts ? 'currencies.notConverted' : 'currencies.noAmounts')}</Text>
-      ) : (
-        <QueryFallback query={previewQuery} />
       )}
-      {isChanged && hasAmounts && <RelabelPreviewSection preview={preview} currency={currency} />}
+      {isChanged && !preview && <QueryFallback query={previewQuery} />}
+      {preview && hasAmounts && <RelabelPreviewSection preview={preview} currency={currency} />}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isLedgerReadOnly } from '@/core/plans';
 import type { Ledger } from '@/core/records/kinds';
-import { Box, Icon, ListRow, Sheet } from '@/src/components/ui';
+import { Icon, ListRow, Sheet } from '@/src/components/ui';
 import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
 import { usePlan } from '@/src/hooks/usePlan';
 
@@ -33,12 +33,7 @@ export function LedgerRow({ ledger }: { ledger: Ledger }): ReactNode {
       <ListRow
         {...content}
         caption={isCurrent ? `${content.caption} · ${t('ledgers.current')}` : content.caption}
-        trailing={
-          <Box row gap="md">
-            {isCurrent && <Icon name="checkmark-circle" size="lg" color="primary" />}
-            <Icon name="ellipsis-horizontal" color="muted" />
-          </Box>
-        }
+        trailing={isCurrent ? <Icon name="checkmark-circle" size="lg" color="primary" /> : undefined}
         onPress={openSheet}
       />
       <Sheet

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { LEDGER_LIMITS } from '@/core/plans';
 import { Box, Card, Icon, IconTile, Screen, Text, type IconName } from '@/src/components/ui';
@@ -14,6 +15,9 @@ const BENEFITS: { name: Exclude<PaywallReason, 'lapsed'>; icon: IconName; color:
   { name: 'ledger', icon: 'library-outline', color: 'blue' },
   { name: 'theme', icon: 'color-palette-outline', color: 'pink' },
 ];
+
+/** Larger text needs the full width of the header. */
+const MAX_FONT_SCALE_WITH_ICON = 1.2;
 
 interface PaywallLayoutProps extends PropsWithChildren {
   reason?: PaywallReason;
@@ -35,6 +39,7 @@ function PaywallHero({ reason = 'general' }: { reason?: PaywallReason | 'general
   const { t } = useTranslation();
   const isVip = usePlan() === 'vip';
   const date = useVipExpiryText();
+  const { fontScale } = useWindowDimensions();
   return (
     <Box row gap="lg" paddingHorizontal="gutter" style={{ paddingBottom: SPACE.xl }} aria-live="polite">
       <Box fill gap="xs">
@@ -45,9 +50,11 @@ function PaywallHero({ reason = 'general' }: { reason?: PaywallReason | 'general
           {isVip ? t('settings.plan.activeUntil', { date }) : t(`paywall.hero.${reason}.text`)}
         </Text>
       </Box>
-      <Box background="gradientInset" radius="hero" padding="md">
-        <Icon name={isVip ? 'diamond' : 'diamond-outline'} size="xxl" color="onGradient" />
-      </Box>
+      {fontScale <= MAX_FONT_SCALE_WITH_ICON && (
+        <Box background="gradientInset" radius="hero" padding="md">
+          <Icon name={isVip ? 'diamond' : 'diamond-outline'} size="xxl" color="onGradient" />
+        </Box>
+      )}
     </Box>
   );
 }

@@ -7,7 +7,7 @@ import type { ColorToken } from '@/src/constants/theme';
 
 interface SettingsLinkProps {
   /** The key of the row's label and caption in the settings strings. */
-  name: 'account' | 'categories' | 'goals' | 'repeats' | 'reminder' | 'themes' | 'backup';
+  name: 'categories' | 'goals' | 'repeats' | 'reminder' | 'themes' | 'backup';
   href: Href;
   icon: IconName;
   iconColor: ColorToken;

@@ -14,10 +14,6 @@ export const settings: Catalog['settings'] = {
     activeUntil: 'Aktiv bis {{date}}',
     endedOn: 'VIP endete am {{date}}',
   },
-  account: {
-    label: 'Konto',
-    caption: 'Geräte synchronisieren',
-  },
   categories: {
     label: 'Kategorien',
     caption: 'Anlegen, umbenennen, archivieren',

@@ -12,10 +12,6 @@ export const settings = {
     activeUntil: 'Active until {{date}}',
     endedOn: 'VIP ended on {{date}}',
   },
-  account: {
-    label: 'Account',
-    caption: 'Sync across your devices',
-  },
   categories: {
     label: 'Categories',
     caption: 'Add, rename or archive',

@@ -14,10 +14,6 @@ export const settings: Catalog['settings'] = {
     activeUntil: 'Activo hasta el {{date}}',
     endedOn: 'VIP terminó el {{date}}',
   },
-  account: {
-    label: 'Cuenta',
-    caption: 'Sincroniza tus dispositivos',
-  },
   categories: {
     label: 'Categorías',
     caption: 'Añade, renombra o archiva',

@@ -14,10 +14,6 @@ export const settings: Catalog['settings'] = {
     activeUntil: 'Actif jusqu’au {{date}}',
     endedOn: 'VIP a pris fin le {{date}}',
   },
-  account: {
-    label: 'Compte',
-    caption: 'Synchronisez vos appareils',
-  },
   categories: {
     label: 'Catégories',
     caption: 'Ajouter, renommer ou archiver',

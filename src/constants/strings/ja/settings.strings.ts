@@ -3,7 +3,7 @@ import type { CatalogWithoutSingular } from '../types';
 export const settings: CatalogWithoutSingular['settings'] = {
   sections: {
     account: 'プランとアカウント',
-    ledger: '帳簿',
+    ledger: '帳簿の設定',
     preferences: 'アプリの設定',
     data: 'データ',
   },
@@ -13,10 +13,6 @@ export const settings: CatalogWithoutSingular['settings'] = {
     upgrade: 'VIPの特典を見る',
     activeUntil: '{{date}}まで有効',
     endedOn: 'VIPは{{date}}に終了しました',
-  },
-  account: {
-    label: 'アカウント',
-    caption: '複数の端末で同期',
   },
   categories: {
     label: 'カテゴリ',

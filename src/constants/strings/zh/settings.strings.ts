@@ -3,7 +3,7 @@ import type { CatalogWithoutSingular } from '../types';
 export const settings: CatalogWithoutSingular['settings'] = {
   sections: {
     account: '方案与账号',
-    ledger: '账本',
+    ledger: '账本设置',
     preferences: '偏好设置',
     data: '你的数据',
   },
@@ -13,10 +13,6 @@ export const settings: CatalogWithoutSingular['settings'] = {
     upgrade: '了解 VIP 权益',
     activeUntil: '有效期至 {{date}}',
     endedOn: 'VIP 已于 {{date}} 到期',
-  },
-  account: {
-    label: '账号',
-    caption: '在多台设备间同步',
   },
   categories: {
     label: '分类',
