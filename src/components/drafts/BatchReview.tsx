@@ -9,6 +9,8 @@ import { useServices } from '@/src/hooks/useServices';
 import type { CategoryList } from '@/src/utils/categoryList';
 
 import { DraftList } from './DraftList';
+import { MissingCategoryNotice } from './MissingCategoryNotice';
+import { ReceiptPhoto } from './ReceiptPhoto';
 import { ReviewFilters } from './ReviewFilters';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewHeader } from './ReviewHeader';
@@ -41,8 +43,10 @@ export function BatchReview({ review, categoryList }: { review: DraftReview; cat
         rows={rowsByFilter[filter]}
         categoryList={categoryList}
         onSelect={selectDrafts}
+        footer={batch.photoKey ? <ReceiptPhoto batchId={batch.id} /> : null}
         header={
           <ReviewHeader batch={batch}>
+            <MissingCategoryNotice batchId={batch.id} rows={rowsByFilter.toCheck} />
             <ReviewFilters rowsByFilter={rowsByFilter} value={filter} onChange={setSelectedFilter} />
           </ReviewHeader>
         }

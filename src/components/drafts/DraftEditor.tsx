@@ -16,8 +16,9 @@ import { useDiscardDrafts, useUpdateDraft } from '@/src/hooks/useDraftActions';
 import { useValidationContext } from '@/src/hooks/useValidationContext';
 import { createEntryFormSchema, createEntryFormValues, type EntryFormOutput } from '@/src/validation/entryForm';
 
-import { BatchSourceCard } from './BatchSourceCard';
 import { OriginalAmountNotice } from './OriginalAmountNotice';
+import { ReceiptPhoto } from './ReceiptPhoto';
+import { TranscriptCard } from './TranscriptCard';
 
 export function DraftEditor({ batch, draft, sameMerchantIds }: EditableDraft): ReactNode {
   const { t } = useTranslation();
@@ -80,7 +81,8 @@ export function DraftEditor({ batch, draft, sameMerchantIds }: EditableDraft): R
       footer={<Button label={t('common.done')} disabled={isReadOnly} onPress={form.handleSubmit(confirmDraft)} />}
     >
       <LockNotice />
-      <BatchSourceCard batch={batch} />
+      {batch.photoKey && <ReceiptPhoto compact batchId={batch.id} />}
+      {batch.transcript ? <TranscriptCard transcript={batch.transcript} /> : null}
       {draft.warnings.map((warning) => (
         <Notice key={warning} color="warning" message={t(`drafts.warnings.${warning}`)} />
       ))}

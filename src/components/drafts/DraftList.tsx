@@ -14,10 +14,11 @@ interface DraftListProps {
   rows: ReviewRow[];
   categoryList: CategoryList;
   header: ReactElement;
+  footer: ReactElement | null;
   onSelect: (draftIds: string[], isSelected: boolean) => void;
 }
 
-export function DraftList({ rows, categoryList, header, onSelect }: DraftListProps): ReactNode {
+export function DraftList({ rows, categoryList, header, footer, onSelect }: DraftListProps): ReactNode {
   const isReadOnly = useIsLedgerReadOnly();
   const { height } = useWindowDimensions();
 
@@ -35,6 +36,7 @@ export function DraftList({ rows, categoryList, header, onSelect }: DraftListPro
       renderItem={renderItem}
       keyExtractor={({ draft }) => draft.id}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       drawDistance={height}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

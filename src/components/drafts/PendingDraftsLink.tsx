@@ -7,8 +7,14 @@ import { useDraftBatches } from '@/src/hooks/useDrafts';
 
 import { getReviewHref } from './draftNavigation';
 
+interface PendingDraftsLinkProps {
+  /** Removes the rounded corners, for a row that spans a sheet. */
+  fullWidth?: boolean;
+  onOpen?: () => void;
+}
+
 /** Leads back to the current ledger's drafts, on any plan. Renders nothing if there are none. */
-export function PendingDraftsLink({ onOpen }: { onOpen?: () => void }): ReactNode {
+export function PendingDraftsLink({ fullWidth, onOpen }: PendingDraftsLinkProps): ReactNode {
   const { t } = useTranslation();
   const batches = useDraftBatches().data ?? [];
   const [newestBatch] = batches;
@@ -23,7 +29,7 @@ export function PendingDraftsLink({ onOpen }: { onOpen?: () => void }): ReactNod
   }
 
   return (
-    <Box tint="primary" radius="card">
+    <Box tint="primary" radius={fullWidth ? undefined : 'card'}>
       <ListRow
         icon="file-tray-full-outline"
         label={t('drafts.pending', { count })}

@@ -8,9 +8,9 @@ import { Box, Notice, Text } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
 import { useSwapDateOrder } from '@/src/hooks/useDraftActions';
 
-import { BatchSourceCard } from './BatchSourceCard';
 import { StoredSkippedList } from './SkippedList';
 import { SkippedNotice } from './SkippedNotice';
+import { TranscriptCard } from './TranscriptCard';
 
 function DateOrderNotice({ batchId, dateOrder }: { batchId: string; dateOrder: DateOrder }): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function ReviewHeader({ batch, children }: PropsWithChildren<{ batch: Dra
   return (
     <Box gap="md" paddingVertical="md">
       <LockNotice />
-      <BatchSourceCard batch={batch} />
+      {batch.transcript ? <TranscriptCard transcript={batch.transcript} /> : null}
       {batch.assumedDateOrder && <DateOrderNotice batchId={batch.id} dateOrder={batch.assumedDateOrder} />}
       <SkippedNotice count={batch.skippedCount}>
         <StoredSkippedList batchId={batch.id} />

@@ -15,7 +15,7 @@ interface RecordButtonProps {
 /** Records while it is held. A tap, which is all that a screen reader sends, starts recording and the next tap stops it. */
 export function RecordButton({ voiceRecorder, disabled }: RecordButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { isActive, startRecording, stopRecording } = voiceRecorder;
+  const { status, isActive, startRecording, stopRecording } = voiceRecorder;
   const [isHeld, setIsHeld] = useState(false);
   const hasPressStartedRecordingRef = useRef(false);
 
@@ -37,11 +37,13 @@ export function RecordButton({ voiceRecorder, disabled }: RecordButtonProps): Re
     else startRecording();
   }
 
+  // The button turns red only when the microphone is live, because that is the cue to speak.
+  const isRecording = status === 'recording';
   const activeHint = t(isHeld ? 'smart.voice.holdingHint' : 'smart.voice.tappedHint');
   return (
     <Box align="center" gap="md" paddingVertical="xs">
       <Text color="muted" align="center">
-        {isActive ? activeHint : t('smart.voice.idleHint')}
+        {isRecording ? activeHint : t('smart.voice.idleHint')}
       </Text>
       <Touchable
         aria-label={t(isActive ? 'smart.voice.stop' : 'smart.voice.record')}
@@ -55,13 +57,13 @@ export function RecordButton({ voiceRecorder, disabled }: RecordButtonProps): Re
         style={styles.button}
       >
         <Box
-          background={isActive ? 'danger' : 'primary'}
+          background={isRecording ? 'danger' : 'primary'}
           radius="pill"
           align="center"
           justify="center"
           style={styles.circle}
         >
-          <Icon name={isActive && !isHeld ? 'stop' : 'mic'} size="xl" color="onFill" />
+          <Icon name={isRecording && !isHeld ? 'stop' : 'mic'} size="xl" color="onFill" />
         </Box>
       </Touchable>
     </Box>

@@ -23,9 +23,9 @@ export function SmartEntryMenu({ visible, onClose }: Pick<SheetProps, 'visible' 
 
   return (
     <Sheet title={t('smart.title')} visible={visible} onClose={onClose} padded={false}>
-      <Box gap="sm" paddingHorizontal="lg">
+      <PendingDraftsLink fullWidth onOpen={onClose} />
+      <Box paddingHorizontal="lg" paddingVertical="xs">
         {isVip && <SmartOfflineNotice />}
-        <PendingDraftsLink onOpen={onClose} />
       </Box>
       {SMART_SOURCES.map((source) => (
         <ListRow

@@ -76,8 +76,10 @@ export const drafts: Catalog['drafts'] = {
   },
   category: {
     title: 'Kategorie festlegen',
-    appliesTo_one: 'Gilt für {{count, number}} ausgewählten Entwurf.',
-    appliesTo_other: 'Gilt für {{count, number}} ausgewählte Entwürfe.',
+    missing_one: '{{count, number}} Entwurf braucht eine Kategorie.',
+    missing_other: '{{count, number}} Entwürfe brauchen eine Kategorie.',
+    appliesTo_one: 'Gilt für {{count, number}} Entwurf.',
+    appliesTo_other: 'Gilt für {{count, number}} Entwürfe.',
   },
   discard: {
     selected: 'Auswahl verwerfen',

@@ -5,7 +5,7 @@ export const smart: Catalog['smart'] = {
   offline: 'Du bist offline – die Smart-Erfassung braucht eine Verbindung.',
   vipRequired: 'Die Smart-Erfassung gehört zu VIP.',
   canceled: 'Abgebrochen. Nichts wurde gespeichert.',
-  privacy: 'Unser Server liest es und behält keine Kopie. Gespeichert wird erst, wenn du bestätigst.',
+  privacy: 'Unser Server liest es und behält keine Kopie.\nGespeichert wird erst, wenn du bestätigst.',
   receipt: {
     title: 'Beleg scannen',
     caption: 'Foto oder PDF-Rechnung',

@@ -74,8 +74,10 @@ export const drafts = {
   },
   category: {
     title: 'Set category',
-    appliesTo_one: 'Applies to {{count, number}} selected draft.',
-    appliesTo_other: 'Applies to {{count, number}} selected drafts.',
+    missing_one: '{{count, number}} draft needs a category.',
+    missing_other: '{{count, number}} drafts need a category.',
+    appliesTo_one: 'Applies to {{count, number}} draft.',
+    appliesTo_other: 'Applies to {{count, number}} drafts.',
   },
   discard: {
     selected: 'Discard selected',

@@ -3,7 +3,7 @@ export const smart = {
   offline: "You're offline — smart entry needs a connection.",
   vipRequired: 'Smart entry is part of VIP.',
   canceled: 'Canceled. Nothing was saved.',
-  privacy: 'Our server reads it and keeps no copy. Nothing is saved until you confirm.',
+  privacy: 'Our server reads it and keeps no copy.\nNothing is saved until you confirm.',
   receipt: {
     title: 'Scan receipt',
     caption: 'A photo or a PDF invoice',

@@ -76,8 +76,10 @@ export const drafts: Catalog['drafts'] = {
   },
   category: {
     title: 'Asignar categoría',
-    appliesTo_one: 'Se aplica a {{count, number}} borrador seleccionado.',
-    appliesTo_other: 'Se aplica a {{count, number}} borradores seleccionados.',
+    missing_one: '{{count, number}} borrador necesita una categoría.',
+    missing_other: '{{count, number}} borradores necesitan una categoría.',
+    appliesTo_one: 'Se aplica a {{count, number}} borrador.',
+    appliesTo_other: 'Se aplica a {{count, number}} borradores.',
   },
   discard: {
     selected: 'Descartar selección',

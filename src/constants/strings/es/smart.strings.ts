@@ -5,7 +5,7 @@ export const smart: Catalog['smart'] = {
   offline: 'Estás sin conexión: el registro inteligente la necesita.',
   vipRequired: 'El registro inteligente es parte de VIP.',
   canceled: 'Cancelado. No se guardó nada.',
-  privacy: 'Nuestro servidor lo lee y no guarda copia. Nada se guarda hasta que confirmes.',
+  privacy: 'Nuestro servidor lo lee y no guarda copia.\nNada se guarda hasta que confirmes.',
   receipt: {
     title: 'Escanear recibo',
     caption: 'Una foto o una factura en PDF',

@@ -76,8 +76,10 @@ export const drafts: Catalog['drafts'] = {
   },
   category: {
     title: 'Définir la catégorie',
-    appliesTo_one: 'S’applique à {{count, number}} brouillon sélectionné.',
-    appliesTo_other: 'S’applique à {{count, number}} brouillons sélectionnés.',
+    missing_one: '{{count, number}} brouillon n’a pas de catégorie.',
+    missing_other: '{{count, number}} brouillons n’ont pas de catégorie.',
+    appliesTo_one: 'S’applique à {{count, number}} brouillon.',
+    appliesTo_other: 'S’applique à {{count, number}} brouillons.',
   },
   discard: {
     selected: 'Supprimer la sélection',

@@ -5,7 +5,7 @@ export const smart: Catalog['smart'] = {
   offline: 'Vous êtes hors ligne : la saisie intelligente nécessite une connexion.',
   vipRequired: 'La saisie intelligente fait partie de VIP.',
   canceled: 'Annulé. Rien n’a été enregistré.',
-  privacy: 'Notre serveur le lit sans en garder de copie. Rien n’est enregistré sans votre accord.',
+  privacy: 'Notre serveur le lit sans en garder de copie.\nRien n’est enregistré sans votre accord.',
   receipt: {
     title: 'Scanner un reçu',
     caption: 'Une photo ou une facture PDF',

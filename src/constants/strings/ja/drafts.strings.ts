@@ -72,7 +72,8 @@ export const drafts: CatalogWithoutSingular['drafts'] = {
   },
   category: {
     title: 'カテゴリを設定',
-    appliesTo_other: '選択中の下書き{{count, number}}件に適用されます。',
+    missing_other: 'カテゴリのない下書きが{{count, number}}件あります。',
+    appliesTo_other: '下書き{{count, number}}件に適用されます。',
   },
   discard: {
     selected: '選択した項目を破棄',

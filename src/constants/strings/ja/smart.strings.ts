@@ -5,7 +5,7 @@ export const smart: CatalogWithoutSingular['smart'] = {
   offline: 'オフラインです。スマート入力には接続が必要です。',
   vipRequired: 'スマート入力はVIPの機能です。',
   canceled: 'キャンセルしました。何も保存されていません。',
-  privacy: 'サーバーは読み取るだけで、コピーは残しません。確認するまで保存されません。',
+  privacy: 'サーバーは読み取るだけで、コピーは残しません。\n確認するまで保存されません。',
   receipt: {
     title: 'レシートをスキャン',
     caption: '写真またはPDFの請求書',

@@ -72,7 +72,8 @@ export const drafts: CatalogWithoutSingular['drafts'] = {
   },
   category: {
     title: '设置分类',
-    appliesTo_other: '将应用于所选的 {{count, number}} 份草稿。',
+    missing_other: '{{count, number}} 份草稿需要选择分类。',
+    appliesTo_other: '将应用于 {{count, number}} 份草稿。',
   },
   discard: {
     selected: '丢弃所选',

@@ -5,7 +5,7 @@ export const smart: CatalogWithoutSingular['smart'] = {
   offline: '你已离线——智能记账需要网络连接。',
   vipRequired: '智能记账是 VIP 功能。',
   canceled: '已取消，未保存任何内容。',
-  privacy: '服务器只读取、不留存。你确认之前不会保存任何记录。',
+  privacy: '服务器只读取、不留存。\n你确认之前不会保存任何记录。',
   receipt: {
     title: '扫描小票',
     caption: '照片或 PDF 发票',
