@@ -24,6 +24,8 @@ export interface Transaction extends Pick<ParsedDraft, 'type' | 'merchant'> {
   money: MoneyToken;
   /** The tokens that can give the day and the time, from the most to the least likely. */
   dateTokens: readonly Token[];
+  /** True for a transfer between the user's own accounts. */
+  isTransfer?: boolean;
   guesses: Partial<Record<DraftWarning, boolean>>;
 }
 
@@ -82,5 +84,5 @@ export function buildDraftResult(transaction: Transaction, options: ParseOptions
   };
   const warnings = DRAFT_WARNINGS.filter((warning) => allGuesses[warning]);
   const draft = createDraft({ type, amountMinor, currency, occurredAt, merchant, warnings, context: getText(passage) });
-  return { drafts: [draft], skipped: [] };
+  return { drafts: [transaction.isTransfer ? { ...draft, isTransfer: true } : draft], skipped: [] };
 }

@@ -7,7 +7,7 @@ import { findNoticeReason, findSkipReason } from './findSkipReason';
 import { readDirection } from './readDirection';
 import { selectAmount } from './selectAmount';
 import { countWords } from './spans';
-import { isKind, type Passage, type Token } from './tokens';
+import { hasKind, isKind, type Passage, type Token } from './tokens';
 
 /** Lists the amount's sentence first, and omits delivery, expiry and due dates. */
 function listDateTokens({ source, tokens }: Passage, { sentence }: AmountContext): Token[] {
@@ -42,6 +42,8 @@ export function parseAlert(message: Passage, options: ParseOptions): ParseResult
       type: direction.type,
       merchant: findMerchant(message, money, direction.type),
       dateTokens: listDateTokens(message, context),
+      isTransfer:
+        hasKind(context.sentence, ['sentByUser', 'fromOwnAccount']) && hasKind(context.sentence, ['toOwnAccount']),
       guesses: { amount: selection.isGuess, type: direction.isGuess },
     },
     options

@@ -9,7 +9,7 @@ type EntryType = ParsedDraft['type'];
 function readStatedDirection(tokens: readonly Token[]): EntryType | null {
   if (hasKind(tokens, ['refund'])) return 'income';
   const kind = findKind(tokens, DIRECTION_KINDS);
-  if (kind === 'debited' || kind === 'purchase') return 'expense';
+  if (kind === 'debited' || kind === 'sentByUser' || kind === 'purchase') return 'expense';
   if (kind === 'deposit') return findKind(tokens, ['debited', 'credited']) === 'debited' ? 'expense' : 'income';
   const account = findKind(tokens, OWN_ACCOUNT_KINDS);
   if (account) return account === 'toOwnAccount' ? 'income' : 'expense';

@@ -14,7 +14,7 @@ function isSeparator(word: NoteWord): boolean {
 
 /** True for the price in "3 tickets, $23", which belongs to the clause before it. */
 function isLonePrice(words: readonly NoteWord[], index: number): boolean {
-  const [word, nextWord] = words.slice(index, index + 2);
+  const [word, nextWord] = words.slice(index, index + 3).filter(({ role }) => role !== 'pricePreposition');
   if (word?.token?.kind !== 'money' || word.token.currency === null) return false;
   return !nextWord || isSeparator(nextWord) || hasRole(nextWord, 'dateOrTime');
 }

@@ -50,9 +50,17 @@ export const BOUNDARY_KINDS: readonly TokenKind[] = ['sentenceEnd', 'lineEnd'];
 export const OWN_ACCOUNT_KINDS: readonly TokenKind[] = ['toOwnAccount', 'fromOwnAccount'];
 export const TOTAL_KINDS: readonly TokenKind[] = ['total', 'grandTotal'];
 /** Keywords which state that a transaction has taken place. */
-export const COMPLETION_KINDS: readonly TokenKind[] = ['debited', 'credited', 'sent', 'confirmation'];
+export const COMPLETION_KINDS: readonly TokenKind[] = ['debited', 'credited', 'sent', 'sentByUser', 'confirmation'];
 /** Keywords which state the direction of a transaction. */
-export const DIRECTION_KINDS: readonly TokenKind[] = ['debited', 'credited', 'sent', 'purchase', 'deposit', 'refund'];
+export const DIRECTION_KINDS: readonly TokenKind[] = [
+  'debited',
+  'credited',
+  'sent',
+  'sentByUser',
+  'purchase',
+  'deposit',
+  'refund',
+];
 /** Keywords which show that a text is about a transaction. */
 export const TRANSACTION_KINDS: readonly TokenKind[] = [
   ...DIRECTION_KINDS,

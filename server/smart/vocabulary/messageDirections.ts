@@ -68,7 +68,7 @@ const credited: Vocabulary = {
 const sent: Vocabulary = {
   en: 'paid, sent, transferred, transfered, remitted, trf to, donated',
   de: 'bezahlt, gezahlt, gesendet, überwiesen',
-  es: 'pagaste, pagado, enviaste, enviado, enviada, transferiste',
+  es: 'pagaste, pagado, enviaste, enviado, enviada',
   fr: 'payé, envoyé, réglé, émis, transféré',
   pt: 'pagou, enviou, transferiu',
   it: 'pagato, inviato',
@@ -83,6 +83,14 @@ const sent: Vocabulary = {
   sw: 'umetuma, umelipa, *metumwa, imelipwa',
   ar: 'تم تحويل, تم دفع',
   am: 'ከፍለዋል, ልከዋል',
+};
+
+/** With the user's own account as its destination, this is a transfer between the user's accounts. */
+const sentByUser: Vocabulary = {
+  en: 'you transferred, you ve transferred, you have transferred, you moved, you ve moved, you have moved',
+  es: 'transferiste, has transferido',
+  fr: 'avez transféré',
+  pt: 'você transferiu',
 };
 
 const toOwnAccount: Vocabulary = {
@@ -230,6 +238,7 @@ export const DIRECTION_KEYWORDS = {
   debited,
   credited,
   sent,
+  sentByUser,
   toOwnAccount,
   fromOwnAccount,
   purchase,

@@ -55,6 +55,11 @@ const MISSPELLED_NUMBER = new RegExp(
   ].join('|'),
   'gi'
 );
+// "pizza four thirty dollars" is "pizza for thirty dollars", because 4.30 is not followed by "dollars".
+const MISSPELLED_FOR = new RegExp(
+  `(?<!${NUMBER} )\\bfour(?= (?!${SCALE})${NUMBER}(?: ${DIGIT})? (?:dollars|bucks|euros|pounds))`,
+  'gi'
+);
 const NUMBER_PHRASE = new RegExp(
   String.raw`(?:\ba ${SCALE}|${NUMBER})(?: (?:point )?(?:oh )?${NUMBER}| ${SCALE}|(?<=${SCALE}) and ${NUMBER}(?!(?: ${DIGIT})? ${CENTS}))*`,
   'gi'
@@ -132,6 +137,7 @@ export function convertSpokenNumbers(transcript: string, currency: string): stri
   return transcript
     .replace(PUNCTUATION_IN_NUMBER, (mark) => (mark === '-' ? ' ' : ''))
     .replace(MISSPELLED_NUMBER, (word) => NUMBER_HOMOPHONES[word.toLowerCase()] ?? word)
+    .replace(MISSPELLED_FOR, 'for')
     .replace(DIGIT_PAIR, usesCents ? '$1.$2' : '$1$2')
     .replace(ONE_UNIT, 'one')
     .replace(AND_A_HALF, ' point five')

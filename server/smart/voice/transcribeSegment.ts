@@ -19,8 +19,9 @@ const MAX_HYPOTHESIS_COUNT = 12;
 const MAX_TOKENS_PER_SECOND = 8;
 const MIN_CHARACTERS_PER_SECOND = 4;
 const MAX_CONTINUATION_COUNT = 30;
-/** A token or a hypothesis this far below the best one, in log probability, is discarded. */
-const PRUNING_MARGIN = 8;
+// A token or a hypothesis this far below the best one, in log probability, is discarded.
+const TOKEN_MARGIN = 8;
+const HYPOTHESIS_MARGIN = 6;
 
 /** The text of each token that can occur in an English entry, by token id. */
 const TOKEN_TEXTS = tokenizer.vocabById.map((piece, tokenId) => {
@@ -36,7 +37,7 @@ function listLikelyTokens(logits: Float32Array): { tokenId: number; logProbabili
   const tokens: { tokenId: number; weight: number }[] = [];
   for (let tokenId = 0; tokenId < logits.length; tokenId += 1) {
     const difference = (logits[tokenId] ?? -Infinity) - maxLogit;
-    if (difference > -PRUNING_MARGIN) tokens.push({ tokenId, weight: Math.exp(difference) });
+    if (difference > -TOKEN_MARGIN) tokens.push({ tokenId, weight: Math.exp(difference) });
   }
   const totalWeight = tokens.reduce((sum, { weight }) => sum + weight, 0);
   return tokens
@@ -84,7 +85,7 @@ export async function transcribeSegment(samples: Float32Array): Promise<Hypothes
     const candidates = state.logits.flatMap((logits, rowIndex) =>
       beam[rowIndex] ? extendHypothesis(beam[rowIndex], rowIndex, logits, minTextLength) : []
     );
-    const minScore = Math.max(...[...candidates, ...finished].map(({ score }) => score)) - PRUNING_MARGIN;
+    const minScore = Math.max(...[...candidates, ...finished].map(({ score }) => score)) - HYPOTHESIS_MARGIN;
     const likelyCandidates = candidates.filter(({ score }) => score > minScore);
     finished.push(...likelyCandidates.filter(({ tokenId }) => tokenId === END_TOKEN_ID));
 

@@ -82,6 +82,12 @@ describe('direction', () => {
   });
 });
 
+it("marks a transfer to the user's own account", () => {
+  expect(readPaste('You moved $25.00 to your savings account').drafts).toMatchObject([
+    { type: 'expense', isTransfer: true },
+  ]);
+});
+
 describe('date', () => {
   it.each([
     ['en-US', 'USD', '03/04/26', '2026-03-04'],

@@ -23,6 +23,7 @@ describe('convertSpokenNumbers', () => {
     ['sixty cents', '0.60'],
     ['thirty to dollars', '32 dollars'],
     ['five thousand for hundred', '5400'],
+    ['pizza four thirty dollars', 'pizza for 30 dollars'],
     ['it came to forty dollars', 'it came to 40 dollars'],
     ['twenty for two tickets', '20 for 2 tickets'],
     ['taxi twenty two days ago', 'taxi 20 2 days ago'],
