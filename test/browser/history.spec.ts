@@ -1,6 +1,6 @@
 import { completeOnboarding, expectAccessible, pressButton } from './support/app';
 import { loadDemoData } from './support/devPanel';
-import { getTextField, logEntry, selectOption } from './support/entries';
+import { getTextField, logEntry, saveEntryForm, selectOption } from './support/entries';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ page }) => {
