@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { addDays } from '@/core/calendar/day';
 import { PERIOD_UNITS, type Period, type PeriodUnit } from '@/core/calendar/period';
 import { PeriodScreen } from '@/src/components/common/PeriodScreen';
+import { TipsRow } from '@/src/components/tips/TipsRow';
 import { QueryFallback, SegmentedControl } from '@/src/components/ui';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useToday } from '@/src/hooks/useClock';
@@ -47,6 +48,7 @@ export function ReportsScreen(): ReactNode {
       maxDay={latestEntryDay}
       unitControl={<UnitControl unit={unit} onChange={setUnit} />}
     >
+      <TipsRow />
       <ReportContent period={selection.period} />
     </PeriodScreen>
   );
