@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { ParseResult, SkippedRow, SmartSource } from '@/core/api/smart';
 import { toOffsetDateTime } from '@/core/calendar/dateTime';
@@ -18,7 +18,8 @@ import type { AttachmentInput } from './attachments';
 import { listCategories } from './categories';
 
 /** Bounds the work in JavaScript for a ledger whose notes are all different. */
-const MAX_CATEGORY_CHOICE_COUNT = 10_000;
+const MAX_DISTINCT_CHOICE_COUNT = 10_000;
+const RECENT_CHOICE_COUNT = 500;
 
 const { skippedRows, photoBytes, ...batchColumns } = getTableColumns(draftBatches);
 
@@ -32,16 +33,29 @@ export interface DraftBatchInput {
   photo?: AttachmentInput;
 }
 
-/** Returns the distinct pairs of note and category, the last saved first. A trailing number does not distinguish notes. */
-function listCategoryChoices(db: QueryBuilder, ledgerId: string): Promise<CategoryChoice[]> {
-  // The unary plus selects a table scan, which is faster than a lookup of every row through the time index.
-  return db
-    .select({ note: entries.note, categoryId: entries.categoryId })
+/**
+ * Returns pairs of note and category, newest first. Recent entries are ordered by their last edit, so that a correction
+ * comes first. The others keep their insertion order, because sorting a large ledger would triple the time.
+ */
+async function listCategoryChoices(db: QueryBuilder, ledgerId: string): Promise<CategoryChoice[]> {
+  const { note, categoryId, updatedAt } = entries;
+  // The unary plus keeps SQLite off the time index, so it reads the table backward and stops at the limit.
+  const hasNote = sql`+${entries.ledgerId} = ${ledgerId} and +${entries.deletedAt} is null and ${note} != ''`;
+  const newestFirst = sql`rowid desc`;
+
+  const recentChoices = await db
+    .select({ note, categoryId, updatedAt })
     .from(entries)
-    .where(and(sql`+${entries.ledgerId} = ${ledgerId} and ${entries.note} != ''`, isNull(sql`+${entries.deletedAt}`)))
-    .groupBy(sql`rtrim(${entries.note}, '0123456789')`, entries.categoryId)
-    .orderBy(sql`max(${entries.updatedAt}) desc`, desc(entries.occurredAt))
-    .limit(MAX_CATEGORY_CHOICE_COUNT);
+    .where(hasNote)
+    .orderBy(newestFirst)
+    .limit(RECENT_CHOICE_COUNT);
+  const distinctChoices = await db
+    .selectDistinct({ note, categoryId })
+    .from(entries)
+    .where(hasNote)
+    .orderBy(newestFirst)
+    .limit(MAX_DISTINCT_CHOICE_COUNT);
+  return [...recentChoices.sort((first, second) => second.updatedAt - first.updatedAt), ...distinctChoices];
 }
 
 /** Stores a parse result as converted and categorized drafts. Returns the batch's id. */

@@ -4,7 +4,13 @@ import { AppState } from 'react-native';
 
 import { SMART_LIMITS } from '@/core/api/smart';
 import { reportError } from '@/src/services/crashReports';
-import { RECORDING_OPTIONS, startRecorder, stopRecorder, type StartResult } from '@/src/services/smart/recording';
+import {
+  discardRecording,
+  RECORDING_OPTIONS,
+  startRecorder,
+  stopRecorder,
+  type StartResult,
+} from '@/src/services/smart/recording';
 
 /** `interrupted` means that the press ended before recording began, usually because of the permission prompt. */
 export type RecorderStatus = 'idle' | 'starting' | 'recording' | 'interrupted' | 'denied' | 'failed';
@@ -24,6 +30,11 @@ interface RecordingSession {
   startPromise: Promise<StartResult>;
   hasStarted: boolean;
   isStopping: boolean;
+}
+
+async function abandonSession(session: RecordingSession, recorder: AudioRecorder): Promise<void> {
+  if (session.isStopping) return;
+  if (session.hasStarted || (await session.startPromise) === 'started') await discardRecording(recorder);
 }
 
 /** Records until `stopRecording`, the time limit, or the app leaves the foreground, and then calls `onRecorded`. */
@@ -85,10 +96,11 @@ export function useVoiceRecorder(onRecorded: (audio: Uint8Array) => void): Voice
     };
   }, [status]);
 
-  // A layout effect's cleanup runs before useAudioRecorder releases the native recorder. The audio is discarded.
+  // A layout effect's cleanup runs before useAudioRecorder releases the native recorder.
   useLayoutEffect(
     () => () => {
-      if (sessionRef.current?.hasStarted) stopRecorder(recorder).catch(() => undefined);
+      // It rejects if the native recorder was released while starting, which has also stopped it.
+      if (sessionRef.current) abandonSession(sessionRef.current, recorder).catch(() => undefined);
     },
     [recorder]
   );

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Box, Icon, Touchable } from '@/src/components/ui';
 
-const ICONS = { true: 'checkbox', false: 'square-outline', mixed: 'checkbox-outline' } as const;
+const ICONS = { true: 'checkbox', false: 'square-outline', mixed: 'square' } as const;
 
 interface CheckboxProps extends PropsWithChildren {
   label: string;
@@ -22,7 +23,14 @@ export function Checkbox({ label, checked, disabled, onChange, children }: Check
       onPress={() => onChange(checked !== true)}
     >
       <Box row gap="md" paddingHorizontal="md">
-        <Icon name={ICONS[`${checked}`]} size="lg" color={checked ? 'primary' : 'outline'} />
+        <Box>
+          <Icon name={ICONS[`${checked}`]} size="lg" color={checked ? 'primary' : 'outline'} />
+          {checked === 'mixed' && (
+            <Box align="center" justify="center" style={StyleSheet.absoluteFill}>
+              <Icon name="remove" size="sm" color="onFill" />
+            </Box>
+          )}
+        </Box>
         {children}
       </Box>
     </Touchable>

@@ -58,7 +58,14 @@ export const DraftRow = memo(function DraftRow({
               <Text variant="label" numberOfLines={1} style={styles.label}>
                 {label}
               </Text>
-              <Text variant="label" color={isIncome ? 'positive' : 'text'} bold tabular>
+              <Text
+                variant="label"
+                color={isIncome ? 'positive' : 'text'}
+                bold
+                tabular
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {amountText}
               </Text>
             </Box>

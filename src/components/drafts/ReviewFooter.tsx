@@ -6,7 +6,7 @@ import { listSelectedDrafts, type ReviewRow } from '@/core/drafts/review';
 import { getSignedAmount } from '@/core/entries';
 import { sumAmounts } from '@/core/money/amount';
 import { ENTRY_TYPES, type EntryType } from '@/core/records/fields';
-import { Box, Button, Text } from '@/src/components/ui';
+import { Box, Button, Text, Touchable } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
 import { useSaveDrafts } from '@/src/hooks/useDraftActions';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
@@ -42,16 +42,15 @@ export function ReviewFooter({ batchId, rows }: { batchId: string; rows: ReviewR
           {ENTRY_TYPES.map((type) => (
             <TypeTotal key={type} type={type} drafts={selectedDrafts} />
           ))}
+          {!hasSelection && (
+            <Touchable disabled={isReadOnly} onPress={() => setIsDiscarding(true)}>
+              <Text color="danger" bold>
+                {t('drafts.discard.all')}
+              </Text>
+            </Touchable>
+          )}
         </Box>
       </Box>
-      {!hasSelection && (
-        <Button
-          variant="dangerSecondary"
-          label={t('drafts.discard.all')}
-          disabled={isReadOnly}
-          onPress={() => setIsDiscarding(true)}
-        />
-      )}
       <Button
         label={t('drafts.save')}
         disabled={isReadOnly || !hasSelection}

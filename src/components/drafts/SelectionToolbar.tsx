@@ -38,7 +38,9 @@ export function SelectionToolbar({ batchId, rows, onSelect }: SelectionToolbarPr
             disabled={isReadOnly || selectableIds.length === 0}
             onChange={(checked) => onSelect(selectableIds, checked)}
           >
-            <Text bold>{t('drafts.selectAll')}</Text>
+            <Text bold numberOfLines={1} adjustsFontSizeToFit>
+              {t('drafts.selectAll')}
+            </Text>
           </Checkbox>
         </Box>
         <IconButton

@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, Sheet } from '@/src/components/ui';
+import { Box, Icon, Sheet, Text, Touchable } from '@/src/components/ui';
 
 /** Counts the skipped rows, and opens a sheet with `children`, their list. Renders nothing for a count of 0. */
 export function SkippedNotice({ count, children }: PropsWithChildren<{ count: number }>): ReactNode {
@@ -12,11 +12,17 @@ export function SkippedNotice({ count, children }: PropsWithChildren<{ count: nu
   const title = t('drafts.skipped.count', { count });
   return (
     <>
-      <Notice
-        icon="eye-off-outline"
-        message={title}
-        action={{ label: t('drafts.skipped.show'), onPress: () => setIsSheetVisible(true) }}
-      />
+      <Touchable onPress={() => setIsSheetVisible(true)}>
+        <Box row gap="md" padding="md" radius="card" tint="primary">
+          <Icon name="eye-off-outline" color="primary" />
+          <Box fill row wrap justify="space-between" gap="xs">
+            <Text>{title}</Text>
+            <Text color="primary" bold>
+              {t('drafts.skipped.show')}
+            </Text>
+          </Box>
+        </Box>
+      </Touchable>
       <Sheet title={title} visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} scrollable={false}>
         {children}
       </Sheet>

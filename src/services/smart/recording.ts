@@ -33,12 +33,25 @@ export async function startRecorder(recorder: AudioRecorder): Promise<StartResul
   return 'started';
 }
 
-/** Returns the recorded audio and deletes its file. */
-export async function stopRecorder(recorder: AudioRecorder): Promise<Uint8Array> {
+async function releaseMicrophone(recorder: AudioRecorder): Promise<void> {
   await recorder.stop();
   // Releasing the audio session lets other apps resume playback. A failure does not affect the recording.
   setIsAudioActiveAsync(false).catch(() => undefined);
+}
 
+/** Stops and deletes a recording. It does not access `recorder` after its first await, so the caller can release it. */
+export async function discardRecording(recorder: AudioRecorder): Promise<void> {
+  const { uri } = recorder;
+  try {
+    await releaseMicrophone(recorder);
+  } finally {
+    if (uri) deleteTemporaryFile(uri);
+  }
+}
+
+/** Returns the recorded audio and deletes its file. */
+export async function stopRecorder(recorder: AudioRecorder): Promise<Uint8Array> {
+  await releaseMicrophone(recorder);
   const { uri } = recorder;
   if (!uri) throw new Error('the recorder produced no file');
   try {

@@ -60,7 +60,7 @@ export const drafts: Catalog['drafts'] = {
   skipped: {
     count_one: '{{count, number}} Zeile übersprungen',
     count_other: '{{count, number}} Zeilen übersprungen',
-    show: 'Gründe ansehen',
+    show: 'Warum?',
     reasons: {
       missingAmount: 'Kein Betrag gefunden',
       missingDate: 'Kein Datum gefunden',

@@ -60,7 +60,7 @@ export const drafts: Catalog['drafts'] = {
   skipped: {
     count_one: '{{count, number}} élément ignoré',
     count_other: '{{count, number}} éléments ignorés',
-    show: 'Voir pourquoi',
+    show: 'Pourquoi ?',
     reasons: {
       missingAmount: 'Aucun montant trouvé',
       missingDate: 'Aucune date trouvée',

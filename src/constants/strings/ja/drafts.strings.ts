@@ -23,7 +23,7 @@ export const drafts: CatalogWithoutSingular['drafts'] = {
   editRow: '編集：{{description}}',
   duplicate: '重複の可能性',
   duplicateOf: '保存済み：{{description}}',
-  transfer: '振替またはカードの引き落としのようです',
+  transfer: '振替かカード引き落としの可能性',
   transferDetail: '保存すると二重に計上されるおそれがあります。',
   warnings: {
     amount: '金額を確認してください。',
