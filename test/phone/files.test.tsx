@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 
@@ -10,6 +10,7 @@ import { openBackupBytes } from '@/test/support/backupFiles';
 import { buildEntry } from '@/test/support/testDevice';
 
 import { fileContents } from './support/memoryFileSystem';
+import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-file-system', () => jest.requireActual('./support/memoryFileSystem'));
@@ -20,10 +21,6 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(() => new Promise(() => u
 const PICKED_FILE_URI = 'file:///cache/DocumentPicker/copy.dreamward';
 
 beforeEach(() => fileContents.clear());
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function seedData(writer, ledgerId) {
   return writer.saveRecords('entry', [buildEntry(ledgerId, { note: 'Café' })]);

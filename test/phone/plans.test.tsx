@@ -7,13 +7,10 @@ import { BILLING_TIMEOUT_MS } from '@/src/services/subscription';
 import { createTestBilling } from '@/test/support/testBilling';
 import { VIP_ENTITLEMENT } from '@/test/support/testDevice';
 
+import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
 
 const RETRY_MESSAGE = /Your plan hasn't changed. Please try again/;
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 function renderPaywall(billingOverrides?: Partial<Billing>) {
   return renderApp({ initialUrl: '/paywall', services: { billing: createTestBilling(billingOverrides) } });

@@ -38,8 +38,6 @@ export function RestoreScreen({ backup, onCancel }: { backup: SelectedBackup; on
   return (
     <Screen title={t('backup.pick.title')} footer={footer}>
       {isSuccess && <Notice color="positive" message={t('backup.restore.done')} />}
-      <BackupContents preview={backup.preview} />
-      {!isSuccess && <Text color="muted">{t('backup.preview.mergeRule')}</Text>}
       {!isSuccess && !isPending && deletedSinceCount > 0 && (
         <RowGroup>
           <SwitchRow
@@ -50,6 +48,8 @@ export function RestoreScreen({ backup, onCancel }: { backup: SelectedBackup; on
           />
         </RowGroup>
       )}
+      <BackupContents preview={backup.preview} />
+      {!isSuccess && <Text color="muted">{t('backup.preview.mergeRule')}</Text>}
     </Screen>
   );
 }
