@@ -48,8 +48,8 @@ export function ReportsScreen(): ReactNode {
       maxDay={latestEntryDay}
       unitControl={<UnitControl unit={unit} onChange={setUnit} />}
     >
-      <TipsRow />
       <ReportContent period={selection.period} />
+      <TipsRow />
     </PeriodScreen>
   );
 }
