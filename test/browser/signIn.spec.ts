@@ -43,7 +43,7 @@ test('accepts the typed code after a wrong one', async ({ page }) => {
 test('sends a new code after the countdown, and accepts it pasted with spaces', async ({ page }) => {
   const email = createUniqueEmail();
   await requestCode(page, email);
-  await expect(page.getByRole('button', { name: /^Send a new code in/ })).toBeDisabled();
+  await expect(page.getByText(/^Send a new code in/)).toBeVisible();
   await page.clock.setSystemTime(Date.now() + 60_000);
   await pressButton(page, 'Send a new code');
   await expect(page.getByText('We sent a new code.')).toBeVisible();

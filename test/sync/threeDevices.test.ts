@@ -20,7 +20,7 @@ import { startTestServer } from '@/test/support/testServer';
 
 import { commandsArbitrary, type Command } from './simulation/commands';
 import { runSimulation } from './simulation/runSimulation';
-import { FOOD_KEY } from './simulation/userActions';
+import { readVisibleValues } from './simulation/userActions';
 
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 30);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
@@ -54,6 +54,7 @@ async function checkRun(commands: Command[], directory: string) {
   );
   const occurrences = await findVersions(devices[0]!.database.db, 'entry', dueIds);
   const serverEntries = (await user.pullAll()).filter(({ kind, deletedAt }) => kind === 'entry' && !deletedAt);
+  const lostWrites = writeLog.listLostWrites(await readVisibleValues(devices[0]!.database));
   await user.send('DELETE', '/account');
   await Promise.all(devices.map(({ database }) => database.close()));
 
@@ -70,12 +71,7 @@ async function checkRun(commands: Command[], directory: string) {
   );
   expect(strandedEntries, 'every entry is in that ledger and one of its categories').toEqual([]);
   expect(occurrences.size, 'every due occurrence was generated').toBe(dueIds.length);
-
-  const finalValues = new Map<string, string | null | undefined>(entries.map(({ id, note }) => [id, note]));
-  finalValues.set(FOOD_KEY, categories.find(({ defaultKey }) => defaultKey === FOOD_KEY)?.name);
-  for (const { key, values } of writeLog.listAcceptedValues()) {
-    expect(values, `${key} has the value of its latest edit`).toContain(finalValues.get(key) ?? null);
-  }
+  expect(lostWrites, 'each record has the value of its latest edit').toEqual([]);
 }
 
 it(

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/src/components/ui';
+import { Box, Button, Text } from '@/src/components/ui';
+import { SIZES } from '@/src/constants/theme';
 import { useClockValue } from '@/src/hooks/useClock';
 import { useServices } from '@/src/hooks/useServices';
 
@@ -13,6 +14,13 @@ export function ResendButton({ onPress }: { onPress: () => Promise<void> }): Rea
   const { clock } = useServices();
   const [enabledAt] = useState(() => clock.now() + RESEND_DELAY_MS);
   const seconds = useClockValue((nowMs) => Math.max(0, Math.ceil((enabledAt - nowMs) / 1000)));
-  const label = seconds > 0 ? t('signIn.code.resendIn', { seconds }) : t('signIn.code.resend');
-  return <Button variant="plain" label={label} disabled={seconds > 0} onPress={onPress} />;
+
+  if (seconds === 0) return <Button variant="plain" label={t('signIn.code.resend')} onPress={onPress} />;
+  return (
+    <Box justify="center" style={{ minHeight: SIZES.control }}>
+      <Text color="muted" align="center" tabular>
+        {t('signIn.code.resendIn', { seconds })}
+      </Text>
+    </Box>
+  );
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/server/durations';
 
-export const DEVICE_COUNT = 3;
+export const DEVICE_INDEXES = [0, 1, 2];
 
 const CLOCK_ERRORS_MS = [0, 3 * MINUTE_MS, -3 * MINUTE_MS, 9 * HOUR_MS, -9 * HOUR_MS, 365 * DAY_MS, -365 * DAY_MS];
 
@@ -19,8 +19,8 @@ const COMMAND_WEIGHTS = {
   stopRepeat: 1,
   catchUpRepeats: 3,
   changeClock: 3,
-  passDays: 2,
-  purge: 2,
+  passDays: 3,
+  purgeDevice: 1,
   backUpServer: 1,
   restoreServer: 1,
   deliverDelayedRequests: 1,
@@ -48,8 +48,19 @@ const commandArbitrary = fc.record<Command>({
       arbitrary: fc.constant(name as CommandName),
     }))
   ),
-  deviceIndex: fc.nat(DEVICE_COUNT - 1),
+  deviceIndex: fc.constantFrom(...DEVICE_INDEXES),
   choice: fc.nat(119),
 });
 
-export const commandsArbitrary = fc.noBias(fc.array(commandArbitrary, { maxLength: 90, size: 'max' }));
+export function repeatOnEachDevice(name: CommandName, choice = 0): Command[] {
+  return DEVICE_INDEXES.map((deviceIndex) => ({ name, deviceIndex, choice }));
+}
+
+/** Every device pulls the empty account before any of them has pushed its ledger. */
+const SIMULTANEOUS_FIRST_SYNC = repeatOnEachDevice('syncDelayingRequest', 1);
+
+export const commandsArbitrary = fc
+  .noBias(
+    fc.tuple(fc.constantFrom([], SIMULTANEOUS_FIRST_SYNC), fc.array(commandArbitrary, { maxLength: 90, size: 'max' }))
+  )
+  .map((commandLists) => [...repeatOnEachDevice('addEntry'), ...commandLists.flat()]);

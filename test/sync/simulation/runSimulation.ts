@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { expect } from 'vitest';
+
 import { createLedger } from '@/db/queries/ledgers';
 import { purgeDeletedRecords } from '@/db/sync/purge';
 import { findSyncState } from '@/db/sync/state';
@@ -9,19 +11,25 @@ import type { SignedInClient } from '@/test/support/apiClient';
 import { syncDevice, type Interceptor } from '@/test/support/syncDevice';
 import type { TestServer } from '@/test/support/testServer';
 
-import { DEVICE_COUNT, selectClockError, type Command, type CommandName } from './commands';
+import {
+  DEVICE_INDEXES,
+  repeatOnEachDevice,
+  selectClockError,
+  selectItem,
+  type Command,
+  type CommandName,
+} from './commands';
 import { createSimulatedDevice, type SimulatedDevice } from './simulatedDevice';
-import { createUserActions } from './userActions';
+import { createUserActions, readVisibleValues } from './userActions';
 import { WriteLog } from './writeLog';
 
 /** A sync has a pull, a push and another pull. */
 const REQUESTS_PER_SYNC = 3;
-const MAX_PASSED_DAY_COUNT = 46;
-const DEVICE_INDEXES = [...Array(DEVICE_COUNT).keys()];
+const PASSED_DAY_COUNTS = [1, 31, 45];
 
 /** Corrects the clocks, and syncs until the merges and occurrences that one round causes have reached every device. */
 const SETTLING_COMMANDS = (['changeClock', 'sync', 'sync', 'catchUpRepeats', 'sync', 'sync'] as const).flatMap((name) =>
-  DEVICE_INDEXES.map((deviceIndex) => ({ name, deviceIndex, choice: 0 }))
+  repeatOnEachDevice(name)
 );
 
 /** Fails one request of a sync, after passing its `send` function to `handleRequest`. */
@@ -75,15 +83,15 @@ export async function runSimulation(
       startRepeat: () => device.write(actions.startRepeat),
       stopRepeat: () => device.write(actions.stopRepeat),
       catchUpRepeats: () => device.write(actions.catchUpRepeats),
-      passDays: () => server.clock.advance((choice % MAX_PASSED_DAY_COUNT) * DAY_MS),
       restoreServer: () => server.restoreBackup(serverBackup),
       changeClock() {
         device.hasUnmeasuredClockChange ||= device.clockErrorMs !== selectClockError(choice);
         device.clockErrorMs = selectClockError(choice);
       },
-      async purge() {
+      purgeDevice: () => device.write((writer) => purgeDeletedRecords(writer, writer.nowMs)),
+      async passDays() {
+        server.clock.advance(selectItem(PASSED_DAY_COUNTS, choice)! * DAY_MS);
         await server.purge();
-        await device.database.runTransaction((transaction) => purgeDeletedRecords(transaction, device.clock.now()));
       },
       async backUpServer() {
         serverBackup = await server.createBackup();
@@ -98,6 +106,7 @@ export async function runSimulation(
   for (const command of [...commands, ...SETTLING_COMMANDS]) {
     const device = devices[command.deviceIndex]!;
     const previousMeasurementTime = await readMeasurementTime(device);
+    const visibleWrites = writeLog.listVisibleWrites(await readVisibleValues(device.database));
     server.clock.advance(MINUTE_MS);
     await runCommand(device, command);
 
@@ -105,6 +114,8 @@ export async function runSimulation(
       writeLog.markUncertain(device.index, previousMeasurementTime, server.clock.now());
       device.hasUnmeasuredClockChange = false;
     }
+    const lostWrites = writeLog.listLostWrites(await readVisibleValues(device.database), visibleWrites);
+    expect(lostWrites, 'no step replaces a visible edit with an earlier one').toEqual([]);
   }
   return { devices, writeLog };
 }

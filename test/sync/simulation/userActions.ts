@@ -15,15 +15,26 @@ import { DAY_MS } from '@/server/durations';
 import { buildEntry } from '@/test/support/testDevice';
 
 import { selectItem, type Command } from './commands';
-import type { WriteLog } from './writeLog';
+import type { VisibleValues, WriteLog } from './writeLog';
 
-export const FOOD_KEY = 'food';
+const FOOD_KEY = 'food';
 
 /** Edits go to a few entries, so that they conflict often. */
-const EDITED_ENTRY_COUNT = 4;
+const EDITED_ENTRY_COUNT = 3;
 
-async function getLedgerId({ db }: Writer) {
+async function getLedgerId({ db }: Pick<Writer, 'db'>) {
   return (await listLedgers(db))[0]!.id;
+}
+
+async function getFoodCategory({ db }: Pick<Writer, 'db'>) {
+  const id = deriveCategoryId(await getLedgerId({ db }), FOOD_KEY);
+  return (await findRecords(db, 'category', [id])).get(id)!;
+}
+
+export async function readVisibleValues({ db }: Pick<Writer, 'db'>): Promise<VisibleValues> {
+  const rows = await db.select({ id: entries.id, note: entries.note }).from(entries).where(isNull(entries.deletedAt));
+  const values: VisibleValues = new Map(rows.map(({ id, note }) => [id, note]));
+  return values.set(FOOD_KEY, (await getFoodCategory({ db })).name);
 }
 
 /** The user's commands, through the app's own queries. */
@@ -72,8 +83,7 @@ export function createUserActions({ deviceIndex, choice }: Command, writeLog: Wr
       logWrite(entry.id, entry.isAutomatic ? null : entry.note, null);
     },
     async renameFood(writer: Writer) {
-      const id = deriveCategoryId(await getLedgerId(writer), FOOD_KEY);
-      const replacedName = (await findRecords(writer.db, 'category', [id])).get(id)?.name ?? null;
+      const { id, name: replacedName } = await getFoodCategory(writer);
       await updateCategory(writer, { id, name: value });
       logWrite(FOOD_KEY, replacedName);
     },

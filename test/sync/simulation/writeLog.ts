@@ -1,3 +1,6 @@
+/** The note of each undeleted entry and the name of the Food category. */
+export type VisibleValues = Map<string, string | null>;
+
 /** One user edit. `value` is a unique note or name, or null for a deletion. */
 interface Write {
   key: string;
@@ -8,6 +11,10 @@ interface Write {
   /** Both are the true time, unless the device's clock changed between the two pulls around the edit. */
   earliestMs: number;
   latestMs: number;
+}
+
+function isKnownToPrecede(first: Write, second: Write) {
+  return first.latestMs < second.earliestMs || (first.value !== null && second.replacedValue === first.value);
 }
 
 /** The reference model. It knows the true time of each edit and nothing about stamps. */
@@ -27,14 +34,17 @@ export class WriteLog {
     }
   }
 
-  /** For each edited record, the values of the edits that no other edit is known to follow. */
-  listAcceptedValues() {
-    const keys = new Set(this.writes.map(({ key }) => key));
-    return [...keys].map((key) => {
-      const writes = this.writes.filter((write) => write.key === key);
-      const isSuperseded = ({ value, latestMs }: Write) =>
-        writes.some((other) => other.earliestMs > latestMs || (value !== null && other.replacedValue === value));
-      return { key, values: writes.filter((write) => !isSuperseded(write)).map(({ value }) => value) };
+  /** Returns the edits that `values` shows. */
+  listVisibleWrites(values: VisibleValues) {
+    return this.writes.filter(({ key, value }) => value !== null && values.get(key) === value);
+  }
+
+  /** Returns those of `writes` that `values` neither shows nor has replaced with an edit that can be later. */
+  listLostWrites(values: VisibleValues, writes = this.writes) {
+    return writes.filter((write) => {
+      const currentValue = values.get(write.key) ?? null;
+      const currentWrites = this.writes.filter(({ key, value }) => key === write.key && value === currentValue);
+      return currentWrites.every((currentWrite) => isKnownToPrecede(currentWrite, write));
     });
   }
 }

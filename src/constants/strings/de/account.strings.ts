@@ -4,20 +4,31 @@ export const account: Catalog['account'] = {
   title: 'Konto',
   signedIn: 'Angemeldet',
   unavailable: {
-    title: 'Sync ist in dieser Version nicht verfügbar',
+    title: 'Der Abgleich ist in dieser Version nicht verfügbar',
     detail: 'Deine Daten bleiben auf diesem Gerät. Mit einem Backup überträgst du sie auf ein anderes.',
   },
   signedOut: {
-    caption: 'Anmelden und Geräte synchronisieren',
+    caption: 'Anmelden und Geräte abgleichen',
     heading: 'Kein Eintrag geht verloren',
-    description:
-      'Mit einem Konto sind deine Bücher, Ziele und Fotos gesichert und auf allen Geräten gleich. Dreamward funktioniert auch ohne.',
+    description: 'Ein Konto ist kostenlos und freiwillig. Dreamward funktioniert auch ohne.',
+    devices: {
+      label: 'Auf jedem Gerät gleich',
+      caption: 'Bücher, Ziele, Budgets und Fotos',
+    },
+    recovery: {
+      label: 'Sicher, auch wenn das Handy weg ist',
+      caption: 'Auf dem neuen anmelden und weitermachen',
+    },
+    offline: {
+      label: 'Funktioniert weiter offline',
+      caption: 'Änderungen folgen, sobald du online bist',
+    },
     expired: 'Du wurdest abgemeldet. Deine Daten sind weiter auf diesem Gerät.',
     owner:
       'Die Daten auf diesem Gerät gehören zu {{email}}. Melde dich mit dieser Adresse an, um sie zu synchronisieren.',
   },
   sync: {
-    title: 'Sync',
+    title: 'Abgleich',
     syncNow: 'Jetzt abgleichen',
     lastSync: 'Letzter Abgleich',
     lastSyncTime: '{{day}}, {{time}}',

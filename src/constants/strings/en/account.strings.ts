@@ -8,8 +8,19 @@ export const account = {
   signedOut: {
     caption: 'Sign in to sync your devices',
     heading: 'Never lose an entry',
-    description:
-      'An account keeps your ledgers, goals and photos safe, and the same on all your devices. Dreamward also works without one.',
+    description: 'An account is free and optional. Dreamward also works without one.',
+    devices: {
+      label: 'The same on every device',
+      caption: 'Ledgers, goals, budgets and photos',
+    },
+    recovery: {
+      label: 'Safe if you lose your phone',
+      caption: 'Sign in on a new one and carry on',
+    },
+    offline: {
+      label: 'Still works offline',
+      caption: 'Changes sync when you reconnect',
+    },
     expired: 'You were signed out. Your data is still on this device.',
     owner: 'The data on this device belongs to {{email}}. Sign in with that address to sync it.',
   },

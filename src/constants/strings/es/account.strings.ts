@@ -10,8 +10,19 @@ export const account: Catalog['account'] = {
   signedOut: {
     caption: 'Inicia sesión para sincronizar',
     heading: 'No pierdas ningún movimiento',
-    description:
-      'Una cuenta mantiene tus libros, metas y fotos a salvo e iguales en todos tus dispositivos. Dreamward también funciona sin ella.',
+    description: 'La cuenta es gratuita y opcional. Dreamward también funciona sin ella.',
+    devices: {
+      label: 'Igual en todos tus dispositivos',
+      caption: 'Libros, metas, presupuestos y fotos',
+    },
+    recovery: {
+      label: 'A salvo si pierdes el teléfono',
+      caption: 'Inicia sesión en otro y continúa',
+    },
+    offline: {
+      label: 'Sigue funcionando sin conexión',
+      caption: 'Los cambios se sincronizan al reconectar',
+    },
     expired: 'Se cerró tu sesión. Tus datos siguen en este dispositivo.',
     owner: 'Los datos de este dispositivo son de {{email}}. Inicia sesión con esa dirección para sincronizarlos.',
   },

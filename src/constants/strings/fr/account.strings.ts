@@ -10,8 +10,19 @@ export const account: Catalog['account'] = {
   signedOut: {
     caption: 'Connectez-vous pour synchroniser',
     heading: 'Ne perdez aucune opération',
-    description:
-      'Un compte garde vos carnets, objectifs et photos en sécurité et à jour sur tous vos appareils. Dreamward fonctionne aussi sans compte.',
+    description: 'Le compte est gratuit et facultatif. Dreamward fonctionne aussi sans.',
+    devices: {
+      label: 'À jour sur tous vos appareils',
+      caption: 'Carnets, objectifs, budgets et photos',
+    },
+    recovery: {
+      label: 'À l’abri si vous perdez votre téléphone',
+      caption: 'Connectez-vous sur un autre et continuez',
+    },
+    offline: {
+      label: 'Fonctionne toujours hors ligne',
+      caption: 'La synchro reprend avec la connexion',
+    },
     expired: 'Votre session a pris fin. Vos données sont toujours sur cet appareil.',
     owner:
       'Les données de cet appareil appartiennent à {{email}}. Connectez-vous avec cette adresse pour les synchroniser.',

@@ -10,8 +10,19 @@ export const account: CatalogWithoutSingular['account'] = {
   signedOut: {
     caption: 'サインインして端末間で同期',
     heading: '記録をなくさないために',
-    description:
-      'アカウントがあれば、帳簿・目標・写真を安全に保管し、すべての端末で共有できます。アカウントなしでも使えます。',
+    description: 'アカウントは無料で、作成は任意です。なくてもDreamwardは使えます。',
+    devices: {
+      label: 'どの端末でも同じ内容',
+      caption: '帳簿・目標・予算・写真',
+    },
+    recovery: {
+      label: 'スマホをなくしても安心',
+      caption: '新しい端末でサインインして再開',
+    },
+    offline: {
+      label: 'オフラインでも使える',
+      caption: '接続が戻ると自動で同期',
+    },
     expired: 'サインアウトされました。データはこの端末に残っています。',
     owner: 'この端末のデータは {{email}} のものです。同期するにはこのアドレスでサインインしてください。',
   },

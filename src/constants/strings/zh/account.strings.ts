@@ -10,7 +10,19 @@ export const account: CatalogWithoutSingular['account'] = {
   signedOut: {
     caption: '登录以在设备间同步',
     heading: '每一笔记录都不丢失',
-    description: '账户可以保管你的账本、目标和照片，并在所有设备间保持一致。不登录也能使用 Dreamward。',
+    description: '账户免费且可选，不登录也能使用 Dreamward。',
+    devices: {
+      label: '所有设备保持一致',
+      caption: '账本、目标、预算和照片',
+    },
+    recovery: {
+      label: '手机丢了也不怕',
+      caption: '在新手机上登录即可继续',
+    },
+    offline: {
+      label: '离线照常使用',
+      caption: '恢复联网后自动同步',
+    },
     expired: '登录已失效，数据仍保留在此设备上。',
     owner: '此设备上的数据属于 {{email}}。使用该邮箱登录即可同步。',
   },
