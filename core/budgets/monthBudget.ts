@@ -2,14 +2,7 @@ import { getMonth, type LocalDay, type LocalMonth } from '../calendar/day';
 import { sumAmounts } from '../money/amount';
 
 import { getLimitStatus, getUsedPercent, type LimitStatus, type MonthLimits } from './limits';
-import { computePace, type Pace, type PaceInput, type UpcomingRepeat } from './pace';
-
-export interface CategorySpending extends Pick<
-  PaceInput,
-  'spentMinor' | 'repeatSpentMinor' | 'variableSpentTodayMinor'
-> {
-  categoryId: string;
-}
+import { computePace, getOneOffAmount, type CategorySpending, type Pace, type UpcomingRepeat } from './pace';
 
 export interface CategoryRepeat extends UpcomingRepeat {
   categoryId: string;
@@ -57,6 +50,7 @@ function computeProgress(input: MonthBudgetInput, limitMinor: number, categoryId
     limitMinor,
     spentMinor,
     repeatSpentMinor: sumAmounts(spending.map((row) => row.repeatSpentMinor)),
+    oneOffSpentMinor: sumAmounts(spending.map((row) => getOneOffAmount(row, limitMinor))),
     variableSpentTodayMinor: sumAmounts(spending.map((row) => row.variableSpentTodayMinor)),
     upcomingRepeats: input.upcomingRepeats.filter(isCounted),
   };

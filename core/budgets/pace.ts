@@ -13,9 +13,20 @@ export interface PaceInput {
   spentMinor: number;
   /** The part of `spentMinor` that repeat rules generated. It is never extrapolated. */
   repeatSpentMinor: number;
+  /** The part of `spentMinor` that one-off purchases make up. It is never extrapolated. */
+  oneOffSpentMinor: number;
   /** The part of `spentMinor` that is dated today and that no repeat rule generated. */
   variableSpentTodayMinor: number;
   upcomingRepeats: readonly UpcomingRepeat[];
+}
+
+export interface CategorySpending extends Pick<
+  PaceInput,
+  'spentMinor' | 'repeatSpentMinor' | 'variableSpentTodayMinor'
+> {
+  categoryId: string;
+  /** The largest expense that no repeat rule generated. */
+  largestPurchaseMinor: number;
 }
 
 export interface Pace {
@@ -42,6 +53,21 @@ interface MonthPosition {
 /** With fewer elapsed days, one weekly purchase would be extrapolated as a daily one. */
 const MIN_EXTRAPOLATION_DAY_COUNT = 3;
 
+/** A one-off purchase exceeds this multiple of all the other variable spending in its category. */
+const ONE_OFF_MIN_RATIO = 2;
+
+/** A purchase below this share of the limit is everyday spending, even if it is the only one in its category. */
+const ONE_OFF_MIN_LIMIT_PERCENT = 10;
+
+/** Returns a category's largest purchase if it is a one-off for `limitMinor`, and otherwise 0. */
+export function getOneOffAmount(spending: CategorySpending, limitMinor: number): number {
+  const { spentMinor, repeatSpentMinor, largestPurchaseMinor } = spending;
+  const otherPurchasesMinor = spentMinor - repeatSpentMinor - largestPurchaseMinor;
+  const isDominant = largestPurchaseMinor > otherPurchasesMinor * ONE_OFF_MIN_RATIO;
+  const isLarge = largestPurchaseMinor * 100 >= limitMinor * ONE_OFF_MIN_LIMIT_PERCENT;
+  return isDominant && isLarge ? largestPurchaseMinor : 0;
+}
+
 function sumRepeats(repeats: readonly UpcomingRepeat[]): number {
   return sumAmounts(repeats.map(({ amountMinor }) => amountMinor));
 }
@@ -62,9 +88,10 @@ function getEvenPace(input: PaceInput, { elapsedDayCount, laterDayCount }: Month
 
 /** Returns the forecast spending at the end of `day`. */
 function projectSpending(input: PaceInput, { today, elapsedDayCount }: MonthPosition, day: LocalDay): number {
-  const { spentMinor, repeatSpentMinor, upcomingRepeats } = input;
-  const variableSpentMinor = elapsedDayCount < MIN_EXTRAPOLATION_DAY_COUNT ? 0 : spentMinor - repeatSpentMinor;
-  const extrapolatedMinor = Math.floor((variableSpentMinor * countDaysBetween(today, day)) / elapsedDayCount);
+  const { spentMinor, repeatSpentMinor, oneOffSpentMinor, upcomingRepeats } = input;
+  const everydaySpentMinor =
+    elapsedDayCount < MIN_EXTRAPOLATION_DAY_COUNT ? 0 : spentMinor - repeatSpentMinor - oneOffSpentMinor;
+  const extrapolatedMinor = Math.floor((everydaySpentMinor * countDaysBetween(today, day)) / elapsedDayCount);
   return spentMinor + extrapolatedMinor + sumRepeats(upcomingRepeats.filter((repeat) => repeat.day <= day));
 }
 

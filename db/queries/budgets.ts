@@ -2,12 +2,8 @@ import { and, desc, eq, isNull, lte, sql } from 'drizzle-orm';
 
 import { findCrossedLimits, groupDeltasByMonth, type BudgetAlert, type EntryChanges } from '@/core/budgets/alerts';
 import { findNextClosedMonth, type LimitChange, type MonthLimits } from '@/core/budgets/limits';
-import {
-  computeMonthBudget,
-  type CategoryRepeat,
-  type CategorySpending,
-  type MonthBudget,
-} from '@/core/budgets/monthBudget';
+import { computeMonthBudget, type CategoryRepeat, type MonthBudget } from '@/core/budgets/monthBudget';
+import type { CategorySpending } from '@/core/budgets/pace';
 import { getDay } from '@/core/calendar/dateTime';
 import { addDays, getMonth, getMonthRange, toLocalDay, type LocalDay, type LocalMonth } from '@/core/calendar/day';
 import { deriveBudgetId, deriveCategoryLimitId } from '@/core/records/derivedIds';
@@ -101,6 +97,7 @@ function listCategorySpending(
       categoryId: entries.categoryId,
       spentMinor: sql<number>`sum(${amountMinor})`,
       repeatSpentMinor: sql<number>`sum(iif(${repeatRuleId} is not null, ${amountMinor}, 0))`,
+      largestPurchaseMinor: sql<number>`max(iif(${repeatRuleId} is null, ${amountMinor}, 0))`,
       variableSpentTodayMinor: sql<number>`sum(iif(${repeatRuleId} is null and ${isToday}, ${amountMinor}, 0))`,
     })
     .from(entries)

@@ -58,7 +58,8 @@ test("Home's safe-to-spend amount falls by each expense of the day", async ({ pa
 });
 
 test('Budgets and Home forecast the day on which a limit runs out', async ({ page }) => {
-  await logEntry(page, { amount: '100' });
+  await logEntry(page, { amount: '50' });
+  await logEntry(page, { amount: '50' });
   await setCategoryLimit(page, 'Food', '190');
 
   await expect(getLimitRow(page, 'Food')).toContainText('At this pace Food runs out on the 19th.');

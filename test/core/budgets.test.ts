@@ -10,6 +10,7 @@ function buildPaceInput(overrides: Partial<PaceInput>): PaceInput {
     limitMinor: 30_000,
     spentMinor: 0,
     repeatSpentMinor: 0,
+    oneOffSpentMinor: 0,
     variableSpentTodayMinor: 0,
     upcomingRepeats: [],
     ...overrides,

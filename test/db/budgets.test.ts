@@ -221,3 +221,35 @@ describe('repeats', () => {
     expect(await loadTotalPace()).toMatchObject({ runOutDay: null, safeToSpendMinor: 1000 });
   });
 });
+
+describe('the forecast on the 15th of 31 days, with a limit of 1,000.00,', () => {
+  async function loadProjectedAmount(foodAmounts: number[], transportAmounts: number[] = []) {
+    const occurredAt = '2026-03-05T12:00:00+00:00';
+    await device.setLimit('2026-03', null, 100_000);
+    await device.saveEntries([
+      ...foodAmounts.map((amountMinor) => ({ amountMinor, occurredAt, categoryId: device.foodId })),
+      ...transportAmounts.map((amountMinor) => ({ amountMinor, occurredAt, categoryId: device.transportId })),
+    ]);
+    return (await loadBudget()).total?.pace?.projectedMinor;
+  }
+
+  test('counts a single large purchase once', async () => {
+    expect(await loadProjectedAmount([60_000])).toBe(60_000);
+  });
+
+  test('extrapolates the everyday purchases beside a one-off', async () => {
+    expect(await loadProjectedAmount([60_000, 1000, 500])).toBe(63_100);
+  });
+
+  test('counts one one-off in each category once', async () => {
+    expect(await loadProjectedAmount([30_000], [30_000])).toBe(60_000);
+  });
+
+  test('extrapolates large purchases of a similar size', async () => {
+    expect(await loadProjectedAmount([35_000, 25_000])).toBe(124_000);
+  });
+
+  test('extrapolates a single purchase that is small for the limit', async () => {
+    expect(await loadProjectedAmount([1500])).toBe(3100);
+  });
+});

@@ -16,9 +16,9 @@ interface LimitTemplate {
 
 const TOTAL_LIMIT: LimitTemplate = { minimumDollars: 2600, maximumUsage: 0.72 };
 
-// Entertainment is the one amber bar.
+// Entertainment is the one amber bar, and Food is forecast to run out for most of the month.
 const CATEGORY_LIMITS: (LimitTemplate & { category: DefaultCategoryKey })[] = [
-  { category: 'food', minimumDollars: 600, maximumUsage: 0.7 },
+  { category: 'food', minimumDollars: 250, maximumUsage: 0.7 },
   { category: 'transport', minimumDollars: 90, maximumUsage: 0.6 },
   { category: 'shopping', minimumDollars: 200, maximumUsage: 0.65 },
   { category: 'entertainment', minimumDollars: 1, maximumUsage: 0.88 },

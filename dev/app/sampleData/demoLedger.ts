@@ -8,7 +8,6 @@ import {
   listDays,
   toLocalDay,
   type DayRange,
-  type LocalDay,
 } from '@/core/calendar/day';
 import type { RecordData } from '@/core/records/kinds';
 import type { RepeatSchedule } from '@/core/repeats';
@@ -35,6 +34,7 @@ const LAST_PAYDAY_DAYS_AGO = 3;
 
 const SALARY: EntryTemplate = { category: 'salary', notes: ['Paycheck'], dollars: [1480, 1480], hour: 9 };
 const RENT: EntryTemplate = { category: 'housing', notes: ['Rent'], dollars: [890, 890], hour: 0 };
+const GYM: EntryTemplate = { category: 'health', notes: ['Gym membership'], dollars: [49, 49], hour: 0 };
 const SNACK: EntryTemplate = { category: 'food', notes: ['Fruit stand', 'Iced tea'], dollars: [2, 5], hour: 11 };
 const CONCERT: EntryTemplate = { category: 'entertainment', notes: ['Concert tickets'], dollars: [96, 96], hour: 19 };
 const SIDE_JOB: EntryTemplate = {
@@ -61,8 +61,8 @@ function generateDailyEntries(createEntry: EntryFactory, random: RandomSource, r
     );
 }
 
-async function saveMonthlyRent(writer: Writer, createEntry: EntryFactory, startDay: LocalDay): Promise<void> {
-  const { ledgerId, type, amountMinor, categoryId, note, occurredAt } = createEntry(RENT, startDay);
+async function saveMonthlyRepeat(writer: Writer, firstEntry: RecordData<'entry'>): Promise<void> {
+  const { ledgerId, type, amountMinor, categoryId, note, occurredAt } = firstEntry;
   const schedule: RepeatSchedule = { frequency: 'monthly', startsAt: occurredAt, anchorDay: null, endDay: null };
   await writer.saveRecords('repeatRule', [
     { id: writer.createId(), ledgerId, type, amountMinor, categoryId, note, ...schedule },
@@ -70,7 +70,7 @@ async function saveMonthlyRent(writer: Writer, createEntry: EntryFactory, startD
   await catchUpRepeats(writer);
 }
 
-/** Adds several months of entries up to now, a monthly repeat, this month's budget and a goal in progress. */
+/** Adds several months of entries up to now, two monthly repeats, this month's budget and a goal in progress. */
 export async function loadDemoLedger(writer: Writer, ledger: SampleLedger): Promise<void> {
   const now = toOffsetDateTime(writer.nowMs);
   const today = toLocalDay(writer.nowMs);
@@ -87,7 +87,8 @@ export async function loadDemoLedger(writer: Writer, ledger: SampleLedger): Prom
     writer,
     entries.map((entry) => (entry.occurredAt > now ? { ...entry, occurredAt: now } : entry))
   );
-  await saveMonthlyRent(writer, createEntry, startDay);
+  await saveMonthlyRepeat(writer, createEntry(RENT, startDay));
+  await saveMonthlyRepeat(writer, createEntry(GYM, startDay));
   await saveDemoBudget(writer, ledger, getMonth(today));
   await saveSampleGoal(writer, {
     ledgerId: ledger.id,

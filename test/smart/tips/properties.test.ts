@@ -121,12 +121,9 @@ const CHECKS: Record<TipKind, (figures: Figures, ledger: Ledger) => number> = {
     ]);
     return amounts[1];
   },
-  budgetRunningOut({ amounts, days, categoryId }, ledger) {
-    const { startDay, endDay } = getMonthRange(getMonth(ledger.today));
+  budgetRunningOut({ amounts, days }, ledger) {
     const { limitMinor, pace } = ledger.limitProgress;
-    const spentMinor = sumValues(listExpenseAmounts(ledger, categoryId, startDay, endDay));
-    const projectedMinor = Math.floor((spentMinor * Number(endDay.slice(8))) / Number(ledger.today.slice(8)));
-    expect(amounts).toEqual([limitMinor, projectedMinor - limitMinor]);
+    expect(amounts).toEqual([limitMinor, pace.projectedMinor - limitMinor]);
     expect(days).toEqual([pace?.runOutDay]);
     return amounts[1];
   },
