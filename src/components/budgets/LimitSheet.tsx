@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { findNextClosedMonth, type LimitChange } from '@/core/budgets/limits';
 import { formatAmountInput } from '@/core/money/formatMoney';
 import { AmountField } from '@/src/components/common/AmountField';
-import { Button, Notice, Sheet, Text } from '@/src/components/ui';
+import { FormSheet } from '@/src/components/common/FormSheet';
+import { Button, Notice, Text } from '@/src/components/ui';
 import { useToday } from '@/src/hooks/useClock';
 import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
@@ -30,7 +31,7 @@ export function LimitSheet({ title, limit, onClose }: LimitSheetProps): ReactNod
   const format = useMoneyFormat();
   const isSingleMonthEdit = findNextClosedMonth(limit.month, useToday()) !== null;
   const { mutate: saveLimit, isPending, isError } = useSaveLimit();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createLimitFormSchema(t, format)),
     defaultValues: { limit: limit.limitMinor === null ? '' : formatAmountInput(limit.limitMinor, format) },
   });
@@ -54,8 +55,8 @@ export function LimitSheet({ title, limit, onClose }: LimitSheetProps): ReactNod
   const removeLimit = (): void => saveLimit({ ...limit, limitMinor: null }, { onSuccess: finishRemoval });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      isDirty={formState.isDirty}
       title={title}
       onClose={onClose}
       footer={
@@ -88,6 +89,6 @@ export function LimitSheet({ title, limit, onClose }: LimitSheetProps): ReactNod
       </Text>
       {/* On a phone, the keyboard and the sheet can cover the snackbar. */}
       {isError && <Notice color="danger" message={t('common.actionFailed')} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -55,6 +55,8 @@ function CreateLedgerFooter(): ReactNode {
   const isVip = usePlan() === 'vip';
   const ledgerCount = useLedgerList().length;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // The sheet closes when VIP ends, and stays closed when VIP returns.
+  if (isSheetVisible && !isVip) setIsSheetVisible(false);
   const isVipLimitReached = isVip && ledgerCount >= LEDGER_LIMITS.vip;
   const vipLimitKey = isVipLimitReached ? 'reached' : 'used';
 
@@ -69,7 +71,7 @@ function CreateLedgerFooter(): ReactNode {
         disabled={isVipLimitReached}
         onPress={() => (isVip ? setIsSheetVisible(true) : openPaywall('ledger'))}
       />
-      <NewLedgerSheet visible={isVip && isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      {isSheetVisible && <NewLedgerSheet onClose={() => setIsSheetVisible(false)} />}
     </>
   );
 }

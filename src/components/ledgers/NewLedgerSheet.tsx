@@ -3,22 +3,23 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormSheet } from '@/src/components/common/FormSheet';
 import { FormTextField } from '@/src/components/common/FormTextField';
 import { CurrencyField } from '@/src/components/currencies/CurrencyField';
-import { Button, Sheet, type SheetProps } from '@/src/components/ui';
+import { Button } from '@/src/components/ui';
 import { useCurrentLedger, useLedgerList } from '@/src/hooks/useCurrentLedger';
 import { useCreateLedger } from '@/src/hooks/useLedgerActions';
 import { playSaveHaptic } from '@/src/services/haptics';
 import { updatePreferences } from '@/src/store/preferencesStore';
 import { createLedgerFormSchema, type LedgerFormValues } from '@/src/validation/ledgerForm';
 
-/** Keeps what was typed when it is closed without saving. */
-export function NewLedgerSheet({ visible, onClose }: Pick<SheetProps, 'visible' | 'onClose'>): ReactNode {
+/** Creates a ledger and selects it. Mount it to open it. */
+export function NewLedgerSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const ledgers = useLedgerList();
   const { currency } = useCurrentLedger();
   const createLedger = useCreateLedger();
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createLedgerFormSchema(t, ledgers)),
     defaultValues: { name: '', currency },
   });
@@ -27,13 +28,12 @@ export function NewLedgerSheet({ visible, onClose }: Pick<SheetProps, 'visible' 
     updatePreferences({ selectedLedgerId: await createLedger.mutateAsync(values) });
     playSaveHaptic();
     onClose();
-    reset();
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('ledgers.newTitle')}
-      visible={visible}
+      isDirty={formState.isDirty}
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={handleSubmit(saveLedger)} />}
     >
@@ -49,6 +49,6 @@ export function NewLedgerSheet({ visible, onClose }: Pick<SheetProps, 'visible' 
         name="currency"
         render={({ field }) => <CurrencyField value={field.value} onChange={field.onChange} />}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,0 +1,34 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Button, Notice, Sheet, type SheetProps } from '@/src/components/ui';
+
+interface FormSheetProps extends Omit<SheetProps, 'visible' | 'onDismissed'> {
+  isDirty: boolean;
+}
+
+/**
+ * A sheet that asks for confirmation before it closes with unsaved input. It is visible for as long as it is mounted.
+ * The question replaces the footer, so the input stays in view and no second modal is stacked on this one.
+ */
+export function FormSheet({ isDirty, onClose, footer, ...sheetProps }: FormSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function requestClose(): void {
+    if (!isDirty) return onClose();
+    Keyboard.dismiss();
+    setIsConfirming(true);
+  }
+
+  const confirmation = (
+    <>
+      <Notice color="warning" message={t('common.discard.title')} detail={t('common.discard.message')} />
+      <Button label={t('common.discard.confirm')} variant="danger" onPress={onClose} />
+      <Button label={t('common.discard.cancel')} variant="plain" onPress={() => setIsConfirming(false)} />
+    </>
+  );
+
+  return <Sheet {...sheetProps} visible onClose={requestClose} footer={isConfirming ? confirmation : footer} />;
+}
