@@ -27,6 +27,9 @@ function BudgetContent({ month }: { month: LocalMonth }): ReactNode {
 export function BudgetsScreen(): ReactNode {
   const { t } = useTranslation();
   const selection = useSelectedPeriod('month');
+  const isFocused = useIsFocused();
+  // Home's card and the tips describe the current month, so the tab always opens on it.
+  if (!isFocused && !selection.isCurrent) selection.selectCurrentPeriod();
   const maxDay = addMonths(useToday(), MAX_FUTURE_MONTH_COUNT);
 
   return (

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { LimitStatus } from '@/core/budgets/limits';
 import type { LimitProgress } from '@/core/budgets/monthBudget';
 import { Box, Icon, ProgressBar, Text } from '@/src/components/ui';
-import type { ColorToken } from '@/src/constants/theme';
+import { SIZES, SPACE, type ColorToken } from '@/src/constants/theme';
 import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
@@ -18,10 +19,24 @@ interface LimitBarProps {
   /** The bar's name for screen readers. */
   label: string;
   progress: LimitProgress;
+  /** Names the pace mark. Set it on the first bar of a screen. */
+  showsLegend?: boolean;
+}
+
+function PaceLegend(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Box row shrink gap="xs" aria-hidden>
+      <Box background="text" radius="pill" style={styles.legendMark} />
+      <Text variant="caption" color="muted">
+        {t('budgets.paceLegend')}
+      </Text>
+    </Box>
+  );
 }
 
 /** A progress bar with today's pace mark, above its status and the remaining or excess amount. */
-export function LimitBar({ label, progress }: LimitBarProps): ReactNode {
+export function LimitBar({ label, progress, showsLegend }: LimitBarProps): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useLocale();
   const { formatMoney } = useMoneyFormat();
@@ -51,6 +66,7 @@ export function LimitBar({ label, progress }: LimitBarProps): ReactNode {
             </Text>
           </Box>
         )}
+        {showsLegend && pace && <PaceLegend />}
         <Text variant="caption" color={colors.text} tabular>
           {t(isOverLimit ? 'budgets.excess' : 'budgets.remaining', {
             amount: formatMoney(Math.abs(limitMinor - spentMinor)),
@@ -60,3 +76,5 @@ export function LimitBar({ label, progress }: LimitBarProps): ReactNode {
     </Box>
   );
 }
+
+const styles = StyleSheet.create({ legendMark: { width: SIZES.progressMarker, height: SPACE.md } });

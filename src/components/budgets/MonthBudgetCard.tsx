@@ -65,7 +65,7 @@ export function MonthBudgetCard(): ReactNode {
           <Text variant="label">{title}</Text>
           <SpentOfLimit progress={progress} />
         </Box>
-        <LimitBar label={title} progress={progress} />
+        <LimitBar label={title} progress={progress} showsLegend />
         <MostUrgentWarning budget={budget} />
         {progress.pace && <SafeToSpend pace={progress.pace} />}
       </Card>

@@ -49,7 +49,7 @@ export function TotalBudgetCard({ budget: { total, spentMinor }, onEdit }: Total
         </Box>
         <SpentOfLimit progress={total} large />
       </Box>
-      <LimitBar label={t('budgets.total')} progress={total} />
+      <LimitBar label={t('budgets.total')} progress={total} showsLegend />
       <RunOutNote progress={total} />
       {pace && <SafeToSpend pace={pace} />}
       {pace && pace.upcomingRepeatMinor > 0 && (

@@ -20,6 +20,7 @@ export const budgets: Catalog['budgets'] = {
   },
   safeToSpend: 'Heute noch verfügbar',
   upcomingRepeats: '{{amount}} sind für anstehende Wiederholungen reserviert.',
+  paceLegend: 'Soll bis heute',
   paceMark: 'Die Markierung zeigt, wo du bei gleichmäßigem Tempo heute wärst.',
   categoryOverLimit: '{{name}} liegt über dem Limit.',
   categoryRunsOut: 'Bei diesem Tempo ist das Limit für {{name}} am {{day}} aufgebraucht.',

@@ -18,6 +18,7 @@ export const budgets = {
   },
   safeToSpend: 'Safe to spend today',
   upcomingRepeats: '{{amount}} is set aside for repeats still due.',
+  paceLegend: 'Expected by today',
   paceMark: 'The mark shows where an even pace would be today.',
   categoryOverLimit: '{{name}} is over its limit.',
   categoryRunsOut: 'At this pace {{name}} runs out on the {{day}}.',

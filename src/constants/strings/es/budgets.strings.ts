@@ -20,6 +20,7 @@ export const budgets: Catalog['budgets'] = {
   },
   safeToSpend: 'Puedes gastar hoy',
   upcomingRepeats: 'Hay {{amount}} reservados para repeticiones pendientes.',
+  paceLegend: 'Previsto hasta hoy',
   paceMark: 'La marca de cada barra indica dónde estarías hoy a un ritmo constante.',
   categoryOverLimit: '{{name}} ha superado su límite.',
   categoryRunsOut: 'A este ritmo, {{name}} se agota el día {{day}}.',

@@ -20,6 +20,7 @@ export const budgets: Catalog['budgets'] = {
   },
   safeToSpend: 'Disponible aujourd’hui',
   upcomingRepeats: '{{amount}} sont réservés aux récurrences à venir.',
+  paceLegend: 'Prévu à ce jour',
   paceMark: 'Le repère de chaque barre indique où vous en seriez aujourd’hui à un rythme régulier.',
   categoryOverLimit: '{{name}} a dépassé son plafond.',
   categoryRunsOut: 'À ce rythme, le budget {{name}} sera épuisé le {{day}}.',

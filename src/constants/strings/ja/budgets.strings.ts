@@ -20,6 +20,7 @@ export const budgets: CatalogWithoutSingular['budgets'] = {
   },
   safeToSpend: '今日使える金額',
   upcomingRepeats: '今後の繰り返し分 {{amount}} を確保しています。',
+  paceLegend: '今日までの目安',
   paceMark: 'バーの印は、均等なペースで使った場合の今日の位置です。',
   categoryOverLimit: '{{name}}が上限を超えています。',
   categoryRunsOut: 'このペースだと{{name}}は{{day}}に上限に達します。',

@@ -20,6 +20,7 @@ export const budgets: CatalogWithoutSingular['budgets'] = {
   },
   safeToSpend: '今日可用',
   upcomingRepeats: '已为待发生的周期记账预留 {{amount}}。',
+  paceLegend: '今日应有进度',
   paceMark: '进度条上的标记表示匀速支出时今天应在的位置。',
   categoryOverLimit: '{{name}}已超出限额。',
   categoryRunsOut: '照此速度，{{name}}的额度将在{{day}}用完。',
