@@ -1,7 +1,7 @@
 export const GOAL_SIZES = {
-  coverHeight: 184,
+  coverHeight: 168,
   /** The usual height of a cover with its status row. The loading state reserves it. */
-  cardHeight: 252,
+  cardHeight: 236,
   pageDot: 6,
   activePageDotWidth: 18,
   legendSwatch: 20,

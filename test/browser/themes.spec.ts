@@ -9,7 +9,7 @@ const OCEAN_WITH_MOUNTAINS = { primaryColor: 'rgb(10, 98, 168)', skyColor: '#0E2
 
 async function expectHomeLook(page, { primaryColor, skyColor }) {
   await openTab(page, 'Home');
-  await expect(page.getByText('All goals')).toHaveCSS('color', primaryColor);
+  await expect(page.getByText('See all')).toHaveCSS('color', primaryColor);
   await expect(getGoalCover(page, 'Road bike').locator('stop').first()).toHaveAttribute('stop-color', skyColor);
 }
 

@@ -9,8 +9,6 @@ import { GOAL_SIZES } from '@/src/constants/goals.config';
 import { SPACE } from '@/src/constants/theme';
 import { useContentWidth } from '@/src/hooks/useContentWidth';
 
-import { AllGoalsLink } from './AllGoalsLink';
-
 // A scroll view clips its content, so each page includes the space of the card's shadow.
 const SHADOW_EXTENT = SPACE.xxl;
 
@@ -37,7 +35,7 @@ export function GoalCarousel({ goals }: { goals: readonly GoalWithProgress[] }):
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={(event) => setScrolledPageIndex(Math.round(event.nativeEvent.contentOffset.x / pageWidth))}
-        style={styles.pages}
+        style={hasSeveralPages ? styles.pages : styles.singlePage}
       >
         {goals.map(({ goal, progress }) => (
           <Box key={goal.id} paddingHorizontal="gutter" style={[styles.page, { width: pageWidth }]}>
@@ -45,38 +43,33 @@ export function GoalCarousel({ goals }: { goals: readonly GoalWithProgress[] }):
           </Box>
         ))}
       </ScrollView>
-      <Box row paddingHorizontal="gutter">
-        <Box fill />
-        {hasSeveralPages && (
-          <Touchable
-            aria-label={t('goals.position', { position: pageIndex + 1, total: goals.length })}
-            onPress={showNextPage}
-            style={styles.dots}
-          >
-            <Box row wrap justify="center" gap="xs">
-              {goals.map(({ goal }, index) => (
-                <Box
-                  key={goal.id}
-                  radius="pill"
-                  background={index === pageIndex ? 'primary' : 'outline'}
-                  style={[styles.dot, index === pageIndex && styles.activeDot]}
-                />
-              ))}
-            </Box>
-          </Touchable>
-        )}
-        <Box fill>
-          <AllGoalsLink />
-        </Box>
-      </Box>
+      {hasSeveralPages && (
+        <Touchable
+          aria-label={t('goals.position', { position: pageIndex + 1, total: goals.length })}
+          onPress={showNextPage}
+          style={styles.dots}
+        >
+          <Box row wrap justify="center" gap="xs">
+            {goals.map(({ goal }, index) => (
+              <Box
+                key={goal.id}
+                radius="pill"
+                background={index === pageIndex ? 'primary' : 'outline'}
+                style={[styles.dot, index === pageIndex && styles.activeDot]}
+              />
+            ))}
+          </Box>
+        </Touchable>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   pages: { marginBottom: -SHADOW_EXTENT },
+  singlePage: { marginBottom: SPACE.lg - SHADOW_EXTENT },
   page: { flexGrow: 1, paddingBottom: SHADOW_EXTENT },
-  dots: { maxWidth: '33%' },
+  dots: { alignSelf: 'center', marginHorizontal: SPACE.gutter },
   dot: { width: GOAL_SIZES.pageDot, height: GOAL_SIZES.pageDot },
   activeDot: { width: GOAL_SIZES.activePageDotWidth },
 });

@@ -9,7 +9,6 @@ import { SPACE } from '@/src/constants/theme';
 import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
 import { useGoalList } from '@/src/hooks/useGoalProgress';
 
-import { AllGoalsLink } from './AllGoalsLink';
 import { GoalCarousel } from './GoalCarousel';
 
 export function HomeGoals(): ReactNode {
@@ -19,9 +18,8 @@ export function HomeGoals(): ReactNode {
   const visibleGoals = goals.filter(({ goal }) => !goal.archived);
   if (visibleGoals.length > 0) return <GoalCarousel key={ledgerId} goals={visibleGoals} />;
 
-  const hasArchivedGoals = goals.length > 0;
   return (
-    <Box paddingHorizontal="gutter" style={!hasArchivedGoals && styles.withoutLink}>
+    <Box paddingHorizontal="gutter" style={styles.container}>
       {query.data ? (
         <GoalPrompt />
       ) : (
@@ -31,12 +29,11 @@ export function HomeGoals(): ReactNode {
           </Box>
         </HeroCard>
       )}
-      {hasArchivedGoals && <AllGoalsLink />}
     </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  withoutLink: { paddingBottom: SPACE.gutter },
+  container: { paddingBottom: SPACE.lg },
   fallback: { minHeight: GOAL_SIZES.cardHeight },
 });

@@ -8,6 +8,8 @@ import { SIZES, SPACE } from '@/src/constants/theme';
 import { useToday } from '@/src/hooks/useClock';
 import { useLocale } from '@/src/hooks/useLocale';
 
+import { AllGoalsButton } from './AllGoalsButton';
+
 /** The goal card overlaps the bottom `SIZES.heroOverlap` of this header. */
 export function HomeHeader(): ReactNode {
   const { formatDay } = useLocale();
@@ -20,6 +22,7 @@ export function HomeHeader(): ReactNode {
           <Text color="onGradient">{formatDay(today, 'weekdayLong')}</Text>
           <LedgerSwitcher />
         </Box>
+        <AllGoalsButton />
         <SmartEntryButton />
       </Box>
     </GradientHeader>
