@@ -38,7 +38,7 @@ export function CategoryPicker({ type, value, onChange, error, disabled }: Categ
   );
 
   return (
-    <Field label={t('common.category')} error={error}>
+    <Field label={t('common.category')} error={error} showsErrorAbove>
       <Box row wrap gap="sm" role="radiogroup" aria-label={t('common.category')}>
         {visibleCategories.map(({ id, label, icon, color }) => (
           <Chip

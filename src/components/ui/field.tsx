@@ -16,12 +16,23 @@ export interface FieldProps {
   hint?: string;
 }
 
+interface FieldLayoutProps extends FieldProps, PropsWithChildren {
+  /** For a tall control, whose lower edge can be outside the screen. */
+  showsErrorAbove?: boolean;
+}
+
 /** Places a label above a control, and its error or hint below. */
-export function Field({ label, hidesLabel, error, hint, children }: PropsWithChildren<FieldProps>): ReactNode {
+export function Field({ label, hidesLabel, error, hint, showsErrorAbove, children }: FieldLayoutProps): ReactNode {
   // The alert role has no announcement of its own on phones.
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);
   }, [error]);
+
+  const errorText = error ? (
+    <Text color="danger" role="alert">
+      {error}
+    </Text>
+  ) : null;
 
   return (
     <Box gap="sm">
@@ -30,12 +41,9 @@ export function Field({ label, hidesLabel, error, hint, children }: PropsWithChi
           {label}
         </Text>
       )}
+      {showsErrorAbove && errorText}
       {children}
-      {error ? (
-        <Text color="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      {!showsErrorAbove && errorText}
       {hint && !error ? <Text color="muted">{hint}</Text> : null}
     </Box>
   );
