@@ -1,8 +1,10 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { getDefaultConfig } = require('expo/metro-config');
 
 /** The Metro configuration that the release project and the development project share. */
 function createMetroConfig(projectRoot) {
-  const config = getDefaultConfig(projectRoot);
+  // Sentry's configuration adds the debug id that links a crash report to its source map.
+  const config = process.env.EXPO_PUBLIC_SENTRY_DSN ? getSentryExpoConfig(projectRoot) : getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
   // expo-sqlite loads SQLite as WebAssembly in the browser.
   config.resolver.assetExts.push('wasm');

@@ -28,6 +28,8 @@ export function startSentry(dsn: string): (error: unknown) => void {
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
+    enableAppHangTracking: false,
+    // The native SDKs send their own crash events, which do not pass through this function.
     beforeSend: removeUserData,
   });
   return captureException;

@@ -34,10 +34,11 @@ test('an event keeps the error type and the stack trace', () => {
   expect(sentEvent.exception.values).toEqual([{ type: 'DrizzleQueryError', stacktrace: STACK_TRACE }]);
 });
 
-test('sessions, traces and breadcrumbs are disabled', () => {
+test('sessions, traces, hang reports and breadcrumbs are disabled', () => {
   expect(getSentryOptions()).toMatchObject({
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
+    enableAppHangTracking: false,
     maxBreadcrumbs: 0,
   });
 });
