@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { LimitStatus } from '@/core/budgets/limits';
 import type { LimitProgress } from '@/core/budgets/monthBudget';
 import { Box, Icon, ProgressBar, Text } from '@/src/components/ui';
-import { SIZES, SPACE, type ColorToken } from '@/src/constants/theme';
+import { SPACE, type ColorToken } from '@/src/constants/theme';
 import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
@@ -77,4 +77,4 @@ export function LimitBar({ label, progress, showsLegend }: LimitBarProps): React
   );
 }
 
-const styles = StyleSheet.create({ legendMark: { width: SIZES.progressMarker, height: SPACE.md } });
+const styles = StyleSheet.create({ legendMark: { width: SPACE.xs / 2, height: SPACE.md } });

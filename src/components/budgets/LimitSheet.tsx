@@ -56,6 +56,7 @@ export function LimitSheet({ title, limit, onClose }: LimitSheetProps): ReactNod
 
   return (
     <FormSheet
+      visible
       isDirty={formState.isDirty}
       title={title}
       onClose={onClose}

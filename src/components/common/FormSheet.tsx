@@ -4,12 +4,12 @@ import { Keyboard } from 'react-native';
 
 import { Button, Notice, Sheet, type SheetProps } from '@/src/components/ui';
 
-interface FormSheetProps extends Omit<SheetProps, 'visible' | 'onDismissed'> {
+interface FormSheetProps extends SheetProps {
   isDirty: boolean;
 }
 
 /**
- * A sheet that asks for confirmation before it closes with unsaved input. It is visible for as long as it is mounted.
+ * A sheet that asks for confirmation before it closes with unsaved input.
  * The question replaces the footer, so the input stays in view and no second modal is stacked on this one.
  */
 export function FormSheet({ isDirty, onClose, footer, ...sheetProps }: FormSheetProps): ReactNode {
@@ -30,5 +30,5 @@ export function FormSheet({ isDirty, onClose, footer, ...sheetProps }: FormSheet
     </>
   );
 
-  return <Sheet {...sheetProps} visible onClose={requestClose} footer={isConfirming ? confirmation : footer} />;
+  return <Sheet {...sheetProps} onClose={requestClose} footer={isConfirming ? confirmation : footer} />;
 }

@@ -37,6 +37,7 @@ export function LedgerSheet({ ledger, onClose }: { ledger: Ledger; onClose: () =
   if (isRenaming && !isReadOnly) {
     return (
       <FormSheet
+        visible
         title={t('ledgers.rename')}
         isDirty={formState.isDirty}
         onClose={onClose}
@@ -47,7 +48,7 @@ export function LedgerSheet({ ledger, onClose }: { ledger: Ledger; onClose: () =
     );
   }
   return (
-    <FormSheet title={ledger.name} isDirty={false} padded={false} onClose={onClose}>
+    <FormSheet visible title={ledger.name} isDirty={false} padded={false} onClose={onClose}>
       <LedgerActionList
         ledger={ledger}
         isReadOnly={isReadOnly}

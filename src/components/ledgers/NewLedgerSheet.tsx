@@ -32,6 +32,7 @@ export function NewLedgerSheet({ onClose }: { onClose: () => void }): ReactNode 
 
   return (
     <FormSheet
+      visible
       title={t('ledgers.newTitle')}
       isDirty={formState.isDirty}
       onClose={onClose}

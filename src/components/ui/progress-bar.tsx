@@ -71,11 +71,5 @@ const styles = StyleSheet.create({
   track: { height: SIZES.progressBar, overflow: 'hidden' },
   segment: { position: 'absolute', top: 0, bottom: 0, left: 0, borderRadius: RADII.pill },
   pending: { opacity: OPACITIES.disabled },
-  marker: {
-    position: 'absolute',
-    top: -3,
-    bottom: -3,
-    width: SIZES.progressMarker,
-    marginLeft: -SIZES.progressMarker / 2,
-  },
+  marker: { position: 'absolute', top: -3, bottom: -3, width: 2, marginLeft: -1 },
 });
