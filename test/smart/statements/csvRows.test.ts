@@ -29,6 +29,20 @@ describe('dates', () => {
     expect([summarizeDrafts(result), result.assumedDateOrder]).toEqual([[expectedDraft], expectedOrder]);
   });
 
+  it('gives the other reading only for a date that has one', async () => {
+    const { drafts } = await readCsv([
+      HEADER,
+      '03/04/2026,Acme,-1.00',
+      '05/05/2026,Acme,-2.00',
+      '2026-03-06,Acme,-3.00',
+    ]);
+    expect(drafts.map((draft) => draft.alternativeOccurredAt?.slice(0, 10))).toEqual([
+      '2026-04-03',
+      undefined,
+      undefined,
+    ]);
+  });
+
   it("warns when the locale's order spreads consecutive days over months", async () => {
     const result = await readCsv([HEADER, '01/09/2026,Acme,-1.00', '02/09/2026,Acme,-2.00']);
     expect(summarizeDrafts(result)).toEqual(['2026-01-09 -100 date', '2026-02-09 -200 date']);
