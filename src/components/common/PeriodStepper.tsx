@@ -32,8 +32,8 @@ export function PeriodStepper({ period, onChange, minDay, maxDay, isOnGradient }
         disabled={minDay !== undefined && period.startDay <= minDay}
         onPress={() => onChange(shiftPeriod(period, -1))}
       />
-      <Box fill>
-        <Text variant="label" color={color} align="center" aria-live="polite" bold>
+      <Box fill aria-live="polite">
+        <Text variant="label" color={color} align="center" bold>
           {formatPeriod(period, locale, today)}
         </Text>
       </Box>

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { Box } from './box';
 import type { ButtonAction } from './button';
@@ -30,6 +31,13 @@ export function Notice({
   icon = DEFAULT_ICONS[color],
   action,
 }: NoticeProps): ReactNode {
+  const isAlert = color === 'danger';
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (isAlert && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [isAlert, message]);
+
   return (
     <Box
       row
@@ -38,7 +46,7 @@ export function Notice({
       padding="md"
       radius="card"
       tint={color}
-      role={color === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       aria-live="polite"
       style={action && { paddingBottom: 0 }}
     >

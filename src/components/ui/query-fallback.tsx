@@ -22,7 +22,7 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactNode {
   }
   return (
     <Box padding="xxl">
-      <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+      <ActivityIndicator color={colors.primary} accessible accessibilityLabel={t('common.loading')} />
     </Box>
   );
 }

@@ -17,7 +17,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.label}
+          // Unlike View, Switch does not convert `aria-label` to the native prop.
+          accessibilityLabel={rowProps.label}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.outline, true: colors.primary }}
