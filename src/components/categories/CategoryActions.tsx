@@ -26,7 +26,6 @@ export function CategoryActions({ category, onDone }: CategoryActionsProps): Rea
   }
 
   async function deleteCategory(): Promise<void> {
-    // The sheet closes first, because Android would draw the snackbar inside it.
     onDone();
     await deleteMutation.mutateAsync(category);
     const action = { label: t('common.undo'), onPress: () => updateMutation.mutate({ id }) };
