@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,15 +20,17 @@ interface CategorySheetProps {
   type: EntryType;
   /** Omit it to add a category. */
   category?: DisplayCategory;
+  /** Called after the sheet has disappeared, because iOS cannot close an enclosing sheet before that. */
   onCreated?: (categoryId: string) => void;
   onClose: () => void;
 }
 
-/** Adds or edits a category. It is visible for as long as it is mounted. */
+/** Adds or edits a category. Mount it to open it. */
 export function CategorySheet({ list, type, category, onCreated, onClose }: CategorySheetProps): ReactNode {
   const { t } = useTranslation();
   const createMutation = useCreateCategory();
   const updateMutation = useUpdateCategory();
+  const [createdCategoryId, setCreatedCategoryId] = useState<string | null>(null);
   const otherCategories = list.categories.filter((other) => other.type === type && other.id !== category?.id);
   const { control, handleSubmit } = useForm<CategoryFormValues>({
     resolver: zodResolver(createCategoryFormSchema(t, otherCategories)),
@@ -40,19 +42,24 @@ export function CategorySheet({ list, type, category, onCreated, onClose }: Cate
       // A default category keeps following the language until it is renamed.
       const storedName = name === category.label ? category.name : name;
       await updateMutation.mutateAsync({ id: category.id, name: storedName, icon, archived: category.archived });
+      onClose();
     } else {
-      const categoryId = await createMutation.mutateAsync({ type, name, icon });
-      onCreated?.(categoryId);
+      setCreatedCategoryId(await createMutation.mutateAsync({ type, name, icon }));
     }
     playSaveHaptic();
+  }
+
+  function reportCreation(): void {
+    if (createdCategoryId !== null) onCreated?.(createdCategoryId);
     onClose();
   }
 
   return (
     <Sheet
-      visible
+      visible={createdCategoryId === null}
       title={t(category ? 'categories.edit' : 'categories.new')}
       onClose={onClose}
+      onDismissed={reportCreation}
       footer={<Button label={t(category ? 'common.save' : 'categories.create')} onPress={handleSubmit(saveCategory)} />}
     >
       <FormTextField control={control} name="name" label={t('common.name')} autoFocus={!category} enterKeyHint="done" />

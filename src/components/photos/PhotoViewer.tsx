@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Modal, ScrollView } from 'react-native';
+import { Image, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Box, GradientHeader, IconButton, Text } from '@/src/components/ui';
-import { useReducedMotion } from '@/src/hooks/useReducedMotion';
+import { Box, GradientHeader, IconButton, Modal, Text } from '@/src/components/ui';
 
 const ZOOM_SCALE = 2.5;
 
@@ -18,20 +17,12 @@ interface PhotoViewerProps {
 export function PhotoViewer({ uri, visible, onClose }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
   const scale = isZoomed ? ZOOM_SCALE : 1;
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={visible}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      aria-label={t('photos.label')}
-      onRequestClose={onClose}
-    >
+    <Modal visible={visible} aria-label={t('photos.label')} onRequestClose={onClose}>
       <GradientHeader>
         <Box row justify="space-between" padding="sm">
           <IconButton icon="close" label={t('common.close')} color="onGradient" onPress={onClose} />

@@ -1,6 +1,7 @@
+import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { Box, KeyboardProvider } from '@/src/components/ui';
+import { Box, KeyboardProvider, ModalQueueProvider } from '@/src/components/ui';
 import { SIZES } from '@/src/constants/theme';
 
 import { AppearanceProvider } from './AppearanceProvider';
@@ -11,10 +12,11 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
   return (
     <LocaleProvider>
       <AppearanceProvider>
+        <StatusBar style="light" />
         <KeyboardProvider>
           <Box fill background="inset" align="center">
             <Box fill background="page" style={{ width: '100%', maxWidth: SIZES.maxContentWidth }}>
-              {children}
+              <ModalQueueProvider>{children}</ModalQueueProvider>
             </Box>
           </Box>
         </KeyboardProvider>

@@ -1,6 +1,5 @@
 import { Redirect, Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
 import { SyncTasks } from '@/src/components/account/SyncTasks';
@@ -23,7 +22,6 @@ export function RootNavigator(): ReactNode {
 
   return (
     <>
-      <StatusBar style="light" />
       <EntitlementRefresher />
       <EntryMaintenance />
       <Stack

@@ -13,6 +13,7 @@ export { IconButton } from './icon-button';
 export { IconTile } from './icon-tile';
 export { KeyboardProvider } from './keyboard';
 export { ListRow } from './list-row';
+export { Modal, ModalQueueProvider } from './modal';
 export { Notice } from './notice';
 export { OptionRow, OptionSheet } from './option-sheet';
 export { PickerField } from './picker-field';

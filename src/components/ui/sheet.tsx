@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Animated, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_DURATION_MS, RADII, SIZES, SPACE } from '@/src/constants/theme';
@@ -10,6 +10,7 @@ import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 import { Box } from './box';
 import { IconButton } from './icon-button';
 import { KeyboardAvoidingView } from './keyboard';
+import { Modal } from './modal';
 import { Text } from './text';
 
 export interface SheetProps extends PropsWithChildren {
@@ -17,7 +18,7 @@ export interface SheetProps extends PropsWithChildren {
   visible: boolean;
   /** Called for the close button, the scrim and Android's Back button. */
   onClose: () => void;
-  /** Called after the sheet has disappeared. iOS cannot present a picker or another sheet before that. */
+  /** Called after the sheet has disappeared. iOS cannot present a picker before that. */
   onDismissed?: () => void;
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
@@ -29,7 +30,6 @@ export interface SheetProps extends PropsWithChildren {
 
 export function Sheet({ visible, onDismissed, ...panelProps }: SheetProps): ReactNode {
   const { colors } = useAppTheme();
-  const isMotionReduced = useReducedMotion();
   const wasVisibleRef = useRef(visible);
 
   // Modal does not call onDismiss on Android.
@@ -41,10 +41,7 @@ export function Sheet({ visible, onDismissed, ...panelProps }: SheetProps): Reac
   return (
     <Modal
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       visible={visible}
-      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={panelProps.title}
       onRequestClose={panelProps.onClose}
       onDismiss={onDismissed}
@@ -56,13 +53,13 @@ export function Sheet({ visible, onDismissed, ...panelProps }: SheetProps): Reac
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <SheetPanel {...panelProps} isMotionReduced={isMotionReduced} />
+        <SheetPanel {...panelProps} />
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
-type SheetPanelProps = Omit<SheetProps, 'visible' | 'onDismissed'> & { isMotionReduced: boolean };
+type SheetPanelProps = Omit<SheetProps, 'visible' | 'onDismissed'>;
 
 function SheetPanel({
   title,
@@ -70,12 +67,12 @@ function SheetPanel({
   footer,
   padded = true,
   scrollable = true,
-  isMotionReduced,
   children,
 }: SheetPanelProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SPACE.xxl));
 
   useEffect(() => {
