@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useAccountState } from '@/src/hooks/useAccount';
-import { useLedgerList } from '@/src/hooks/useCurrentLedger';
-import { useSyncState } from '@/src/hooks/useSyncStatus';
+import { useCompetingDefaultLedgers } from '@/src/hooks/useCompetingDefaultLedgers';
 import { useDailyPurge, useSessionExpiryMessage, useSyncTriggers } from '@/src/hooks/useSyncTriggers';
 
 import { DefaultLedgerSheet } from './DefaultLedgerSheet';
@@ -14,10 +13,8 @@ export function SyncTasks(): ReactNode {
   useSessionExpiryMessage();
   useDailyPurge();
   const hasEarlierData = useAccountState((state) => state.earlierFileIndexes.length > 0);
-  const defaultLedgers = useLedgerList().filter(({ isDefault }) => isDefault);
-  const syncState = useSyncState();
-  const isMergePending = syncState.isPending || Boolean(syncState.data?.unsyncedLedgerId);
+  const competingLedgers = useCompetingDefaultLedgers();
 
   if (hasEarlierData) return <EarlierDataSheet />;
-  return defaultLedgers.length > 1 && !isMergePending ? <DefaultLedgerSheet ledgers={defaultLedgers} /> : null;
+  return competingLedgers.length > 0 ? <DefaultLedgerSheet ledgers={competingLedgers} /> : null;
 }

@@ -13,14 +13,17 @@ export async function createSimulatedDevice(index: number, filePath: string, tru
   let idCount = 0;
   let remainingStatementCount = Infinity;
 
-  function openDatabase() {
+  async function openDatabase() {
     const driver = openNodeDriver(filePath);
     const executeStatement: typeof driver.executeStatement = (sql, parameters) => {
       remainingStatementCount -= 1;
       if (remainingStatementCount < 0) throw new Error('the app was killed');
       return driver.executeStatement(sql, parameters);
     };
-    return Database.open({ ...driver, executeStatement }, MIGRATION_SCRIPTS);
+    const database = await Database.open({ ...driver, executeStatement }, MIGRATION_SCRIPTS);
+    // The simulation has no power loss, so commits need not wait for the disk.
+    await driver.executeScript('pragma synchronous = off');
+    return database;
   }
 
   const device = {
