@@ -1,23 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { PhotoSource } from '@/src/services/photos';
-import { pickDocumentInput, pickPhotoInput, type PickedInput, type PickResult } from '@/src/services/smart/pickInput';
+import { pickInput, type PickedInput, type PickerTarget, type PickResult } from '@/src/services/smart/pickInput';
 
 export type PickerStatus = PickResult['status'] | 'idle' | 'failed';
 
 export interface InputPicker {
-  pickPhoto: (source: PhotoSource) => void;
-  pickDocument: (mimeTypes: string[]) => void;
+  openPicker: (target: PickerTarget) => void;
   isPending: boolean;
   /** The outcome of the last pick. */
   status: PickerStatus;
 }
 
 export function useInputPicker(onPicked: (input: PickedInput) => void): InputPicker {
-  const { mutate, data, isPending, isError } = useMutation({
-    mutationFn: (openPicker: () => Promise<PickResult>) => openPicker(),
-    gcTime: 0,
-  });
+  const { mutate, data, isPending, isError } = useMutation({ mutationFn: pickInput, gcTime: 0 });
 
   // A callback that is passed to `mutate` does not run after the screen has closed.
   function onSuccess(result: PickResult): void {
@@ -25,8 +20,7 @@ export function useInputPicker(onPicked: (input: PickedInput) => void): InputPic
   }
 
   return {
-    pickPhoto: (source) => mutate(() => pickPhotoInput(source), { onSuccess }),
-    pickDocument: (mimeTypes) => mutate(() => pickDocumentInput(mimeTypes), { onSuccess }),
+    openPicker: (target) => mutate(target, { onSuccess }),
     isPending,
     status: isError ? 'failed' : (data?.status ?? 'idle'),
   };

@@ -6,6 +6,8 @@ import { pickPhoto, type PhotoSource } from '../photos';
 
 import { deleteTemporaryFile, readFileBytes } from './temporaryFiles';
 
+export type PickerTarget = PhotoSource | { mimeTypes: string[] };
+
 export interface PickedInput {
   file: Uint8Array;
   fileName?: string;
@@ -17,7 +19,7 @@ export type PickResult =
   { status: 'picked'; input: PickedInput } | { status: 'canceled' | 'cameraDenied' | 'tooLarge' };
 
 /** Opens the system's file picker, which needs no permission. The picker's temporary copy is deleted. */
-export async function pickDocumentInput(mimeTypes: string[]): Promise<PickResult> {
+async function pickDocumentInput(mimeTypes: string[]): Promise<PickResult> {
   const asset = (await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true, base64: false })).assets?.[0];
   if (!asset) return { status: 'canceled' };
   try {
@@ -28,8 +30,12 @@ export async function pickDocumentInput(mimeTypes: string[]): Promise<PickResult
   }
 }
 
-export async function pickPhotoInput(source: PhotoSource): Promise<PickResult> {
+async function pickPhotoInput(source: PhotoSource): Promise<PickResult> {
   const result = await pickPhoto(source, 'ocr');
   if (result.status !== 'picked') return result;
   return { status: 'picked', input: { file: result.photo.bytes, photoUri: result.photo.uri } };
+}
+
+export function pickInput(target: PickerTarget): Promise<PickResult> {
+  return typeof target === 'string' ? pickPhotoInput(target) : pickDocumentInput(target.mimeTypes);
 }
