@@ -23,14 +23,16 @@ interface LimitBarProps {
   showsLegend?: boolean;
 }
 
-function PaceLegend(): ReactNode {
+/** The spacers divide the free width at `fraction`, so the text is above the mark and never leaves the row. */
+function PaceLegend({ fraction }: { fraction: number }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Box row shrink gap="xs" aria-hidden>
-      <Box background="text" radius="pill" style={styles.legendMark} />
+    <Box row aria-hidden style={styles.legend}>
+      <Box style={{ flexGrow: fraction }} />
       <Text variant="caption" color="muted">
         {t('budgets.paceLegend')}
       </Text>
+      <Box style={{ flexGrow: 1 - fraction }} />
     </Box>
   );
 }
@@ -43,16 +45,13 @@ export function LimitBar({ label, progress, showsLegend }: LimitBarProps): React
   const { limitMinor, spentMinor, usedPercent, status, pace } = progress;
   const colors = STATUS_COLORS[status];
   const isOverLimit = status === 'overLimit';
+  const paceFraction = pace ? pace.evenPaceMinor / limitMinor : undefined;
   const percentText = formatPercent(usedPercent / 100);
 
   return (
     <Box gap="sm">
-      <ProgressBar
-        label={label}
-        fraction={spentMinor / limitMinor}
-        markerFraction={pace ? pace.evenPaceMinor / limitMinor : undefined}
-        color={colors.fill}
-      />
+      {showsLegend && paceFraction !== undefined && <PaceLegend fraction={paceFraction} />}
+      <ProgressBar label={label} fraction={spentMinor / limitMinor} markerFraction={paceFraction} color={colors.fill} />
       <Box row wrap justify="space-between" gap="xs">
         {status === 'withinLimit' ? (
           <Text variant="caption" color={colors.text} tabular>
@@ -66,7 +65,6 @@ export function LimitBar({ label, progress, showsLegend }: LimitBarProps): React
             </Text>
           </Box>
         )}
-        {showsLegend && pace && <PaceLegend />}
         <Text variant="caption" color={colors.text} tabular>
           {t(isOverLimit ? 'budgets.excess' : 'budgets.remaining', {
             amount: formatMoney(Math.abs(limitMinor - spentMinor)),
@@ -77,4 +75,4 @@ export function LimitBar({ label, progress, showsLegend }: LimitBarProps): React
   );
 }
 
-const styles = StyleSheet.create({ legendMark: { width: SPACE.xs / 2, height: SPACE.md } });
+const styles = StyleSheet.create({ legend: { marginVertical: -SPACE.xs } });
