@@ -4,8 +4,9 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { EntryType } from '@/core/records/fields';
+import { FormSheet } from '@/src/components/common/FormSheet';
 import { FormTextField } from '@/src/components/common/FormTextField';
-import { Button, Sheet } from '@/src/components/ui';
+import { Button } from '@/src/components/ui';
 import { CATEGORY_ICONS } from '@/src/constants/categories.config';
 import { useCreateCategory, useUpdateCategory } from '@/src/hooks/useCategoryActions';
 import { playSaveHaptic } from '@/src/services/haptics';
@@ -32,7 +33,7 @@ export function CategorySheet({ list, type, category, onCreated, onClose }: Cate
   const updateMutation = useUpdateCategory();
   const [createdCategoryId, setCreatedCategoryId] = useState<string | null>(null);
   const otherCategories = list.categories.filter((other) => other.type === type && other.id !== category?.id);
-  const { control, handleSubmit } = useForm<CategoryFormValues>({
+  const { control, handleSubmit, formState } = useForm<CategoryFormValues>({
     resolver: zodResolver(createCategoryFormSchema(t, otherCategories)),
     defaultValues: { name: category?.label ?? '', icon: category?.icon ?? CATEGORY_ICONS[0].name },
   });
@@ -55,9 +56,10 @@ export function CategorySheet({ list, type, category, onCreated, onClose }: Cate
   }
 
   return (
-    <Sheet
+    <FormSheet
       visible={createdCategoryId === null}
       title={t(category ? 'categories.edit' : 'categories.new')}
+      isDirty={formState.isDirty}
       onClose={onClose}
       onDismissed={reportCreation}
       footer={<Button label={t(category ? 'common.save' : 'categories.create')} onPress={handleSubmit(saveCategory)} />}
@@ -69,6 +71,6 @@ export function CategorySheet({ list, type, category, onCreated, onClose }: Cate
         render={({ field }) => <IconPicker value={field.value} onChange={field.onChange} />}
       />
       {category && <CategoryActions category={category} onDone={onClose} />}
-    </Sheet>
+    </FormSheet>
   );
 }
