@@ -50,6 +50,17 @@ describe('Budgets', () => {
     expect(screen.getByText('$30.00 left')).toBeOnTheScreen();
   });
 
+  test('asks before it discards a typed limit', async () => {
+    await renderApp({ initialUrl: '/budgets' });
+    await userEvent.press(await screen.findByRole('button', { name: 'Set a budget' }));
+    await userEvent.type(screen.getByLabelText('Monthly limit'), '9');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Keep editing' }));
+
+    expect(screen.getByLabelText('Monthly limit')).toHaveDisplayValue('9');
+  });
+
   test('closes the limit sheet and disables editing when the ledger becomes read-only', async () => {
     async function selectSecondLedger(writer: Writer) {
       usePreferencesStore.setState({ selectedLedgerId: await createLedger(writer, { name: 'Trip', currency: 'EUR' }) });
@@ -62,7 +73,7 @@ describe('Budgets', () => {
     expect(screen.queryByLabelText('Monthly limit')).toBeNull();
     expect(screen.getByRole('button', { name: 'Unlock with VIP' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Set a budget' })).toBeDisabled();
-    expect(screen.getByRole('button', { name: /^Set a limit for Food/ })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: /^Set a limit for Food/ })).toBeNull();
   });
 });
 

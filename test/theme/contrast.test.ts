@@ -81,6 +81,10 @@ describe.each(THEME_IDS.flatMap((themeId) => SCHEMES.map((scheme) => [themeId, s
       expect(listFailingPairs([colors.text, colors.muted], accents.flatMap(listTints))).toEqual([]);
     });
 
+    test('text is legible on the tint of a warning notice', () => {
+      expect(listFailingPairs([colors.text, colors.muted, colors.warning], listTints(colors.warningFill))).toEqual([]);
+    });
+
     test('text is legible on a fill', () => {
       expect(listFailingPairs([colors.onFill], accents)).toEqual([]);
     });

@@ -25,16 +25,14 @@ export function UnlimitedCategoryList({ budget, categoryList, onEdit }: Category
       <RowGroup>
         {categories.map(({ id, label, icon, color, spentMinor }) => {
           const caption = t('budgets.spent', { amount: formatMoney(spentMinor) });
+          const content = { label, caption, icon, iconColor: color };
+          if (isReadOnly) return <ListRow key={id} {...content} />;
           return (
             <ListRow
               key={id}
-              label={label}
-              caption={caption}
-              icon={icon}
-              iconColor={color}
+              {...content}
               aria-label={`${t('budgets.setLimit', { name: label })}, ${caption}`}
               trailing={<Icon name="add-circle-outline" size="lg" color="primary" />}
-              disabled={isReadOnly}
               onPress={() => onEdit(id)}
             />
           );

@@ -35,7 +35,7 @@ export function DateTimeField({
 
   return (
     <Field {...fieldProps}>
-      <InputFrame hasError={Boolean(fieldProps.error)} isFocused={isFocused}>
+      <InputFrame hasError={Boolean(fieldProps.error)} isFocused={isFocused} isReadOnly={disabled}>
         <input
           type={mode}
           aria-label={fieldProps.label}

@@ -52,23 +52,26 @@ export function Field({ label, hidesLabel, error, hint, showsErrorAbove, childre
 interface InputFrameProps extends PropsWithChildren {
   hasError: boolean;
   isFocused?: boolean;
+  /** Removes the outline instead of dimming, so that the value stays legible. */
+  isReadOnly?: boolean;
 }
 
 /** The outlined container of a text input or a picker. */
-export function InputFrame({ hasError, isFocused, children }: InputFrameProps): ReactNode {
+export function InputFrame({ hasError, isFocused, isReadOnly, children }: InputFrameProps): ReactNode {
   const { colors } = useAppTheme();
   const activeColor = hasError ? colors.danger : colors.primary;
+  const idleColor = isReadOnly ? colors.inset : colors.outline;
   return (
     <Box
       row
       gap="sm"
       paddingHorizontal="md"
       radius="control"
-      background="card"
+      background={isReadOnly ? 'inset' : 'card'}
       style={{
         minHeight: SIZES.control,
         borderWidth: 1,
-        borderColor: hasError || isFocused ? activeColor : colors.outline,
+        borderColor: hasError || isFocused ? activeColor : idleColor,
         boxShadow: isFocused ? `0 0 0 1px ${activeColor}` : undefined,
       }}
     >

@@ -1,6 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
+import { SPACE } from '@/src/constants/theme';
+
 import { Box } from './box';
 import type { ButtonAction } from './button';
 import { Icon, type IconName } from './icon';
@@ -45,7 +47,8 @@ export function Notice({
       gap="md"
       padding="md"
       radius="card"
-      tint={color}
+      // The warning text color is brown, so its own tint would be gray.
+      tint={color === 'warning' ? 'warningFill' : color}
       role={isAlert ? 'alert' : undefined}
       aria-live="polite"
       style={action && { paddingBottom: 0 }}
@@ -53,7 +56,11 @@ export function Notice({
       <Icon name={icon} color={color} />
       <Box fill>
         <Text>{message}</Text>
-        {detail ? <Text color="muted">{detail}</Text> : null}
+        {detail ? (
+          <Text color="muted" style={{ marginTop: SPACE.xs }}>
+            {detail}
+          </Text>
+        ) : null}
         {action && (
           <Touchable onPress={() => action.onPress()}>
             <Text color={color} bold>

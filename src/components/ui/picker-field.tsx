@@ -24,7 +24,7 @@ export function PickerField({
   return (
     <Field {...fieldProps}>
       <Touchable aria-label={`${fieldProps.label}: ${valueText}`} onPress={() => onPress()} disabled={disabled}>
-        <InputFrame hasError={Boolean(fieldProps.error)}>
+        <InputFrame hasError={Boolean(fieldProps.error)} isReadOnly={disabled}>
           <Box fill paddingVertical="sm">
             <Text variant="label">{valueText}</Text>
           </Box>

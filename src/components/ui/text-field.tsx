@@ -31,7 +31,7 @@ export function TextField({
 
   return (
     <Field label={label} hidesLabel={hidesLabel} error={error} hint={hint}>
-      <InputFrame hasError={Boolean(error)} isFocused={isFocused}>
+      <InputFrame hasError={Boolean(error)} isFocused={isFocused} isReadOnly={inputProps.editable === false}>
         {leading}
         <TextInput
           aria-label={label}

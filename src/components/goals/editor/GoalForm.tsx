@@ -51,7 +51,7 @@ export function GoalForm({ detail }: { detail?: GoalDetail }): ReactNode {
         name="name"
         label={t('common.name')}
         placeholder={t('goals.editor.namePlaceholder')}
-        autoFocus={!goal}
+        autoFocus={!goal && !isReadOnly}
         editable={!isReadOnly}
       />
       <AmountField control={control} name="target" label={t('goals.editor.target')} editable={!isReadOnly} large />
