@@ -26,10 +26,11 @@ export function getCurrencyName(currency: string, language: string): string {
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
-/** Returns the currencies that a country uses, which excludes ISO 4217's funds and metals, ordered by code. */
+/** Returns the currencies that a country uses, which excludes ISO 4217's funds and metals, ordered by name. */
 export function listCurrencyOptions(language: string): CurrencyOption[] {
+  const collator = new Intl.Collator(language);
   return [...new Set(Object.values(currencyByRegion))]
     .filter(isCurrencyCode)
-    .sort()
-    .map((code) => ({ code, name: getCurrencyName(code, language) }));
+    .map((code) => ({ code, name: getCurrencyName(code, language) }))
+    .sort((first, second) => collator.compare(first.name, second.name));
 }

@@ -10,6 +10,7 @@ export function TodayPlan({ progress }: { progress: GoalProgress }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatSignedMoney } = useMoneyFormat();
   const { requiredTodayMinor, todayStatus, pendingCreditMinor } = progress;
+  const isZeroCredit = todayStatus === 'credited' && pendingCreditMinor === 0;
 
   return (
     <Box row wrap justify="space-between" gap="sm" paddingHorizontal="lg" paddingVertical="md">
@@ -33,7 +34,7 @@ export function TodayPlan({ progress }: { progress: GoalProgress }): ReactNode {
             <Badge icon="ellipse-outline" label={t('goals.card.pending')} />
           )}
           <Text variant="caption" color="muted" align="right">
-            {t(`goals.card.${todayStatus}Hint`)}
+            {t(isZeroCredit ? 'goals.day.zeroCredit' : `goals.card.${todayStatus}Hint`)}
           </Text>
         </Box>
       )}

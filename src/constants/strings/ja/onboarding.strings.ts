@@ -26,7 +26,7 @@ export const onboarding: CatalogWithoutSingular['onboarding'] = {
     preview: '金額はこのように表示されます',
   },
   goal: {
-    title: 'あなたの夢は何ですか？',
+    title: 'あなたの夢は？',
     description: '旅行、自転車、もしもの備え。金額と期限を決めましょう。',
     plan: {
       label: '毎日のプランができる',
