@@ -132,7 +132,7 @@ test('clipboard text without a payment is reported with the reason', async () =>
   await pressButton('Create drafts');
 
   await screen.findByText(/No payments were found/);
-  await pressButton('See why');
+  await pressButton(/See why/);
   expect(await screen.findByText('A verification code')).toBeOnTheScreen();
 });
 

@@ -21,12 +21,17 @@ export function SelectionToolbar({ batchId, rows, onSelect }: SelectionToolbarPr
   const isReadOnly = useIsLedgerReadOnly();
   const [openSheet, setOpenSheet] = useState<'category' | 'discard' | null>(null);
 
-  const selectableIds = rows.filter(({ blocker }) => blocker === null).map(({ draft }) => draft.id);
+  const selectableRows = rows.filter(({ blocker }) => blocker === null);
   const selectedDrafts = listSelectedDrafts(rows);
   const hasSelection = selectedDrafts.length > 0;
-  const isPartial = hasSelection && selectedDrafts.length < selectableIds.length;
+  const isPartial = hasSelection && selectedDrafts.length < selectableRows.length;
   const areActionsDisabled = isReadOnly || !hasSelection;
   const sheetProps = { batchId, drafts: selectedDrafts, onClose: () => setOpenSheet(null) };
+
+  function selectAll(isSelected: boolean): void {
+    const changedIds = selectableRows.filter((row) => row.isSelected !== isSelected).map(({ draft }) => draft.id);
+    onSelect(changedIds, isSelected);
+  }
 
   return (
     <>
@@ -35,8 +40,8 @@ export function SelectionToolbar({ batchId, rows, onSelect }: SelectionToolbarPr
           <Checkbox
             label={t('drafts.selectAll')}
             checked={isPartial ? 'mixed' : hasSelection}
-            disabled={isReadOnly || selectableIds.length === 0}
-            onChange={(checked) => onSelect(selectableIds, checked)}
+            disabled={isReadOnly || selectableRows.length === 0}
+            onChange={selectAll}
           >
             <Text bold numberOfLines={1} adjustsFontSizeToFit>
               {t('drafts.selectAll')}
