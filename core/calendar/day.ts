@@ -21,7 +21,9 @@ const DAY_FORMAT = 'YYYY-MM-DD';
 
 /** Returns the date of `epochMs` in the device's time zone. */
 export function toLocalDay(epochMs: number): LocalDay {
-  return dayjs(epochMs).format(DAY_FORMAT);
+  // Every list row calls this on every render, and dayjs's `format` is several times slower.
+  const offsetMs = new Date(epochMs).getTimezoneOffset() * 60_000;
+  return new Date(epochMs - offsetMs).toISOString().slice(0, 10);
 }
 
 // Date arithmetic runs in UTC, where every day has 24 hours.

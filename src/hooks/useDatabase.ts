@@ -11,6 +11,7 @@ import { createContext } from 'react';
 import type { DataTopic, QueryBuilder } from '@/db/database';
 import { runWrite, type WriteContext, type Writer } from '@/db/write/writer';
 import { showActionError } from '@/src/services/actionErrors';
+import { waitForConcurrentReads } from '@/src/services/queryClient';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -46,7 +47,7 @@ export function useDatabaseQuery<Data>({
   const { database } = useDatabaseContext();
   return useQuery({
     queryKey,
-    queryFn: () => query(database.db),
+    queryFn: () => waitForConcurrentReads(query(database.db)),
     meta: { topics },
     enabled,
     subscribed,

@@ -6,10 +6,11 @@ import type { EntryType } from '@/core/records/fields';
 import type { Entry } from '@/core/records/kinds';
 import { createEntry, findEntry, updateEntry, type EntryChanges, type EntryInput } from '@/db/queries/entries';
 import { listNoteSuggestions } from '@/db/queries/noteSuggestions';
+import { runWrite } from '@/db/write/writer';
 import { MAX_SEARCH_LENGTH } from '@/src/constants/history.config';
 
 import { useCurrentLedger } from './useCurrentLedger';
-import { useDatabaseQuery, useDatabaseWrite } from './useDatabase';
+import { useDatabaseContext, useDatabaseQuery, useDatabaseWrite } from './useDatabase';
 
 /** Reads an entry once per mount, so that sync cannot replace or close an open editor. Null if it does not exist. */
 export function useEntrySnapshot(entryId: string): UseQueryResult<Entry | null> {
@@ -36,8 +37,10 @@ export function useNoteSuggestions(type: EntryType, text: string): NoteSuggestio
   return enabled && data ? data : [];
 }
 
-export function useCreateEntry(): UseMutationResult<void, Error, EntryInput> {
-  return useDatabaseWrite(createEntry);
+/** Returns a plain function, because a mutation's state changes would render the editor twice while it saves. */
+export function useCreateEntry(): (input: EntryInput) => Promise<void> {
+  const context = useDatabaseContext();
+  return (input) => runWrite(context, (writer) => createEntry(writer, input));
 }
 
 export function useUpdateEntry(): UseMutationResult<void, Error, EntryChanges> {

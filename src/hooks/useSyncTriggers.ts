@@ -2,14 +2,10 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
-import { purgeDeletedRecords } from '@/db/sync/purge';
 import { i18n } from '@/src/config/i18n';
-import { reportError } from '@/src/services/crashReports';
 import { showSnackbar } from '@/src/services/snackbar';
 
 import { useAccountManager, useAccountState } from './useAccount';
-import { useToday } from './useClock';
-import { useDatabaseContext } from './useDatabase';
 import { useIsOnline } from './useIsOnline';
 
 /** Syncs on reconnecting and on returning to the foreground. `AccountManager` syncs at start and after each change. */
@@ -39,13 +35,4 @@ export function useSessionExpiryMessage(): void {
     const action = { label: i18n.t('signIn.title'), onPress: () => router.navigate('/sign-in') };
     showSnackbar({ text: i18n.t('account.signedOut.expired'), action });
   }, [isSessionExpired]);
-}
-
-/** Purges at start and on each new day, with or without an account. */
-export function useDailyPurge(): void {
-  const { database, clock } = useDatabaseContext();
-  const today = useToday();
-  useEffect(() => {
-    database.runTransaction((transaction) => purgeDeletedRecords(transaction, clock.now())).catch(reportError);
-  }, [database, clock, today]);
 }

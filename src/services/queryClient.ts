@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import type { Database, DataTopic } from '@/db/database';
 
@@ -7,6 +7,24 @@ import { reportError } from './crashReports';
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: { topics: readonly DataTopic[] };
+  }
+}
+
+// With the default scheduler, a timer per query, results that arrive together would be rendered one after another.
+notifyManager.setScheduler(queueMicrotask);
+
+const pendingReads = new Set<Promise<unknown>>();
+
+/** Settles once `read` and the reads that overlap it have finished, so that a screen renders their results at once. */
+export async function waitForConcurrentReads<Data>(read: PromiseLike<Data>): Promise<Data> {
+  // A Drizzle query runs again for each call of its `then`.
+  const readPromise = Promise.resolve(read);
+  pendingReads.add(readPromise);
+  try {
+    return await readPromise;
+  } finally {
+    pendingReads.delete(readPromise);
+    await Promise.allSettled([...pendingReads]);
   }
 }
 

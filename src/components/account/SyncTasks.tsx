@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useAccountState } from '@/src/hooks/useAccount';
 import { useCompetingDefaultLedgers } from '@/src/hooks/useCompetingDefaultLedgers';
-import { useDailyPurge, useSessionExpiryMessage, useSyncTriggers } from '@/src/hooks/useSyncTriggers';
+import { useSessionExpiryMessage, useSyncTriggers } from '@/src/hooks/useSyncTriggers';
 
 import { DefaultLedgerSheet } from './DefaultLedgerSheet';
 import { EarlierDataSheet } from './EarlierDataSheet';
@@ -11,7 +11,6 @@ import { EarlierDataSheet } from './EarlierDataSheet';
 export function SyncTasks(): ReactNode {
   useSyncTriggers();
   useSessionExpiryMessage();
-  useDailyPurge();
   const hasEarlierData = useAccountState((state) => state.earlierFileIndexes.length > 0);
   const competingLedgers = useCompetingDefaultLedgers();
 

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ReviewRow } from '@/core/drafts/review';
-import { PauseWhileCovered } from '@/src/components/common/PauseWhileCovered';
 import { Box } from '@/src/components/ui';
 import { SHADOWS, SPACE } from '@/src/constants/theme';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
@@ -32,18 +31,16 @@ export function DraftList({ rows, categoryList, header, footer, onSelect }: Draf
   }
 
   return (
-    <PauseWhileCovered>
-      <FlashList
-        data={rows}
-        renderItem={renderItem}
-        keyExtractor={({ draft }) => draft.id}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-        drawDistance={height / 2}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-      />
-    </PauseWhileCovered>
+    <FlashList
+      data={rows}
+      renderItem={renderItem}
+      keyExtractor={({ draft }) => draft.id}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      drawDistance={height / 2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 

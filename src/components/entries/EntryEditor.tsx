@@ -55,8 +55,11 @@ export function EntryEditor({ initialEntry, onSave }: EntryEditorProps): ReactNo
     () => ({ ...validationContext, initialOccurredAt: initialEntry.occurredAt, isNew }),
     [validationContext, initialEntry.occurredAt, isNew]
   );
-  const resolver = useMemo(() => zodResolver(createEntryFormSchema(formContext)), [formContext]);
-  const form = useForm({ resolver, defaultValues: createEntryFormValues(initialEntry, formContext.format) });
+  const schema = useMemo(() => createEntryFormSchema(formContext), [formContext]);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: createEntryFormValues(initialEntry, formContext.format),
+  });
   const { isDirty } = form.formState;
   const photoPicker = usePhotoPicker('attachment', changePhoto);
 
@@ -65,10 +68,14 @@ export function EntryEditor({ initialEntry, onSave }: EntryEditorProps): ReactNo
     form.setValue('attachmentKey', nextPhoto?.key ?? null, { shouldDirty: true });
   }
 
-  async function saveEntry(output: EntryFormOutput): Promise<void> {
+  async function saveEntry(): Promise<void> {
     // The button can still be pressed during the closing transition.
     if (isFinished) return;
-    await onSave({ ...output, photo });
+    // `handleSubmit` renders every field twice, so it runs only when there are errors to show.
+    const result = schema.safeParse(form.getValues());
+    if (!result.success) return form.handleSubmit(saveEntry, revealErrors)();
+
+    await onSave({ ...result.data, photo });
     playSaveHaptic();
     setIsFinished(true);
   }
@@ -79,13 +86,7 @@ export function EntryEditor({ initialEntry, onSave }: EntryEditorProps): ReactNo
       title={t(isNew ? 'entry.newTitle' : 'entry.editTitle')}
       subtitle={ledger.name}
       headerActions={savedEntry && <DeleteEntryButton entryId={savedEntry.id} onDeleted={() => setIsFinished(true)} />}
-      footer={
-        <Button
-          label={saveLabel}
-          disabled={isReadOnly || photoPicker.isPending}
-          onPress={form.handleSubmit(saveEntry, revealErrors)}
-        />
-      }
+      footer={<Button label={saveLabel} disabled={isReadOnly || photoPicker.isPending} onPress={saveEntry} />}
     >
       <LockNotice />
       {savedEntry?.repeatRuleId && <OccurrenceNotice isAutomatic={savedEntry.isAutomatic} />}

@@ -1,8 +1,9 @@
-import { usePhotoCleanup, useRepeatCatchUp } from '@/src/hooks/useEntryMaintenance';
+import { useDailyCleanup } from '@/src/hooks/useDailyCleanup';
+import { useRepeatCatchUp } from '@/src/hooks/useRepeatCatchUp';
 
 /** Hosts the hooks in a component of their own, so that their updates do not render the navigator again. */
 export function EntryMaintenance(): null {
   useRepeatCatchUp();
-  usePhotoCleanup();
+  useDailyCleanup();
   return null;
 }

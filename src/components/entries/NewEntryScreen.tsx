@@ -15,7 +15,7 @@ import { EntryEditor, type EditedEntry } from './EntryEditor';
 export function NewEntryScreen(): ReactNode {
   const { clock } = useServices();
   const ledgerId = useCurrentLedger().id;
-  const createMutation = useCreateEntry();
+  const createEntry = useCreateEntry();
   const showBudgetAlerts = useBudgetAlerts();
   // The id exists before the first save, so that a repeated save cannot create a second entry.
   const [id] = useState(randomUUID);
@@ -24,7 +24,7 @@ export function NewEntryScreen(): ReactNode {
   const occurredAt = resolveOccurredAt(openedAt, day, getTime(openedAt));
 
   async function saveEntry(editedEntry: EditedEntry): Promise<void> {
-    await createMutation.mutateAsync({ ...editedEntry, id, ledgerId });
+    await createEntry({ ...editedEntry, id, ledgerId });
     showBudgetAlerts({ savedEntries: [{ ...editedEntry.fields, ledgerId }], replacedEntries: [] });
   }
 

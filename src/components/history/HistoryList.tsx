@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PauseWhileCovered } from '@/src/components/common/PauseWhileCovered';
 import { EntryRow } from '@/src/components/entries/EntryRow';
 import { Box, Divider } from '@/src/components/ui';
 import { RADII, SPACE } from '@/src/constants/theme';
@@ -36,21 +35,19 @@ export function HistoryList({ items, categoryList, onEndReached }: HistoryListPr
   }
 
   return (
-    <PauseWhileCovered>
-      <FlashList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item) => (item.kind === 'day' ? item.day : item.entry.id)}
-        getItemType={(item) => item.kind}
-        drawDistance={height}
-        onEndReached={onEndReached}
-        onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-        contentContainerStyle={{ paddingHorizontal: SPACE.gutter, paddingBottom: insets.bottom + SPACE.gutter }}
-      />
-    </PauseWhileCovered>
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => (item.kind === 'day' ? item.day : item.entry.id)}
+      getItemType={(item) => item.kind}
+      drawDistance={height}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={{ paddingHorizontal: SPACE.gutter, paddingBottom: insets.bottom + SPACE.gutter }}
+    />
   );
 }
 

@@ -29,13 +29,12 @@ export function CategoryBreakdown({ report, type, categoryList }: CategoryBreakd
   const slices = remainderSlice ? [...topSlices, remainderSlice] : topSlices;
   const sliceTexts = slices.map((slice) => `${slice.label} ${formatMoney(slice.totalMinor)}`);
 
-  function renderCategoryRow(slice: CategorySlice): ReactNode {
+  // Rows are keyed by rank, so that stepping to another period updates them instead of mounting new ones.
+  function renderCategoryRow(slice: CategorySlice, rank: number): ReactNode {
     const { startDay, endDay } = report.period;
     const openHistory = (): void =>
       router.navigate({ pathname: '/history', params: { type, categoryId: slice.categoryId, startDay, endDay } });
-    return (
-      <SliceRow key={slice.categoryId} slice={slice} type={type} typeTotalMinor={totalMinor} onPress={openHistory} />
-    );
+    return <SliceRow key={rank} slice={slice} type={type} typeTotalMinor={totalMinor} onPress={openHistory} />;
   }
 
   return (

@@ -9,6 +9,8 @@ import { ReminderScheduler } from '@/src/components/reminder/ReminderScheduler';
 import { useLedgerList } from '@/src/hooks/useCurrentLedger';
 import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 
+import { STACK_PRESENTATION, StackScene } from './StackScene';
+
 const ROUTES_WITHOUT_LEDGER = ['onboarding/index', 'sign-in'];
 
 function LedgerGuard({ routeName, children }: PropsWithChildren<{ routeName: string }>): ReactNode {
@@ -25,8 +27,16 @@ export function RootNavigator(): ReactNode {
       <EntitlementRefresher />
       <EntryMaintenance />
       <Stack
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-        screenLayout={({ route, children }) => <LedgerGuard routeName={route.name}>{children}</LedgerGuard>}
+        screenOptions={{
+          headerShown: false,
+          presentation: STACK_PRESENTATION,
+          animation: isMotionReduced ? 'none' : 'default',
+        }}
+        screenLayout={({ route, children }) => (
+          <StackScene>
+            <LedgerGuard routeName={route.name}>{children}</LedgerGuard>
+          </StackScene>
+        )}
       />
       <ReminderScheduler />
       <SyncTasks />

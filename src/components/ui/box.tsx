@@ -4,6 +4,10 @@ import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { getTint, RADII, SPACE, type ColorToken, type RadiusToken, type SpaceToken } from '@/src/constants/theme';
 import { useAppTheme } from '@/src/hooks/useAppTheme';
 
+import { createStyleCache } from './cached-style';
+
+const getCachedStyle = createStyleCache<ViewStyle>();
+
 export interface BoxProps extends ViewProps {
   /** Lays children out horizontally, centered vertically unless `align` is set. */
   row?: boolean;
@@ -41,24 +45,22 @@ export function Box({
   ...viewProps
 }: BoxProps): ReactNode {
   const { colors } = useAppTheme();
-  return (
-    <View
-      {...viewProps}
-      style={[
-        row && { flexDirection: 'row', alignItems: 'center' },
-        wrap && { flexWrap: 'wrap' },
-        fill && { flex: 1 },
-        shrink && { flexShrink: 1 },
-        align && { alignItems: align },
-        justify && { justifyContent: justify },
-        gap && { gap: SPACE[gap] },
-        paddingHorizontal && { paddingHorizontal: SPACE[paddingHorizontal] },
-        paddingVertical && { paddingVertical: SPACE[paddingVertical] },
-        background && { backgroundColor: colors[background] },
-        tint && { backgroundColor: getTint(colors[tint]) },
-        radius && { borderRadius: RADII[radius] },
-        style,
-      ]}
-    />
+  const backgroundColor = tint ? getTint(colors[tint]) : background && colors[background];
+  const tokenStyle = getCachedStyle(
+    [row, wrap, fill, shrink, align, justify, gap, paddingHorizontal, paddingVertical, backgroundColor, radius],
+    () => ({
+      ...(row && { flexDirection: 'row', alignItems: 'center' }),
+      ...(wrap && { flexWrap: 'wrap' }),
+      ...(fill && { flex: 1 }),
+      ...(shrink && { flexShrink: 1 }),
+      ...(align && { alignItems: align }),
+      ...(justify && { justifyContent: justify }),
+      ...(gap && { gap: SPACE[gap] }),
+      ...(paddingHorizontal && { paddingHorizontal: SPACE[paddingHorizontal] }),
+      ...(paddingVertical && { paddingVertical: SPACE[paddingVertical] }),
+      ...(backgroundColor && { backgroundColor }),
+      ...(radius && { borderRadius: RADII[radius] }),
+    })
   );
+  return <View {...viewProps} style={style ? [tokenStyle, style] : tokenStyle} />;
 }

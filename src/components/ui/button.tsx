@@ -10,6 +10,9 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** An action that finishes sooner shows no spinner, which would only flicker. */
+const SPINNER_DELAY_MS = 300;
+
 type ButtonAppearance = 'primary' | 'secondary' | 'plain' | 'danger' | 'dangerSecondary';
 
 const APPEARANCES: Record<ButtonAppearance, { color: ColorToken; background?: ColorToken; tint?: ColorToken }> = {
@@ -35,8 +38,7 @@ interface ButtonProps extends ButtonAction {
 export function Button({ label, onPress, variant = 'primary', icon, disabled }: ButtonProps): ReactNode {
   const { colors } = useAppTheme();
   const { color, background, tint } = APPEARANCES[variant];
-  const [isPending, setIsPending] = useState(false);
-  // The second press of a double tap can arrive before the state update has rendered.
+  const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
   const isPendingRef = useRef(false);
 
   function handlePress(): void {
@@ -44,15 +46,16 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled }: 
     const result = onPress();
     if (!(result instanceof Promise)) return;
     isPendingRef.current = true;
-    setIsPending(true);
+    const spinnerTimeout = setTimeout(() => setIsSpinnerVisible(true), SPINNER_DELAY_MS);
     result.catch(showActionError).finally(() => {
       isPendingRef.current = false;
-      setIsPending(false);
+      clearTimeout(spinnerTimeout);
+      setIsSpinnerVisible(false);
     });
   }
 
   return (
-    <Touchable onPress={handlePress} disabled={disabled} aria-label={label} aria-busy={isPending}>
+    <Touchable onPress={handlePress} disabled={disabled} aria-label={label} aria-busy={isSpinnerVisible}>
       <Box
         row
         justify="center"
@@ -64,7 +67,7 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled }: 
         tint={tint}
         style={{ minHeight: SIZES.control }}
       >
-        {isPending ? (
+        {isSpinnerVisible ? (
           <ActivityIndicator color={colors[color]} aria-hidden />
         ) : (
           icon && <Icon name={icon} color={color} />

@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SIZES, type ColorToken } from '@/src/constants/theme';
 
@@ -12,16 +13,20 @@ interface IconTileProps {
 }
 
 export const IconTile = memo(function IconTile({ name, color = 'primary', large }: IconTileProps): ReactNode {
-  const size = large ? SIZES.largeIconTile : SIZES.iconTile;
   return (
     <Box
       tint={color}
       radius={large ? 'hero' : 'card'}
       align="center"
       justify="center"
-      style={{ width: size, height: size }}
+      style={large ? styles.large : styles.regular}
     >
       <Icon name={name} color={color} size={large ? 'xl' : 'md'} />
     </Box>
   );
+});
+
+const styles = StyleSheet.create({
+  regular: { width: SIZES.iconTile, height: SIZES.iconTile },
+  large: { width: SIZES.largeIconTile, height: SIZES.largeIconTile },
 });

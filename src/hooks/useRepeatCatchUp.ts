@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { deleteUnreferencedAttachments } from '@/db/queries/attachments';
 import { catchUpRepeats } from '@/db/queries/repeats';
 import { runWrite } from '@/db/write/writer';
 import { reportError } from '@/src/services/crashReports';
@@ -33,12 +32,4 @@ export function useRepeatCatchUp(): void {
       appStateSubscription.remove();
     };
   }, [context, today, plan]);
-}
-
-/** Deletes, once per start, the photos that no entry refers to. */
-export function usePhotoCleanup(): void {
-  const context = useDatabaseContext();
-  useEffect(() => {
-    runWrite(context, deleteUnreferencedAttachments).catch(reportError);
-  }, [context]);
 }
