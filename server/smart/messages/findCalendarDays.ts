@@ -18,6 +18,8 @@ import type { Token } from './tokens';
 
 /** The currencies of the countries whose banks write the month before the day. */
 const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP', 'JPY', 'CNY', 'KRW', 'TWD', 'HUF'];
+/** An older date without a year is as likely to be a few weeks in the future. */
+const MAX_AGE_DAYS_WITHOUT_YEAR = 330;
 
 // "03/04", "am 3.4.", or "03.04" and "03-04" before a time. Without the time, those two are an amount and a range.
 const DATE_WITHOUT_YEAR =
@@ -57,7 +59,11 @@ export function findCalendarDays(text: string, options: ParseOptions): Token[] {
       .flatMap((order) => date.readings[order] ?? [])
       .map((parts) => resolveDateParts(parts, today))
       .find((reading) => reading <= tomorrow);
-    const isGuess = day === undefined || (overridesLocale && isAmbiguousDate(date));
+    const hasYear = Object.values(date.readings).some((parts) => parts?.year);
+    const isGuess =
+      day === undefined ||
+      (!hasYear && day < addDays(today, -MAX_AGE_DAYS_WITHOUT_YEAR)) ||
+      (overridesLocale && isAmbiguousDate(date));
     return { kind: 'date', start: date.start, end: date.end, day: day ?? today, isGuess };
   });
 }

@@ -1,12 +1,12 @@
 import type { ParsedDraft } from '@/core/api/smart';
 
-import { splitAfter } from './spans';
+import { countWords } from './spans';
 import {
-  BOUNDARY_KINDS,
   getText,
   hasLabel,
   isFormattedAsMoney,
   isKind,
+  splitSentences,
   TOTAL_KINDS,
   type MoneyToken,
   type Passage,
@@ -18,13 +18,13 @@ import {
 interface Phrase {
   text: string;
   start: number;
-  /** The kind of the keyword that introduces the phrase. */
-  marker: TokenKind | undefined;
+  /** The kind of the keyword that introduces the phrase, or `subject` before a verb such as "sent you". */
+  marker: TokenKind | 'subject' | undefined;
 }
 
-const MARKERS_BY_TYPE: Record<ParsedDraft['type'], TokenKind[]> = {
+const MARKERS_BY_TYPE: Record<ParsedDraft['type'], Phrase['marker'][]> = {
   expense: ['merchant', 'recipient', 'purpose', 'sender'],
-  income: ['sender', 'merchant', 'purpose'],
+  income: ['sender', 'subject', 'merchant', 'purpose'],
 };
 const CONNECTING_KINDS: readonly TokenKind[] = ['merchant', 'recipient', 'sender', 'purpose', 'functionWord'];
 /** Keywords that are also common in names and descriptions. */
@@ -32,6 +32,8 @@ const NAME_KINDS: readonly TokenKind[] = [
   'reference',
   'advertisement',
   'adjustment',
+  'threshold',
+  'accountName',
   'otherDate',
   'deposit',
   'payment',
@@ -39,6 +41,9 @@ const NAME_KINDS: readonly TokenKind[] = [
 ];
 const MAX_PHRASE_LENGTH = 120;
 const LINK_OR_CODE = /https?:\S+|\w*(?:\d{4}|xx[x\d])\w*/gi;
+const APP_NAME_PREFIX = /^.*: /;
+// Without a marker, such words are the rest of a sentence and not a name.
+const LOWER_CASE_WORDS = /^[\p{Ll} ]+$/u;
 const LINK_DOMAIN = /https?:\/\/(?:www\.)?([a-z\d.-]{4,60})/i;
 
 function isPartOfName(source: string, token: Token, phraseStart: number): boolean {
@@ -58,17 +63,24 @@ function cleanName(text: string): string {
 
 /** Returns the tokens from "if not you, call" or "balance" to the end of their sentence. */
 function listFooterTokens(tokens: readonly Token[]): Token[] {
-  return splitAfter(tokens, (token) => isKind(token, BOUNDARY_KINDS)).flatMap((sentence) => {
+  return splitSentences(tokens).flatMap((sentence) => {
     const startIndex = sentence.findIndex((token) => isKind(token, ['instruction', 'balance']));
     return startIndex < 0 ? [] : sentence.slice(startIndex + 1);
   });
+}
+
+/** True for the verb in "Noor sent you $5", whose subject is the sender. */
+function isVerbWithObject(source: string, token: Token): boolean {
+  return token.kind === 'credited' && countWords(source.slice(token.start, token.end)) > 1;
 }
 
 function listPhrases({ source, start: messageStart, end, tokens }: Passage): Phrase[] {
   const terminatedTokens: Token[] = [...tokens, { kind: 'lineEnd', start: end, end }];
   const footerTokens = new Set(listFooterTokens(terminatedTokens));
   const keywordTexts = new Set(
-    tokens.filter(({ kind }) => kind === 'payment').map((token) => source.slice(token.start, token.end))
+    tokens
+      .filter((token) => isKind(token, ['payment', 'adjustment', 'accountName']))
+      .map((token) => source.slice(token.start, token.end))
   );
   const phrases: Phrase[] = [];
   let start = messageStart;
@@ -76,7 +88,9 @@ function listPhrases({ source, start: messageStart, end, tokens }: Passage): Phr
   for (const token of terminatedTokens) {
     if (isPartOfName(source, token, start)) continue;
     const text = footerTokens.has(token) ? '' : cleanName(source.slice(start, token.start));
-    phrases.push({ text, start, marker: token.kind === 'merchantSuffix' ? 'merchant' : marker });
+    if (isVerbWithObject(source, token))
+      phrases.push({ text: text.replace(APP_NAME_PREFIX, ''), start, marker: 'subject' });
+    else phrases.push({ text, start, marker: token.kind === 'merchantSuffix' ? 'merchant' : marker });
     start = token.end;
     marker = token.kind;
   }
@@ -85,8 +99,10 @@ function listPhrases({ source, start: messageStart, end, tokens }: Passage): Phr
 
 /** An order names its shop in "your receipt from", in its links or in its first line. */
 function findShop(message: Passage, phrases: readonly Phrase[]): string {
-  const [firstPhrase] = phrases;
-  const markedPhrase = phrases.slice(0, 3).find(({ marker }) => marker === 'sender' || marker === 'merchant');
+  const firstPhrase = phrases[0]?.marker === 'greeting' ? undefined : phrases[0];
+  const markedPhrase = phrases
+    .slice(0, 3)
+    .find(({ marker }) => marker === 'sender' || marker === 'merchant' || marker === 'recipient');
   return markedPhrase?.text ?? LINK_DOMAIN.exec(getText(message))?.[1] ?? firstPhrase?.text ?? '';
 }
 
@@ -96,12 +112,13 @@ export function findMerchant(message: Passage, money: MoneyToken, type: ParsedDr
   if (hasLabel(money, TOTAL_KINDS)) return findShop(message, phrases);
 
   const balance = message.tokens.find(({ kind, start }) => kind === 'balance' && start > money.end);
-  const nearestPhrases = [
+  const rankedPhrases = [
     ...phrases.filter(({ start }) => start >= money.end && start < (balance?.start ?? message.end)),
     ...phrases.filter(({ start }) => start < money.start).reverse(),
+    ...phrases,
   ];
   const [markedPhrase] = MARKERS_BY_TYPE[type].flatMap(
-    (kind) => [...nearestPhrases, ...phrases].find(({ marker }) => marker === kind) ?? []
+    (kind) => rankedPhrases.find(({ marker }) => marker === kind) ?? []
   );
-  return (markedPhrase ?? nearestPhrases[0] ?? phrases[0])?.text ?? '';
+  return (markedPhrase ?? rankedPhrases.find(({ text }) => !LOWER_CASE_WORDS.test(text)))?.text ?? '';
 }

@@ -13,7 +13,8 @@ const MULTIPLIER_SUFFIX = /^(?:k(?!\p{L})|[千천万만])/u;
 const REFERENCE_PREFIX = /(?:[*•#]|© ?|[*•x]{2} |\.\.|[a-z_]|\w\/|\d[-:])$/i;
 const REFERENCE_SUFFIX = /^(?:[*#@]|[-/:]\d|(?!(?:[cd]r|k|x|kg|g|l|ml)\b)[a-z])/i;
 const REFERENCE_DIGITS = /^0\d+$|^\d{9,}$/;
-const CARD_DIGITS_IN_PARENTHESES = /^\(\d{4}\)$/;
+// "(1234)", "카드1234승인"
+const ENCLOSED_CARD_DIGITS = /^(?:\(\d{4}\)|\p{sc=Hangul}\d{4}\p{sc=Hangul})$/u;
 const NON_MONEY_SUFFIX = new RegExp(`^(?: ?%|[${COUNTER_CHARACTERS}])`);
 const LEADING_SIGN = /(?:(?<![\w.)-])-|(?<!\d ?)\+ ?)$/;
 const TRAILING_SIGN = /^[-+](?=\n|$)/;
@@ -60,13 +61,19 @@ function pairCurrencies(
   return markers;
 }
 
-function isReference(text: string, number: NumberToken, marker: CurrencyToken | undefined): boolean {
+function isReference(
+  text: string,
+  number: NumberToken,
+  marker: CurrencyToken | undefined,
+  ledgerCurrency: string
+): boolean {
   if (/[.,]\d\d$/.test(number.text)) return false;
   // An abbreviation of "account" can look like a currency: "TK 0071xxx".
+  if (marker && marker.currency !== ledgerCurrency && /^\d{8,}$/.test(number.text)) return true;
   if (marker) return /^0\d+$|^\d{10,}$/.test(number.text) || /^(?:xx|\*\*)/i.test(getTextAfter(text, number));
   return (
     REFERENCE_DIGITS.test(number.text) ||
-    CARD_DIGITS_IN_PARENTHESES.test(text.slice(number.start - 1, number.end + 1)) ||
+    ENCLOSED_CARD_DIGITS.test(text.slice(number.start - 1, number.end + 1)) ||
     REFERENCE_PREFIX.test(getTextBefore(text, number)) ||
     REFERENCE_SUFFIX.test(getTextAfter(text, number))
   );
@@ -100,7 +107,8 @@ export function findMoney(text: string, context: CurrencyContext): Token[] {
   return numbers.flatMap((number): Token | [] => {
     const marker = markers.get(number);
     if (!marker && NON_MONEY_SUFFIX.test(getTextAfter(text, number))) return [];
-    if (isReference(text, number, marker)) return { kind: 'reference', start: number.start, end: number.end };
+    if (isReference(text, number, marker, context.currency))
+      return { kind: 'reference', start: number.start, end: number.end };
     return createMoneyToken(text, number, marker);
   });
 }

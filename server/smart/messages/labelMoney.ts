@@ -2,10 +2,12 @@ import { countWords, hasLetters } from './spans';
 import {
   BOUNDARY_KINDS,
   DIRECTION_KINDS,
+  hasKind,
   isFormattedAsMoney,
   isKind,
   OWN_ACCOUNT_KINDS,
   SECONDARY_KINDS,
+  splitSentences,
   TOTAL_KINDS,
   TRANSACTION_KINDS,
   type MoneyToken,
@@ -54,8 +56,19 @@ function listPrecedingTokens(text: string, tokens: readonly Token[], index: numb
   return precedingTokens.slice(precedingTokens.findLastIndex(isScopeBoundary) + 1);
 }
 
+/** Drops the keywords inside the name in "at Total Wine for $20". */
+function omitMerchantName(precedingTokens: readonly Token[]): readonly Token[] {
+  const markerIndex = precedingTokens.findLastIndex((token) => isKind(token, ['merchant', 'recipient']));
+  const isName = markerIndex >= 0 && isKind(precedingTokens.at(-1), ['purpose']);
+  return isName
+    ? precedingTokens.filter((token, index) => index < markerIndex || !isKind(token, FIELD_KINDS))
+    : precedingTokens;
+}
+
 function findLeadingLabel(text: string, money: MoneyToken, precedingTokens: readonly Token[]): Token | undefined {
-  const keywords = precedingTokens.filter((token) => isKind(token, LABEL_KINDS));
+  const previous = precedingTokens.at(-1);
+  if (previous?.kind === 'threshold' && !hasLetters(text.slice(previous.end, money.start))) return previous;
+  const keywords = omitMerchantName(precedingTokens).filter((token) => isKind(token, LABEL_KINDS));
   // "Total (incl. tax)" is a total.
   if (isKind(keywords[0], TOTAL_KINDS) && keywords.at(-1)?.kind === 'adjustment') return keywords[0];
   // A general word does not replace a specific one: "available amount", "balance after this transaction".
@@ -73,9 +86,25 @@ function findTrailingLabel(text: string, money: MoneyToken, followingTokens: rea
   return nextToken?.kind === 'money' ? undefined : keyword;
 }
 
+/** In "limit from $500 to $900", the second number has the label of the first. */
+function getRangeLabel(rangeStart: Token | undefined, preposition: Token | undefined): TokenKind | null {
+  return rangeStart?.kind === 'money' && rangeStart.label === 'balance' && isKind(preposition, ['recipient'])
+    ? 'balance'
+    : null;
+}
+
+/** "You've spent $45" reports a purchase, but "You've spent $45 this week" is a running total. */
+function resolveSpendingVerbs(sentence: readonly Token[]): Token[] {
+  const isRunningTotal =
+    hasKind(sentence, ['period', 'relativeDay']) && !hasKind(sentence, ['merchant', 'card', 'reference']);
+  return sentence.map((token) =>
+    token.kind === 'spendingVerb' ? { ...token, kind: isRunningTotal ? 'balance' : 'debited' } : token
+  );
+}
+
 /** Sets the label of each money token from the keywords around it, and turns numbered identifiers into references. */
 export function labelMoney(text: string, unlabeledTokens: readonly Token[]): Token[] {
-  const tokens = [...unlabeledTokens];
+  const tokens = splitSentences(unlabeledTokens).flatMap(resolveSpendingVerbs);
   for (const [index, token] of tokens.entries()) {
     if (token.kind !== 'money') continue;
     if (isIdentifierValue(text, token, tokens[index - 1])) {
@@ -85,7 +114,7 @@ export function labelMoney(text: string, unlabeledTokens: readonly Token[]): Tok
     const keyword =
       findLeadingLabel(text, token, listPrecedingTokens(text, tokens, index)) ??
       findTrailingLabel(text, token, tokens.slice(index + 1, index + MAX_LABEL_DISTANCE));
-    tokens[index] = { ...token, label: keyword?.kind ?? null };
+    tokens[index] = { ...token, label: keyword?.kind ?? getRangeLabel(tokens[index - 2], tokens[index - 1]) };
   }
   return tokens;
 }

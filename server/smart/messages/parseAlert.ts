@@ -6,21 +6,32 @@ import { findMerchant } from './findMerchant';
 import { findNoticeReason, findSkipReason } from './findSkipReason';
 import { readDirection } from './readDirection';
 import { selectAmount } from './selectAmount';
-import { countWords } from './spans';
-import { hasKind, isKind, type Passage, type Token } from './tokens';
+import { countWords, hasLetters } from './spans';
+import { hasKind, isKind, type Passage, type Token, type TokenKind } from './tokens';
 
-/** Lists the amount's sentence first, and omits delivery, expiry and due dates. */
-function listDateTokens({ source, tokens }: Passage, { sentence }: AmountContext): Token[] {
-  const dateTokens = tokens.filter((token, index) => {
-    if (!isKind(token, ['date', 'time', 'relativeDay'])) return false;
-    const keyword = tokens
-      .slice(Math.max(0, index - 2), index)
-      .findLast((other) => isKind(other, ['otherDate', 'reminder', 'lineEnd']));
-    return !keyword || keyword.kind === 'lineEnd' || countWords(source.slice(keyword.end, token.start)) > 1;
+/** True when one of `kinds` introduces the token at `index`, with at most one word between them. */
+function followsKeyword({ source, tokens }: Passage, index: number, kinds: readonly TokenKind[]): boolean {
+  const keyword = tokens.slice(Math.max(0, index - 2), index).findLast((token) => isKind(token, [...kinds, 'lineEnd']));
+  return isKind(keyword, kinds) && countWords(source.slice(keyword?.end, tokens[index]?.start)) <= 1;
+}
+
+/** Lists the amount's sentence first and a period ("for Oct-26") last, and omits delivery, expiry and due dates. */
+function listDateTokens(message: Passage, { sentence }: AmountContext): Token[] {
+  const { source, tokens } = message;
+  const dateTokens = tokens.filter(
+    (token, index) =>
+      isKind(token, ['date', 'time', 'relativeDay']) && !followsKeyword(message, index, ['otherDate', 'reminder'])
+  );
+  const periodTokens = sentence.filter((token, index) => {
+    const previous = sentence[index - 1];
+    return (
+      isKind(previous, ['purpose', 'sender', 'recipient']) && !hasLetters(source.slice(previous?.end, token.start))
+    );
   });
+  const eventTokens = dateTokens.filter((token) => !periodTokens.includes(token));
   return [
-    ...dateTokens.filter((token) => sentence.includes(token)),
-    ...dateTokens.filter(({ kind }) => kind !== 'relativeDay'),
+    ...eventTokens.filter((token) => sentence.includes(token)),
+    ...[...eventTokens, ...dateTokens].filter(({ kind }) => kind !== 'relativeDay'),
   ];
 }
 
@@ -34,7 +45,7 @@ export function parseAlert(message: Passage, options: ParseOptions): ParseResult
   const skipReason = findSkipReason(context);
   if (skipReason) return buildSkippedResult(message, skipReason);
 
-  const direction = readDirection(context);
+  const direction = readDirection(message.source, context);
   return buildDraftResult(
     {
       passage: message,

@@ -4,13 +4,23 @@ import { buildDraftResult, buildSkippedResult, mergeResults } from './buildResul
 import { hasRole, isDescriptive, isVerb, listNoteWords, type NoteWord } from './noteWords';
 import { countWords, splitAfter } from './spans';
 import { listItemMoney, splitNoteItems } from './splitNoteItems';
-import { getText, isDayToken, isFormattedAsMoney, type MoneyToken, type Passage, type Token } from './tokens';
+import {
+  getText,
+  isDayToken,
+  isFormattedAsMoney,
+  isPriceList,
+  type MoneyToken,
+  type Passage,
+  type Token,
+} from './tokens';
 
 type EntryType = ParsedDraft['type'];
 type Item = readonly NoteWord[];
 
 /** A plain integer in a longer text without a verb of payment is probably not a price. */
 const MAX_PLAIN_ITEM_WORDS = 5;
+// In "3 x 4.50", the price can be that of one unit.
+const QUANTITY_TIMES_PRICE = /\d ?[x×*@] ?\p{Sc}?\d/u;
 
 function toPassage(source: string, item: Item): Passage {
   return {
@@ -36,8 +46,8 @@ function readType(item: Item, money: MoneyToken, previousType: EntryType): Entry
   if (money.sign) return money.sign === '+' ? 'income' : 'expense';
   const wordBeforePrice = getWordBeforePrice(item);
   if (hasRole(wordBeforePrice, 'receivingVerb')) return 'income';
-  const keyword = item.find((word) => hasRole(word, 'expenseVerb', 'incomeVerb', 'incomeNoun'));
-  if (keyword) return keyword.role === 'expenseVerb' ? 'expense' : 'income';
+  const keyword = item.find((word) => hasRole(word, 'expenseVerb', 'expenseNoun', 'incomeVerb', 'incomeNoun'));
+  if (keyword) return hasRole(keyword, 'incomeVerb', 'incomeNoun') ? 'income' : 'expense';
   const [first, second] = item.filter((word) => isDescriptive(word) || hasRole(word, 'number', 'sourcePreposition'));
   if (hasRole(first, 'number') && hasRole(second, 'sourcePreposition')) return 'income';
   // "earned 50 from tutoring and 20 from tips" has one verb for both items.
@@ -69,9 +79,15 @@ function findLeadingDay(item: Item = []): Token | undefined {
   return token && isDayToken(token) ? token : undefined;
 }
 
+/** True for "total 45", but not for "groceries total 45". */
+function isListTotal(money: MoneyToken, description: string): boolean {
+  return money.label === 'total' && countWords(description) === 1;
+}
+
 /** Reads typed or transcribed notes, such as "metro 5, lunch 12.50 yesterday". Each price gives one draft. */
 export function parseNote(note: Passage, options: ParseOptions): ParseResult {
   const items = splitAfter(listNoteWords(note), ({ role }) => role === 'lineEnd').flatMap(splitNoteItems);
+  const hasItemsAndTotal = isPriceList(items.flatMap(listItemMoney));
   const results: ParseResult[] = [];
   let leadingDay: Token | undefined;
   let type: EntryType = 'expense';
@@ -84,11 +100,17 @@ export function parseNote(note: Passage, options: ParseOptions): ParseResult {
       if (item.some(isDescriptive)) results.push(buildSkippedResult(passage, 'missingAmount'));
       continue;
     }
-    type = readType(item, money, type);
     const merchant = describeItem(note.source, item);
+    if (hasItemsAndTotal && isListTotal(money, merchant)) {
+      results.push(buildSkippedResult(passage, 'summary'));
+      continue;
+    }
+    type = readType(item, money, type);
     const day = findDay(item) ?? findSharedDay(items, index) ?? leadingDay;
     const dateTokens = day ? [day, ...passage.tokens] : passage.tokens;
-    const guesses = { amount: isDoubtfulPrice(item, money, merchant) };
+    const guesses = {
+      amount: isDoubtfulPrice(item, money, merchant) || QUANTITY_TIMES_PRICE.test(getText(passage)),
+    };
     results.push(buildDraftResult({ passage, money, type, merchant, dateTokens, guesses }, options));
   }
   return results.length > 0 ? mergeResults(results) : buildSkippedResult(note, 'missingAmount');

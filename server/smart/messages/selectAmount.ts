@@ -24,7 +24,8 @@ const AMOUNT_LABELS: readonly TokenKind[] = [...TRANSACTION_KINDS, 'amount'];
 /** Returns the numbers that can be the amount of a transaction. */
 export function listCandidates(tokens: readonly Token[]): MoneyToken[] {
   return listMoney(tokens).filter(
-    (money) => !hasLabel(money, SECONDARY_KINDS) && (isFormattedAsMoney(money) || money.label !== null)
+    (money) =>
+      !hasLabel(money, [...SECONDARY_KINDS, 'threshold']) && (isFormattedAsMoney(money) || money.label !== null)
   );
 }
 
@@ -52,6 +53,18 @@ function findCardCharge(tokens: readonly Token[]): MoneyToken | undefined {
   return listCandidates(afterCardNumber).find(isExplicitAmount);
 }
 
+/** Finds the fee in "a fee of $6.00 was debited", which is the transaction when a message has no other amount. */
+export function findLoneFee(tokens: readonly Token[]): MoneyToken | undefined {
+  if (!hasKind(tokens, DIRECTION_KINDS)) return undefined;
+  return listMoney(tokens).find(({ label, currency }) => label === 'adjustment' && currency !== null);
+}
+
+/** Finds the change in "Balance -15.00. New balance 80.00". */
+function findBalanceChange(tokens: readonly Token[]): MoneyToken | undefined {
+  const [first, second] = listMoney(tokens).filter(({ label }) => label === 'balance');
+  return first?.sign && second?.sign === null ? first : undefined;
+}
+
 /** True when `other` is as likely to be the amount as `money`. The same amount in another currency is a conversion. */
 function isRival(money: MoneyToken, other: MoneyToken): boolean {
   if (other.numberText === money.numberText || other.currency?.currency !== money.currency?.currency) return false;
@@ -72,10 +85,11 @@ export function selectAmount(tokens: readonly Token[]): AmountSelection | null {
   if (cardCharge) return { money: cardCharge, isGuess: false };
   if (money) return { money, isGuess: others.some((other) => isRival(money, other)) };
 
-  // A fee is the transaction when the message reports nothing else.
-  const fee = listMoney(tokens).find(({ label, currency }) => label === 'adjustment' && currency !== null);
+  const fee = findLoneFee(tokens);
   const labeledNumber = candidates.find(({ label, sign }) => (label ?? sign) !== null);
-  if (fee && !labeledNumber && hasKind(tokens, DIRECTION_KINDS)) return { money: fee, isGuess: false };
+  if (fee && !labeledNumber) return { money: fee, isGuess: false };
+  const balanceChange = findBalanceChange(tokens);
+  if (balanceChange && !labeledNumber) return { money: balanceChange, isGuess: !hasKind(tokens, TRANSACTION_KINDS) };
 
   const number = labeledNumber ?? candidates[0];
   if (!number || (number.sign === null && !hasKind(tokens, [...AMOUNT_LABELS, 'card']))) return null;

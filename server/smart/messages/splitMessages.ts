@@ -1,6 +1,14 @@
-import { classifyLines } from './classifyLines';
+import { classifyLines, isTypedNote } from './classifyLines';
 import { areNoteLines, groupBlocks, type Block } from './groupBlocks';
-import { getText, hasKind, joinPassages, TOTAL_KINDS, TRANSACTION_KINDS, type Passage } from './tokens';
+import {
+  COMPLETION_KINDS,
+  getText,
+  hasKind,
+  joinPassages,
+  TOTAL_KINDS,
+  TRANSACTION_KINDS,
+  type Passage,
+} from './tokens';
 
 export interface Message extends Passage {
   isNote: boolean;
@@ -12,32 +20,53 @@ function hasDetails({ tokens }: Block): boolean {
 }
 
 function isCompleteMessage(block: Block): boolean {
-  if (block.kind === 'order') return hasKind(block.tokens, TOTAL_KINDS);
+  if (block.kind === 'order' || block.kind === 'notes') return hasKind(block.tokens, TOTAL_KINDS);
   if (block.kind === 'notice') return hasKind(block.tokens, ['verificationCode']);
   return block.kind === 'transaction' && hasDetails(block) && hasKind(block.tokens, TRANSACTION_KINDS);
 }
 
-/** Returns the index of the block with which the order starts. Notes before its greeting are not its items. */
+/** Notes, and alerts of another amount, that precede the greeting of an order are not part of it. */
+function canStartOrder({ kind, lines, tokens, amountText }: Block, totalBlock: Block): boolean {
+  const isOtherAlert =
+    kind === 'transaction' &&
+    amountText !== totalBlock.amountText &&
+    hasKind(tokens, [...COMPLETION_KINDS, 'card']) &&
+    !hasKind(tokens, ['greeting']);
+  return !isOtherAlert && kind !== 'order' && lines[0]?.kind !== 'note';
+}
+
+/** Returns the index of the block with which the order starts. */
 function findOrderStart(precedingBlocks: readonly Block[], totalBlock: Block): number {
   const firstIndex = precedingBlocks.findLastIndex(isCompleteMessage) + 1;
-  const greetingOffset = precedingBlocks
-    .slice(firstIndex)
-    .findIndex(({ kind, lines }) => kind !== 'order' && lines[0]?.kind !== 'note');
+  const greetingOffset = precedingBlocks.slice(firstIndex).findIndex((block) => canStartOrder(block, totalBlock));
   if (greetingOffset >= 0) return firstIndex + greetingOffset;
   return totalBlock.lines.some(({ kind }) => kind === 'note') ? precedingBlocks.length : firstIndex;
+}
+
+/** A list of prices with a total is an order only below the greeting of an e-mail. */
+function endsOrder(block: Block, precedingBlocks: readonly Block[]): boolean {
+  if (!hasKind(block.tokens, TOTAL_KINDS)) return false;
+  if (block.kind !== 'notes' || isTypedNote(block)) return block.kind === 'order';
+  return precedingBlocks
+    .slice(precedingBlocks.findLastIndex(isCompleteMessage) + 1)
+    .some(({ kind, tokens }) => kind !== 'notes' && hasKind(tokens, ['greeting', 'purchase', 'identifier']));
 }
 
 /** Joins each total with the greeting and the items above it, which would otherwise be read as notes. */
 function joinOrders(blocks: readonly Block[]): Block[] {
   const joinedBlocks: Block[] = [];
   for (const block of blocks) {
-    const parts = [
-      ...(block.kind === 'order' && isCompleteMessage(block)
-        ? joinedBlocks.splice(findOrderStart(joinedBlocks, block))
-        : []),
-      block,
-    ];
-    joinedBlocks.push({ ...block, ...joinPassages(parts), lines: parts.flatMap(({ lines }) => lines) });
+    if (endsOrder(block, joinedBlocks)) {
+      const parts = [...joinedBlocks.splice(findOrderStart(joinedBlocks, block)), block];
+      joinedBlocks.push({
+        ...block,
+        ...joinPassages(parts),
+        kind: 'order',
+        lines: parts.flatMap(({ lines }) => lines),
+      });
+    } else {
+      joinedBlocks.push(block);
+    }
   }
   return joinedBlocks;
 }
@@ -50,6 +79,11 @@ function areSeparateAlerts(a: Block, b: Block): boolean {
   );
 }
 
+/** A code, a request or a declined attempt has the same amount as the payment that follows it. */
+function areNoticeAndPayment(a: Block, b: Block): boolean {
+  return a.isUnpaid !== b.isUnpaid && hasKind((a.isUnpaid ? b : a).tokens, [...COMPLETION_KINDS, 'balance']);
+}
+
 /** `mainBlock` is the first block of the message that is not a fragment. */
 function continuesMessage(block: Block, mainBlock: Block, isEmail: boolean): boolean {
   if (mainBlock.kind === 'notes') return false;
@@ -60,13 +94,13 @@ function continuesMessage(block: Block, mainBlock: Block, isEmail: boolean): boo
       return true;
     case 'transaction':
     case 'order':
+      if (areNoticeAndPayment(block, mainBlock)) return false;
       // An e-mail repeats its amount. Two alerts can also have equal amounts.
       return block.amountText === mainBlock.amountText && (isEmail || !areSeparateAlerts(block, mainBlock));
     case 'notice':
       return isEmail && !hasKind(block.tokens, ['verificationCode', 'declined']);
     case 'notes':
-      // The address in a footer has numbers too, but no day and no lower-case initial.
-      return isEmail && !hasKind(block.tokens, ['relativeDay']) && !/^\p{Ll}/u.test(getText(block));
+      return isEmail && !isTypedNote(block);
   }
 }
 

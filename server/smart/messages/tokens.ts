@@ -6,7 +6,7 @@ import { DIRECTION_KEYWORDS } from '../vocabulary/messageDirections';
 import { FIELD_KEYWORDS, PARTY_KEYWORDS } from '../vocabulary/messageFields';
 import { NOTICE_KEYWORDS } from '../vocabulary/messageNotices';
 
-import type { Span } from './spans';
+import { splitAfter, type Span } from './spans';
 
 export const MESSAGE_KEYWORDS = { ...PARTY_KEYWORDS, ...NOTICE_KEYWORDS, ...FIELD_KEYWORDS, ...DIRECTION_KEYWORDS };
 
@@ -71,6 +71,7 @@ export const TRANSACTION_KINDS: readonly TokenKind[] = [
 ];
 /** Labels of money that is not the amount of the transaction. */
 export const SECONDARY_KINDS: readonly TokenKind[] = ['balance', 'amountDue', 'subtotal', 'adjustment'];
+const RECEIPT_KINDS: readonly TokenKind[] = [...SECONDARY_KINDS, 'grandTotal', 'greeting', 'reference', 'card'];
 export const NOTICE_KINDS = ['declined', 'verificationCode', 'reminder', 'advertisement'] as const;
 
 export function isKind(token: Token | undefined, kinds: readonly TokenKind[]): boolean {
@@ -87,6 +88,21 @@ export function hasKind(tokens: readonly Token[], kinds: readonly TokenKind[]): 
 
 export function hasLabel({ label }: MoneyToken, kinds: readonly TokenKind[]): boolean {
   return label !== null && kinds.includes(label);
+}
+
+export function splitSentences(tokens: readonly Token[]): Token[][] {
+  return splitAfter(tokens, (token) => isKind(token, BOUNDARY_KINDS));
+}
+
+export function isBalanceNotice(tokens: readonly Token[]): boolean {
+  return hasKind(tokens, ['balance']) && hasKind(tokens, ['identifier']);
+}
+
+/** True for at least two prices and their total, without the tax, card or order number that a receipt has. */
+export function isPriceList(tokens: readonly Token[]): boolean {
+  const money = listMoney(tokens);
+  const priceCount = money.filter(({ label }) => label !== 'total').length;
+  return priceCount >= 2 && priceCount < money.length && !hasKind(tokens, RECEIPT_KINDS);
 }
 
 export function isDayToken(token: Token): token is DayToken {

@@ -3,11 +3,11 @@ import type { Vocabulary } from '../common/text';
 /** Verbs which state that money has left the account. */
 const debited: Vocabulary = {
   en: `debited, spent, withdrawn, withdrew, deducted, charged, was used, been used, is used, just used, used at, used for,
-    for using, swiped, levied, recharged, cleared from, took out, you ve spent, you made a, you made an, purchased, bought, you made, was made, credited to beneficiary, credited to the beneficiary,
-    credited to the account of, received your payment, received by beneficiary, thank you for your payment, cashed out,
+    for using, swiped, levied, recharged, cleared from, cleared your, has left your, taken from, took out, you made a, you made an, purchased, bought, you made, recovered from, we collected, received for your,
+    received your payment, received by beneficiary, thank you for your payment, cashed out,
     thanks for your payment, thank you for paying, drawn, auto paid, renewed, billed, has received your`,
   de: 'abgebucht, belastet, abgehoben, ausgegeben, eingezogen, eingesetzt',
-  es: 'compraste, gastaste, retiraste, has gastado, debitado, debitamos, cargado, cobrado, realizaste, has realizado',
+  es: 'compraste, gastaste, retiraste, debitado, debitamos, cargado, cobrado, realizaste, has realizado',
   fr: 'débité, débitée, prélevé, prélevés, dépensé, avez retiré',
   pt: 'debitada, gastou, comprou, sacou, levantaste',
   it: 'addebitat*, hai speso, prelevato',
@@ -28,7 +28,7 @@ const debited: Vocabulary = {
   am: 'ወጪ',
   th: 'เงินออก, หักบัญชี, ถูกหัก, ตัดบัญชี',
   ja: '出金, 引き落とし, 引落, 利用がありました, 支払いました',
-  zh: '支出, 扣款, 扣费, 扣除, 转出, 轉出, 支取, 代扣',
+  zh: '支出, 扣款, 扣费, 扣除, 转出, 轉出, 支取, 代扣, 对方已收款',
   ko: '출금',
 };
 
@@ -36,15 +36,15 @@ const debited: Vocabulary = {
 const credited: Vocabulary = {
   en: `credited, received, deposited, sent you, paid you, transferred you, got paid, were paid, ve been paid, paid into,
     you have been paid, paid in to, added to, been added, you added, you got, ve got, you earned, ve earned, has arrived,
-    loaded, cashed in, disbursed, completed your request, recd, rcvd`,
-  de: 'erhalten, gutgeschrieben, eingegangen, hat dir, hat ihnen, eingezahlt',
+    loaded, cashed in, disbursed, completed your request, recd, rcvd, just landed, has landed, landed in, arrived in, came in from, has come in`,
+  de: 'erhalten, gutgeschrieben, eingegangen, hat dir, hat ihnen, eingezahlt, bekommen, empfangen',
   es: `recibiste, recibido, recibida, recibió, te envió, te enviaron, te ha enviado, te transfirió, te transfirieron,
-    te pagó, abonado, acreditado, acreditó, acreditamos, depositado, depositaron`,
-  fr: 'avez reçu, as reçu, virement reçu, paiement reçu, transfert reçu, crédité, créditée, vous a envoyé',
-  pt: 'recebeu, recebido, recebida, recebeste, creditado, creditada, te enviou',
-  it: 'ricevuto, accreditat*, ti ha inviato',
-  nl: 'bijgeschreven, ontvangen',
-  sv: 'mottagit, mottatt, modtaget, har fått',
+    te pagó, abonado, acreditado, acreditó, acreditamos, depositado, depositaron, te ha pagado, te ha transferido, te ha hecho, te han enviado, le envió, le enviaron, te llegó, te llegaron, te mandó, te depositó, te ingresó, ingresado, abonamos`,
+  fr: 'avez reçu, as reçu, virement reçu, paiement reçu, transfert reçu, crédité, créditée, vous a envoyé, t a envoyé, vous a viré, vous a versé, vous a payé, est arrivé, reçu de, reçus de',
+  pt: 'recebeu, recebido, recebida, recebeste, creditado, creditada, te enviou, lhe enviou, enviou lhe, enviou te, te mandou, te pagou, caiu na, entrou na',
+  it: 'ricevuto, accreditat*, ti ha inviato, ti ha mandato, in entrata, in arrivo',
+  nl: 'bijgeschreven, ontvangen, heeft je, heeft jou',
+  sv: 'mottagit, mottatt, modtaget, har fått, har swishat dig, har sendt deg, har sendt dig',
   pl: 'otrzymał*, otrzymano',
   cs: 'připsán*, zvýšil, přišla, zvýšen*',
   ro: 'creditat, primit, încasat',
@@ -66,7 +66,7 @@ const credited: Vocabulary = {
 
 /** Verbs for a completed payment, which is incoming when its destination is the user's account. */
 const sent: Vocabulary = {
-  en: 'paid, sent, transferred, transfered, remitted, trf to, donated',
+  en: 'paid, sent, was made, you completed, transferred, transfered, remitted, trf to, donated',
   de: 'bezahlt, gezahlt, gesendet, überwiesen',
   es: 'pagaste, pagado, enviaste, enviado, enviada',
   fr: 'payé, envoyé, réglé, émis, transféré',
@@ -99,9 +99,9 @@ const toOwnAccount: Vocabulary = {
   de: 'auf ihr konto, auf dein konto',
   es: 'a tu cuenta, a su cuenta, a tu favor, a su favor',
   fr: 'en votre faveur, vers votre compte',
-  pt: 'para sua conta, para você',
+  pt: 'para sua conta, para você, a você, pra você',
   it: 'a tuo favore, a suo favore',
-  tr: 'hesabınıza',
+  tr: 'hesabınıza, hesabına',
   ar: 'إلى حسابك*, الى حسابك*, لحسابك*',
 };
 
@@ -142,7 +142,7 @@ const purchase: Vocabulary = {
 
 const deposit: Vocabulary = {
   en: `deposit, a credit, credit of, credit alert, type credit, txn credit, inward, incoming, transfer in, cashback of, interest of, salary, payroll, cash in,
-    dividend, interest paid, interest payment, payout, money in, add money`,
+    dividend, interest paid, interest payment, payout, money in, add money, receive transfer, receive money, receive payment`,
   de: 'gutschrift, *eingang, gehalt, einzahlung',
   es: 'abono, depósito, ingreso, nómina, consignación, recepción',
   fr: 'versement, dépôt de, salaire',
@@ -163,7 +163,7 @@ const deposit: Vocabulary = {
 };
 
 const refund: Vocabulary = {
-  en: 'refund, refunded, reversal, reversed, credited back, chargeback, returned to your',
+  en: 'refund, refunded, reversal, reversed, credited back, chargeback, returned to your, were returned, back to your',
   de: '*erstattung, *erstattet',
   es: 'reembolso, reembolsado, devolución, reverso',
   fr: 'remboursement, remboursé',
@@ -172,7 +172,7 @@ const refund: Vocabulary = {
   nl: 'terugbetaling, teruggestort',
   pl: 'zwrot',
   tr: 'iade*',
-  ru: 'возврат, повернення, отмена покупки, отмена оплаты, vozvrat',
+  ru: 'возврат, повернення, отмена покупки, отмена оплаты, отмена операции, vozvrat',
   id: 'pengembalian dana',
   vi: 'hoàn tiền',
   ar: 'استرداد, استرجاع, مرتجع, عكس',
@@ -206,7 +206,7 @@ const payment: Vocabulary = {
 
 /** Transfers, whose direction follows from "to" or "from". */
 const transfer: Vocabulary = {
-  en: 'transfer, trf, remittance',
+  en: 'transfer, trf, remittance, imps of, neft of, rtgs of',
   de: '*überweisung, dauerauftrag',
   es: 'transferencia',
   fr: 'virement, transfert',
@@ -241,12 +241,17 @@ export const DIRECTION_KEYWORDS = {
   sentByUser,
   toOwnAccount,
   fromOwnAccount,
+  /** Shows that the money which was credited is the user's own payment. */
+  ownTransfer: { en: 'your neft, your imps, your rtgs, your wire, towards your' },
+  payeeAccount: { en: 's account, s a c, s acct, s bank account, account of, a c of, beneficiary, benef, recipient s' },
   purchase,
   deposit,
   refund,
   payment,
   transfer,
   confirmation,
+  /** Reports a purchase or, with a period, a running total. */
+  spendingVerb: { en: 'you ve spent, you have spent', es: 'has gastado, llevas gastado' },
   // These also occur in the names of banks and cards, so any verb or noun above overrides them.
   debitFlag: { en: 'debit, dr, debet', es: 'débito' },
   creditFlag: { en: 'credit, cr, cashback, cash back, interest, kredit', ru: 'кешбэк, кэшбэк' },

@@ -22,14 +22,14 @@ const amount: Vocabulary = {
 
 const total: Vocabulary = {
   en: 'total',
-  de: 'summe, gesamt',
+  de: 'summe, gesamt, insgesamt',
   it: 'totale',
   nl: 'totaal',
   pl: 'razem',
   tr: 'toplam',
   ru: 'итого, всего',
   ja: '合計',
-  zh: '合计, 总计, 总额, 總計',
+  zh: '合计, 总计, 总额, 總計, 共计, 总共, 一共',
   ko: '합계',
 };
 
@@ -80,12 +80,12 @@ const adjustment: Vocabulary = {
 
 /** Balances, limits and running totals. */
 const balance: Vocabulary = {
-  en: `balance, bal, baln, avlbal, avbal, availbal, avlbl, avbl, avl, avail, available, available credit, credit available,
+  en: `balance, bal, clear bal, baln, avlbal, avbal, availbal, avlbl, avbl, avl, avail, available, available credit, credit available,
     limit, lmt, credit limit, credit line, credit balance, outstanding, remaining, left to spend, spent today, so far,
-    total spent, last payment, total points, reward points, spent this month, threshold, more than, greater than, exceeds, exceeded, exceeding, above, below`,
+    total spent, points worth, last payment, total points, reward points, spent this month, threshold, more than, greater than, exceeds, exceeded, exceeding, above, below`,
   de: '*kontostand, *guthaben, verfügbar*, *limit',
   es: 'saldo, disponible, disp, cupo, límite',
-  fr: 'solde, plafond, encours',
+  fr: 'solde, nouveau solde, plafond, encours',
   pt: 'disponível',
   it: 'disponibil*',
   pl: 'dostępne, stan konta',
@@ -169,9 +169,14 @@ export const FIELD_KEYWORDS = {
   amountDue,
   card,
   identifier,
+  /** Directly precedes the limit of an alert: "withdrawal over $100". */
+  threshold: { en: 'over, at least, in excess of', es: 'superior a, mayor a', fr: 'supérieur à', pt: 'acima de' },
+  period: { en: 'this week, this month, this year', es: 'esta semana, este mes' },
+  /** Names an account without introducing its number. */
+  accountName: { en: 'wallet, checking, chequing, savings, bank' },
   /** Opens an e-mail. */
   greeting: {
-    en: 'hi, hello, dear, thanks for, thank you for, receipt, order confirmation',
+    en: 'hi, hello, dear, dear beneficiary, thanks for, thank you for, receipt, order confirmation',
     de: 'hallo, guten tag, sehr geehrte*, vielen dank für, bestellbestätigung',
     es: 'hola, estimado, estimada, gracias por',
     fr: 'bonjour, merci pour',
@@ -211,15 +216,37 @@ export const PARTY_KEYWORDS = {
     ja: '利用先, 利用店名, 利用店舗, 店舗名, 加盟店',
     zh: '在, 商户, 商家, 收款方, 收款人',
   },
-  merchantSuffix: { tr: 'firmasında*, işyerinde*, tarafından', ja: 'にて' },
-  recipient: { en: 'to, towards', es: 'para', fr: 'vers', nl: 'aan', id: 'ke', ar: 'إلى, الى', zh: '向' },
-  sender: { en: 'from, by', de: 'von', es: 'de', it: 'da', nl: 'van', pl: 'od', ru: 'от', id: 'dari', ar: 'من' },
+  merchantSuffix: { tr: 'firmasında*, işyerinde*, tarafından', ja: 'にて, さんから' },
+  recipient: {
+    en: 'to, towards',
+    es: 'para',
+    fr: 'vers',
+    nl: 'aan',
+    sw: 'kwa',
+    id: 'ke',
+    ru: 'получатель',
+    ar: 'إلى, الى',
+    zh: '向',
+  },
+  sender: {
+    en: 'from, by',
+    de: 'von',
+    es: 'de',
+    it: 'da',
+    nl: 'van',
+    sv: 'från, fra',
+    sw: 'kutoka kwa',
+    pl: 'od',
+    ru: 'от',
+    id: 'dari',
+    ar: 'من',
+  },
   purpose: { en: 'for, with, as', de: 'für', es: 'por', fr: 'pour' },
   pastTense: { en: 'was, were, been' },
   functionWord: {
-    en: `a, an, on, in, of, via, using, through, thru, is, has, have, your, you, ur, not, et, gmt, new, date, time, dated, details, updated,
+    en: `a, an, on, in, of, via, using, through, thru, is, has, have, your, you, ur, not, et, gmt, new, date, time, dated, dt, details, updated,
       customer, thank, thanks, please, current, alert, transaction alert, credit union, sent from my,
-      email was sent, as requested, as you requested, you received this, refund policy, no reply`,
+      on account of, email was sent, as requested, as you requested, you received this, refund policy, no reply`,
     de: 'am, mit, wurde, wurden, ihr, ihre, ihrem, ihrer, dein, deine, deiner, du hast, sie haben, über',
     es: 'el, a la, con, desde, tu, su, fue, fecha',
     fr: 'le, du, avec, votre, vous, sur, a été',

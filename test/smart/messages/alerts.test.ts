@@ -26,6 +26,9 @@ describe('amount', () => {
     ['a balance before it', 'Bal $950.10 after a purchase of $18.40 at Kiosk'],
     ['a balance labeled after its number', 'Acct 7031 has a $950.10 balance. Withdrawal: $18.40'],
     ['a limit', 'Alert limit of $10.00 reached. Card 7031 was used for $18.40'],
+    ['the threshold of the alert', 'Withdrawal over $10.00. $18.40 was withdrawn from acct 7031'],
+    ['a running total', "$18.40 at Kiosk\nYou've spent $52.00 today"],
+    ['a keyword in the name of a shop', 'Card 7031 was used at Balance Yoga for $18.40'],
     ['a fee', 'Fee $0.50. $18.40 sent to Noor Aziz from acct 7031'],
     ['a total that includes a fee', 'Acct 7031 debited $18.40. Fee $0.50, total $18.90'],
     ['a card number before the currency', 'Purchase card 7031 USD 18.40 Kiosk'],
@@ -59,6 +62,7 @@ describe('direction', () => {
     'Acct 7031 debited $25.00 and acct 9922 credited',
     'Noor has received $25.00 from your account 7031',
     'We have received your payment of $25.00',
+    "$25.00 credited to Noor's account 9922",
     '$25.00 spent on credit card 7031',
     'Amt: $25.00 DR\nAcct: **7031\nBal: $90.00 CR',
     'Acct 7031: -25.00 USD, Kiosk',
@@ -74,6 +78,9 @@ describe('direction', () => {
     'Your purchase of $25.00 at Kiosk was refunded',
     'Payment of $25.00 failed and has been reversed',
     'Amt: $25.00 CR\nAcct: **7031\nBal: $90.00',
+    'Credit\nDesc: purchase of paint\nAmt: $25.00\nAcct: **7031',
+    '$25.00 credited to Harbor Bank acct 7031',
+    'Interest $25.00 paid on acct 7031',
     'Recibiste una transferencia de $25.00 en la cuenta 7031',
     'Virement reçu : 25,00 € sur le compte 7031',
     '口座7031に25.00 USDの入金がありました',
@@ -103,6 +110,10 @@ describe('date', () => {
     expect(readDays('Card 7031 charged $5.00 on 11/06/2026')).toEqual(['2026-06-11']);
   });
 
+  it('prefers the day of the transaction to the period that it covers', () => {
+    expect(readDays('$5.00 for 2026-05-01 to 2026-05-31 credited on 2026-06-02')).toEqual(['2026-06-02']);
+  });
+
   it('ignores a due date', () => {
     expect(readDays('Card 7031 charged $5.00. Bill due on Jun 2, 2026')).toEqual(['2026-06-17']);
   });
@@ -112,6 +123,7 @@ describe('merchant', () => {
   it.each([
     ['$5.00 sent to Noor Aziz on 2026-06-01. Ref 552190', 'Noor Aziz'],
     ['$5.00 credited to acct 7031 from Lumen Ltd', 'Lumen Ltd'],
+    ['Payly: Noor Aziz sent you $5.00 for tea. Ref 552190', 'Noor Aziz'],
     ['Card 7031 charged $5.00 at HOUSE OF TEA. Bal $9.00', 'HOUSE OF TEA'],
     ['Purchase\nCard **7031\nUSD 5.00\nNORTH KIOSK\nBal USD 9.00', 'NORTH KIOSK'],
     ['Acct 7031 debited $5.00. Call 5550100 to report fraud', ''],
@@ -124,8 +136,11 @@ describe('warnings', () => {
   it.each([
     ['type', 'Acct 7031 USD 25.00 Ref 552190'],
     ['type', 'We have now moved $25.00 between the two places that you chose'],
+    ['type', '$25.00 credited to Noor Aziz on Jun 12'],
+    ['type', 'Your garden box, $25.00'],
     ['amount', 'Card 7031: $25.00, $31.00'],
     ['date', 'Card 7031 charged $25.00 on Dec 24, 2026'],
+    ['date', 'Card 7031 charged $25.00 on Jun 24'],
     ['currency', 'Card 7031 charged 250 kr at Kiosk'],
   ])('names a guessed %s', (warning, text) => {
     expect(readPaste(text).drafts).toMatchObject([{ warnings: [warning], confidence: 0.6 }]);
@@ -147,6 +162,7 @@ describe('skipped messages', () => {
     ['reminder', 'Card 7031. Minimum due: $25.00'],
     ['advertisement', 'Get $25.00 credited when you refer a friend'],
     ['summary', 'The balance of acct 7031 is $25.00'],
+    ['summary', 'The limit of card 7031 changed from $500 to $900'],
     ['zeroAmount', 'Card 7031 charged $0.00 at Kiosk'],
     ['amountTooLarge', 'Card 7031 charged $100,000,000.00 at Kiosk'],
     ['missingAmount', 'Your new card is on its way'],

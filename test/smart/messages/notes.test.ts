@@ -36,6 +36,7 @@ it.each([
   ['salary 2,400', 240_000],
   ['got 30 from Noor', 3000],
   ['got stamps for 30', -3000],
+  ['income tax 30', -3000],
   ['30 from Noor', 3000],
   ['+30 tutoring', 3000],
 ])('reads "%s" as %i', (text, amount) => {
@@ -52,6 +53,17 @@ it('describes an item without its verb, price and day', () => {
 
 it('warns about a number that may not be a price', () => {
   expect(readPaste('see you at 7').drafts).toMatchObject([{ warnings: ['amount'] }]);
+});
+
+it('warns about a price that may be that of one unit', () => {
+  expect(readPaste('3 x 2.50 bagels').drafts).toMatchObject([{ warnings: ['amount'] }]);
+});
+
+it.each(['bus 3\nsoup 8\ntotal 11', 'bus 3, soup 8, total 11'])('skips the total of "%s"', (text) => {
+  expect(readPaste(text)).toMatchObject({
+    drafts: [{ amountMinor: 300 }, { amountMinor: 800 }],
+    skipped: [{ reason: 'summary' }],
+  });
 });
 
 it('lists a line without a price as skipped', () => {

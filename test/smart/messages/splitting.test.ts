@@ -39,12 +39,32 @@ describe('several messages', () => {
     ]);
   });
 
+  it('keeps a purchase after the code for its amount', () => {
+    expect(readAmounts(`550912 is the OTP for your purchase of $18.40\n\n${PURCHASE}`)).toEqual([-1840]);
+  });
+
   it('keeps two equal alerts', () => {
     expect(readAmounts(`${PURCHASE}\n\n${PURCHASE}`)).toEqual([-1840, -1840]);
   });
 
   it('splits multi-line alerts where their first line repeats', () => {
     expect(readAmounts(`${FIELD_ALERT}\n${FIELD_ALERT}`)).toEqual([-700, -700]);
+  });
+
+  it('splits different multi-line alerts at the second title', () => {
+    expect(readAmounts(`${FIELD_ALERT}\nIncoming transfer\nAcct: **7031\nAmt: $90.00`)).toEqual([-700, 9000]);
+  });
+
+  it('keeps a note below a multi-line alert', () => {
+    expect(readAmounts(`${FIELD_ALERT}\ntea 2`)).toEqual([-700, -200]);
+  });
+
+  it('keeps a note below a balance notice', () => {
+    expect(readAmounts('The balance of your account 7031 is now $943.10.\ntea 2')).toEqual([-200]);
+  });
+
+  it('keeps a multi-line alert above a code', () => {
+    expect(readAmounts(`${FIELD_ALERT}\n${CODE}`)).toEqual([-700]);
   });
 
   it('keeps an alert before an order and a note after it', () => {
@@ -58,6 +78,10 @@ describe('one message of several paragraphs', () => {
       drafts: [{ amountMinor: 2350, merchant: 'Paper Lane', warnings: [] }],
       skipped: [],
     });
+  });
+
+  it('takes only the total of a list below a greeting', () => {
+    expect(readAmounts('Hello Noor,\n\nNotebook $12.00\nPen $3.00\nTotal $15.00')).toEqual([-1500]);
   });
 
   it('reads a total below its label', () => {
