@@ -31,6 +31,11 @@ export const CENT_WORDS: readonly string[] = ['cents', 'cent', 'pence'];
 export const WHOLE_UNIT_CURRENCIES: readonly string[] =
   'INR PKR LKR NPR BDT NGN KES TZS PHP THB IDR TWD HUF CZK RUB COP ARS'.split(' ');
 
+/** Words that tell an expense from income. "Won" and "sent" are omitted, because they sound like "one" and "cent". */
+export const DIRECTION_WORDS: readonly string[] = 'spent paid bought cost received earned sold refund salary'.split(
+  ' '
+);
+
 /** Words that are likely in a spoken entry, in addition to numbers, days and the keywords of notes and categories. */
 export const COMMON_ENTRY_WORDS = `point, oh, gas, ticket, tickets, groceries, coffees, beers, drinks, snacks, book, haircut,
   flowers, subscription, membership, repair, fare, ride, laundry, milk, bread, wine, tip, work, home, new, birthday, airport,

@@ -34,7 +34,9 @@ const PUNCTUATION_IN_NUMBER = new RegExp(
     // "forty-five", "eight, seventy five", "six, point two", "ten, dollars"
     `(?<=${NUMBER})(?:-|,(?= (?:${TENS}|point|${CURRENCY})))`,
     // "fifty, six dollars"
-    `(?<=${TENS}),(?= ${DIGIT} (?:point|${CURRENCY}))`,
+    `(?<=${TENS}),(?= ${DIGIT},? (?:point|${CURRENCY}))`,
+    // "six point, three, five"
+    `(?<=point(?:,? ${DIGIT})?),(?= ${DIGIT})`,
     // "two thousand, three hundred", "six dollars, and ten cents"
     `(?<=${SCALE}),(?= (?:and )?${NUMBER})|(?<=${CURRENCY}),(?= and)`,
   ].join('|'),
@@ -43,7 +45,7 @@ const PUNCTUATION_IN_NUMBER = new RegExp(
 const MISSPELLED_NUMBER = new RegExp(
   [
     // "forty to dollars", "three thousand to hundred"
-    `${HOMOPHONE}(?= (?:${CURRENCY}|${CENTS}|hundred|thousand|point))`,
+    `${HOMOPHONE}(?= (?:${CURRENCY}|${CENTS}|hundred|thousand|point|days ago))`,
     // "twenty for ninety nine"
     `(?<=${TENS} )${HOMOPHONE}(?= (?!${DIGIT})${NUMBER})`,
     // "six point to five"
@@ -129,13 +131,16 @@ function joinUnitsAndCents(_: string, units: string, currencyWord: string | unde
   return `${units}.${cents.padStart(2, '0')}${currencyWord ?? ''}`;
 }
 
+function removeNumberPunctuation(transcript: string): string {
+  return transcript.replace(PUNCTUATION_IN_NUMBER, (mark) => (mark === '-' ? ' ' : ''));
+}
+
 /** Rewrites the spoken numbers of an English transcript as digits: "twelve fifty on lunch" to "12.50 on lunch". */
 export function convertSpokenNumbers(transcript: string, currency: string): string {
   const usesCents =
     /dollar|buck|euro|pound/i.test(transcript) ||
     (getFractionDigits(currency) > 0 && !WHOLE_UNIT_CURRENCIES.includes(currency));
-  return transcript
-    .replace(PUNCTUATION_IN_NUMBER, (mark) => (mark === '-' ? ' ' : ''))
+  return removeNumberPunctuation(transcript)
     .replace(MISSPELLED_NUMBER, (word) => NUMBER_HOMOPHONES[word.toLowerCase()] ?? word)
     .replace(MISSPELLED_FOR, 'for')
     .replace(DIGIT_PAIR, usesCents ? '$1.$2' : '$1$2')
@@ -150,5 +155,5 @@ export function convertSpokenNumbers(transcript: string, currency: string): stri
 
 /** True when the transcript's spelling fits two different amounts. */
 export function hasAmbiguousAmount(transcript: string): boolean {
-  return AMBIGUOUS_AMOUNT.test(transcript);
+  return AMBIGUOUS_AMOUNT.test(removeNumberPunctuation(transcript));
 }

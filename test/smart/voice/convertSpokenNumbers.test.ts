@@ -13,6 +13,8 @@ describe('convertSpokenNumbers', () => {
     ['twelve hundred fifty', '1250'],
     ['two hundred thousand, three hundred and six', '200306'],
     ['seven point two five', '7.25'],
+    ['seven, point two, five', '7.25'],
+    ['ten dollars for days ago', '10 dollars 4 days ago'],
     ['two point five thousand', '2500'],
     ['two and a half thousand', '2500'],
     ['three and a half dollars', '3.5 dollars'],
@@ -45,7 +47,10 @@ describe('hasAmbiguousAmount', () => {
     expect(hasAmbiguousAmount(transcript)).toBe(true);
   });
 
-  it.each(['soup $12.50', 'rent $1,250', 'rent 1200', 'shoes for fifty dollars'])('is false for "%s"', (transcript) => {
-    expect(hasAmbiguousAmount(transcript)).toBe(false);
-  });
+  it.each(['soup $12.50', 'rent $1,250', 'rent 1200', 'shoes for fifty dollars', 'hat for twenty nine, fifty'])(
+    'is false for "%s"',
+    (transcript) => {
+      expect(hasAmbiguousAmount(transcript)).toBe(false);
+    }
+  );
 });
