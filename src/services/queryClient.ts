@@ -11,7 +11,7 @@ declare module '@tanstack/react-query' {
 }
 
 // With the default scheduler, a timer per query, results that arrive together would be rendered one after another.
-notifyManager.setScheduler(queueMicrotask);
+notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
 const pendingReads = new Set<Promise<unknown>>();
 
