@@ -10,6 +10,10 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
+export function openHistory(): void {
+  router.navigate('/history');
+}
+
 export function openPaywall(reason?: PaywallReason): void {
   router.navigate({ pathname: '/paywall', params: { reason } });
 }

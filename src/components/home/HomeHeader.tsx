@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { RoundHeaderButton } from '@/src/components/common/RoundHeaderButton';
 import { LedgerSwitcher } from '@/src/components/ledgers/LedgerSwitcher';
 import { SmartEntryButton } from '@/src/components/smart/SmartEntryButton';
 import { Box, GradientHeader, Text } from '@/src/components/ui';
@@ -8,10 +11,9 @@ import { SIZES, SPACE } from '@/src/constants/theme';
 import { useToday } from '@/src/hooks/useClock';
 import { useLocale } from '@/src/hooks/useLocale';
 
-import { AllGoalsButton } from './AllGoalsButton';
-
 /** The goal card overlaps the bottom `SIZES.heroOverlap` of this header. */
 export function HomeHeader(): ReactNode {
+  const { t } = useTranslation();
   const { formatDay } = useLocale();
   const today = useToday();
 
@@ -22,7 +24,7 @@ export function HomeHeader(): ReactNode {
           <Text color="onGradient">{formatDay(today, 'weekdayLong')}</Text>
           <LedgerSwitcher />
         </Box>
-        <AllGoalsButton />
+        <RoundHeaderButton icon="flag-outline" label={t('goals.allGoals')} onPress={() => router.navigate('/goal')} />
         <SmartEntryButton />
       </Box>
     </GradientHeader>

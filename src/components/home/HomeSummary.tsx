@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { PendingDraftsLink } from '@/src/components/drafts/PendingDraftsLink';
 import { ReminderOffer } from '@/src/components/reminder/ReminderOffer';
 import { Box, Section } from '@/src/components/ui';
 import { SIZES } from '@/src/constants/theme';
+import { openHistory } from '@/src/utils/navigation';
 
 import { HomeGoals } from './HomeGoals';
 import { HomeHeader } from './HomeHeader';
@@ -29,10 +29,7 @@ export const HomeSummary = memo(function HomeSummary(): ReactNode {
         <ReminderOffer />
         <MonthBudgetCard />
         <MonthStats />
-        <Section
-          title={t('home.recentEntries')}
-          action={{ label: t('common.seeAll'), onPress: () => router.navigate('/history') }}
-        />
+        <Section title={t('home.recentEntries')} action={{ label: t('common.seeAll'), onPress: openHistory }} />
       </Box>
     </>
   );

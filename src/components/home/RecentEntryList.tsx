@@ -5,14 +5,24 @@ import { StyleSheet } from 'react-native';
 
 import type { EntrySummary } from '@/core/entries';
 import { EntryRow } from '@/src/components/entries/EntryRow';
-import { Box, Divider, EmptyState, QueryFallback } from '@/src/components/ui';
+import { Box, Button, Divider, EmptyState, QueryFallback } from '@/src/components/ui';
 import { RADII, SPACE } from '@/src/constants/theme';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useRecentEntries } from '@/src/hooks/useRecentEntries';
+import { openHistory } from '@/src/utils/navigation';
 
 import { ADD_BUTTON_CLEARANCE } from './AddEntryButton';
 
 type RecentEntryListProps = Pick<FlashListProps<EntrySummary>, 'ListHeaderComponent' | 'onScroll'>;
+
+function HistoryLink(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Box paddingHorizontal="gutter" style={styles.footer}>
+      <Button label={t('home.openHistory')} variant="plain" onPress={openHistory} />
+    </Box>
+  );
+}
 
 /** Home's scroll view. */
 export function RecentEntryList(listProps: RecentEntryListProps): ReactNode {
@@ -49,6 +59,7 @@ export function RecentEntryList(listProps: RecentEntryListProps): ReactNode {
           <QueryFallback query={categoriesQuery.isError ? categoriesQuery : entriesQuery} />
         )
       }
+      ListFooterComponent={entries?.length ? HistoryLink : null}
       // By default the list would scroll by one row when a new entry is inserted at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       // Overscroll would reveal the page above the gradient header.
@@ -60,6 +71,7 @@ export function RecentEntryList(listProps: RecentEntryListProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: ADD_BUTTON_CLEARANCE },
+  footer: { paddingTop: SPACE.sm },
   row: { marginHorizontal: SPACE.gutter },
   firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Box, IconButton } from '@/src/components/ui';
+import { RoundHeaderButton } from '@/src/components/common/RoundHeaderButton';
 
 import { SmartEntryMenu } from './SmartEntryMenu';
 
@@ -10,14 +10,9 @@ export function SmartEntryButton(): ReactNode {
   const { t } = useTranslation();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   return (
-    <Box background="gradientInset" radius="pill">
-      <IconButton
-        icon="sparkles-outline"
-        label={t('smart.title')}
-        color="onGradient"
-        onPress={() => setIsMenuVisible(true)}
-      />
+    <>
+      <RoundHeaderButton icon="sparkles-outline" label={t('smart.title')} onPress={() => setIsMenuVisible(true)} />
       <SmartEntryMenu visible={isMenuVisible} onClose={() => setIsMenuVisible(false)} />
-    </Box>
+    </>
   );
 }
