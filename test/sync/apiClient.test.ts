@@ -30,6 +30,11 @@ it('cancels a request in flight', async () => {
   await expect(api.requestEmpty({ ...REQUEST, signal: controller.signal })).rejects.toMatchObject({ code: 'canceled' });
 });
 
+it('sends an empty JSON object for a POST without a body', async () => {
+  const api = await createClient((request, response) => request.pipe(response));
+  await expect(api.requestJson({ method: 'POST', path: '/' }, z.strictObject({}))).resolves.toEqual({});
+});
+
 it('reports a broken connection', async () => {
   const api = await createClient((request) => request.socket.destroy());
   await expect(api.requestEmpty(REQUEST)).rejects.toMatchObject({ code: 'network_error' });

@@ -43,7 +43,9 @@ export interface ApiClient {
 }
 
 function buildFetchOptions({ method, token, headers, json, form }: ApiRequest, signal: AbortSignal): FetchOptions {
-  const jsonContent = json === undefined ? undefined : { contentType: 'application/json', body: JSON.stringify(json) };
+  // On Android, expo/fetch gives a POST without a body one zero byte, which the server rejects.
+  const hasJsonBody = json !== undefined || method === 'POST';
+  const jsonContent = hasJsonBody ? { contentType: 'application/json', body: JSON.stringify(json ?? {}) } : undefined;
   const content = form ? encodeMultipartForm(form) : jsonContent;
   return {
     method,
