@@ -223,3 +223,26 @@ test('a stopped repeat leaves the list', async () => {
 
   expect(await screen.findByText(/set them once/)).toBeOnTheScreen();
 });
+
+test('a new category is selected after its sheet has disappeared', async () => {
+  await renderApp({ initialUrl: '/entry/new' });
+  await pressButton('New category');
+  await userEvent.type(await screen.findByLabelText('Name'), 'Pets');
+
+  await pressSheetButton('Add category');
+
+  expect(await screen.findByRole('radio', { name: 'Pets', checked: true })).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'ios') {
+  test('a second sheet is presented after the first has closed', async () => {
+    await renderApp({ initialUrl: '/entry/new' });
+    await pressButton('Add photo');
+    await pressButton('New category');
+    expect(screen.queryByLabelText('Name')).toBeNull();
+
+    await pressSheetButton('Close');
+
+    expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
+  });
+}

@@ -11,6 +11,7 @@ export async function pickDateTime(fieldName: RegExp, date: Date) {
     await act(async () => onChange({ type: 'set' }, date));
     return;
   }
+  const doneButton = await screen.findByRole('button', { name: 'Done' });
   await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onChange({ type: 'set' }, date));
-  await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await userEvent.press(doneButton);
 }
