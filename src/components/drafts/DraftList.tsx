@@ -38,6 +38,7 @@ export function DraftList({ rows, categoryList, header, footer, onSelect }: Draf
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       drawDistance={height / 2}
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
