@@ -30,7 +30,7 @@ const hasTransferKeyword = createKeywordMatcher({
 });
 
 /** Removes control characters, masked card numbers, long references and stray punctuation, and limits the length. */
-export function formatMerchant(text: string): string {
+function formatMerchant(text: string): string {
   const printableText = collapseWhitespace(truncateText(text, 4 * MAX_MERCHANT_LENGTH).replace(/\p{Cc}/gu, ' '));
   const name = collapseWhitespace(printableText.replace(/(?<!\w)\d*[x*]{4,}\d{2,}|(?<![^ ])#?\d{9,}(?![^ ])/gi, ' '));
   return truncateText(name || printableText, MAX_MERCHANT_LENGTH).replace(/^[ ,;:*/|.-]+|[ ,;:*/|-]+$/g, '');

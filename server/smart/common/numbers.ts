@@ -47,7 +47,7 @@ export function isAmbiguousNumber(numberText: string): boolean {
 }
 
 /** Returns the decimal separator that `numberText` proves: "," for "12,50" and "1.234.567", null for "1,234". */
-export function getDecimalSeparatorEvidence(numberText: string): DecimalSeparator | null {
+function getDecimalSeparatorEvidence(numberText: string): DecimalSeparator | null {
   const periodIndex = numberText.lastIndexOf('.');
   const commaIndex = numberText.lastIndexOf(',');
   if (periodIndex === commaIndex || isAmbiguousNumber(numberText)) return null;

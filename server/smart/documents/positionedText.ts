@@ -7,6 +7,8 @@ export interface TextBox {
   height: number;
   /** 1 for a PDF's text layer; the recognizer's score from 0 to 1 for OCR. */
   confidence: number;
+  /** True when `text` is a number after a character that OCR cannot read, such as €, £ or ₹. */
+  hasUnreadSymbol?: boolean;
 }
 
 /** An upright, deskewed page from a PDF's text layer or from OCR. Units are consistent within one page. */

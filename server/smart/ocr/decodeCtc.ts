@@ -4,9 +4,14 @@ export interface RecognizedLine {
   confidence: number;
   /** The probability of the least certain digit, or 1 without digits. */
   digitConfidence: number;
+  /** True when the line is a number after a character that the model's alphabet lacks, such as €, £ or ₹. */
+  hasUnreadSymbol: boolean;
 }
 
 const BLANK_INDEX = 0;
+
+/** The model outputs blanks for a character that it lacks. Without one, the first digit comes before these steps. */
+const MIN_STEP_AFTER_SYMBOL = { unsigned: 3, signed: 5 };
 
 /** By the kind of character after the space. */
 const MIN_SPACE_PROBABILITIES = { letter: 0.02, narrowLetter: 0.25, other: 0.12 };
@@ -40,6 +45,11 @@ function sumCharacterProbabilities(step: Float32Array): number {
   return 1 - (step[BLANK_INDEX] ?? 0) - (step.at(-1) ?? 0);
 }
 
+function startsWithUnreadSymbol(text: string, firstDigitStep: number): boolean {
+  if (/^[+-] ?\d/.test(text)) return firstDigitStep >= MIN_STEP_AFTER_SYMBOL.signed;
+  return /^\d/.test(text) && firstDigitStep >= MIN_STEP_AFTER_SYMBOL.unsigned;
+}
+
 /** Greedy CTC decoding of `probabilities`, a row-major matrix with one row per time step and one column per class. */
 export function decodeCtc(probabilities: Float32Array, alphabet: string[]): RecognizedLine {
   const spaceIndex = alphabet.length - 1;
@@ -48,6 +58,7 @@ export function decodeCtc(probabilities: Float32Array, alphabet: string[]): Reco
   let previousIndex = BLANK_INDEX;
   let spaceProbability = 0;
   let digitConfidence = 1;
+  let firstDigitStep: number | undefined;
 
   for (let offset = 0; offset < probabilities.length; offset += alphabet.length) {
     const step = probabilities.subarray(offset, offset + alphabet.length);
@@ -59,17 +70,21 @@ export function decodeCtc(probabilities: Float32Array, alphabet: string[]): Reco
       text += isWordBoundary(spaceProbability, character) ? ` ${character}` : character;
       const probability = step[index] ?? 0;
       scores.push(probability);
-      if (/\d/.test(character))
+      if (/\d/.test(character)) {
+        firstDigitStep ??= offset / alphabet.length;
         digitConfidence = Math.min(digitConfidence, probability / sumCharacterProbabilities(step));
+      }
       spaceProbability = 0;
     }
     previousIndex = index;
   }
 
+  // NFKC maps the model's full-width digits and punctuation to ASCII.
+  const normalizedText = text.normalize('NFKC').trim();
   return {
-    // NFKC maps the model's full-width digits and punctuation to ASCII.
-    text: text.normalize('NFKC').trim(),
+    text: normalizedText,
     confidence: scores.reduce((sum, score) => sum + score, 0) / Math.max(1, scores.length),
     digitConfidence,
+    hasUnreadSymbol: startsWithUnreadSymbol(normalizedText, firstDigitStep ?? 0),
   };
 }

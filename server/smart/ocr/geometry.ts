@@ -26,7 +26,7 @@ export function normalizeAxisAngle(degrees: number): number {
 }
 
 /** Rotates the vector `offset` clockwise and adds it to `origin`. */
-export function addRotatedOffset(origin: Point, offset: Point, degrees: number): Point {
+function addRotatedOffset(origin: Point, offset: Point, degrees: number): Point {
   const cos = Math.cos(toRadians(degrees));
   const sin = Math.sin(toRadians(degrees));
   return { x: origin.x + offset.x * cos - offset.y * sin, y: origin.y + offset.x * sin + offset.y * cos };

@@ -22,10 +22,10 @@ const MIN_CONFIDENCE = 0.5;
 const MAX_CONFIDENCE = 0.999;
 
 function toTextBox(line: LineRegion & RecognizedLine): TextBox {
-  const { text, center, width, height } = line;
+  const { text, hasUnreadSymbol, center, width, height } = line;
   // One wrong digit changes an amount or a date, and the mean of a long line would hide it.
   const confidence = Math.min(line.confidence, line.digitConfidence, MAX_CONFIDENCE);
-  return { text, confidence, left: center.x - width / 2, top: center.y - height / 2, width, height };
+  return { text, confidence, hasUnreadSymbol, left: center.x - width / 2, top: center.y - height / 2, width, height };
 }
 
 /** Recognizes the text of an encoded image in any orientation. Throws InputError if `image` cannot be decoded. */

@@ -12,7 +12,7 @@ import { getCellAt, getColumnText, isFromOcr, type ReceiptLine } from './receipt
 export interface AmountField {
   role: AmountRole | null;
   amountMinor: number;
-  isNegative: boolean;
+  sign: '+' | '-' | null;
   /** All the amounts after the label. A row of a table has several. */
   rowAmountsMinor: number[];
   lineIndex: number;
@@ -29,6 +29,8 @@ interface AmountNotation extends CurrencyContext {
 const PERCENTAGE = /\d+(?:[.,]\d+)? ?%/g;
 const NEGATIVE_PREFIX = /(?<![-:\d])-(?:[^\s\d-]{1,3} ?)?$/;
 const NEGATIVE_SUFFIX = /^-(?![-\d])/;
+const POSITIVE_PREFIX = /^\+ ?[^\s\d]{0,3} ?$/;
+const OPENING_PARENTHESIS = /\([^\s\d]{0,3} ?$/;
 const REPAIRED_AMOUNT_CONFIDENCE = 0.5;
 
 /** Replaces dates, times and percentages with spaces, so that indexes into `text` stay valid. */
@@ -75,6 +77,14 @@ function readAmount(
   return isAmount ? { amountMinor, confidence } : null;
 }
 
+/** Parentheses negate only a total. Around other amounts they mark a remark, such as the tax included. */
+function readSign(text: string, token: NumberToken, role: AmountRole | null): AmountField['sign'] {
+  const [prefix, suffix] = [text.slice(0, token.start), text.slice(token.end)];
+  if (NEGATIVE_PREFIX.test(prefix) || NEGATIVE_SUFFIX.test(suffix)) return '-';
+  if (isTotalRole(role) && OPENING_PARENTHESIS.test(prefix) && suffix.startsWith(')')) return '-';
+  return POSITIVE_PREFIX.test(prefix) ? '+' : null;
+}
+
 function classifyLineLabel(line: ReceiptLine, label: string): AmountRole | null {
   return classifyLabel(line.cells.some(isFromOcr) ? correctSpelling(label) : label);
 }
@@ -96,14 +106,12 @@ function readLineFields(line: ReceiptLine, lineIndex: number, notation: AmountNo
     if (!amount) continue;
     if (rowAmountsMinor.length > 0) fields.pop();
     rowAmountsMinor.push(amount.amountMinor);
-    const isNegative =
-      NEGATIVE_PREFIX.test(line.text.slice(0, token.start)) || NEGATIVE_SUFFIX.test(line.text.slice(token.end));
     // In a "Total" row that ends with a smaller amount, the last column is the tax.
     const isTaxColumn = isTotalRole(role) && amount.amountMinor < Math.max(...rowAmountsMinor);
     fields.push({
       ...amount,
       role: isTaxColumn ? 'tax' : role,
-      isNegative,
+      sign: readSign(line.text, token, role),
       rowAmountsMinor,
       lineIndex,
       textIndex: token.start,

@@ -22,10 +22,10 @@ function canBeResult(field: AmountField, nextField: AmountField | undefined): bo
 }
 
 /** Returns what `field` can add to a running total. OCR often misses the sign of a rounding. */
-function listSignedAmounts({ role, amountMinor, isNegative }: AmountField): number[] {
+function listSignedAmounts({ role, amountMinor, sign }: AmountField): number[] {
   if (role === 'rounding') return [amountMinor, -amountMinor];
   if (role === 'change' || role === 'unrelated' || isPaymentRole(role)) return [];
-  return [isNegative || role === 'discount' ? -amountMinor : amountMinor];
+  return [sign === '-' || role === 'discount' ? -amountMinor : amountMinor];
 }
 
 /** Matches two or more consecutive amounts that add up to `result`, directly above it. */

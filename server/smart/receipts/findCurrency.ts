@@ -1,9 +1,13 @@
 import { findCurrencies, type CurrencyContext, type CurrencyMatch } from '../common/currencies';
 import { createKeywordClassifier } from '../common/text';
+import { hasForeignSymbols } from '../documents/unreadSymbols';
+import { DECIMAL_POINT_CURRENCIES } from '../vocabulary/currencies';
 import { CURRENCY_HINT_KEYWORDS } from '../vocabulary/receiptDetails';
 
 import { classifyLabel } from './classifyLabel';
 import type { ReceiptLine } from './receiptLines';
+
+const DECIMAL_SEPARATOR = /(?<=\d)[.,](?=\d\d$)/;
 
 const findCurrencyHint = createKeywordClassifier(CURRENCY_HINT_KEYWORDS);
 
@@ -18,6 +22,15 @@ function findAmountMarkers(lines: ReceiptLine[], context: CurrencyContext): Curr
           (/\d ?$/.test(text.slice(0, start)) && !/^\S*\d/.test(text.slice(end)))
       )
     );
+}
+
+/** True when the amounts have another symbol than the ledger's currency, or a decimal comma that its country lacks. */
+function hasForeignNotation(lines: ReceiptLine[], { currency }: CurrencyContext): boolean {
+  const cells = lines.flatMap((line) => line.cells);
+  const labelledLines = lines.filter(({ text }) => classifyLabel(text) !== null);
+  const separators = labelledLines.flatMap(({ text }) => DECIMAL_SEPARATOR.exec(text)?.[0] ?? []);
+  const hasDecimalCommas = separators.length > 1 && !separators.includes('.');
+  return hasForeignSymbols(cells, currency) || (hasDecimalCommas && DECIMAL_POINT_CURRENCIES.includes(currency));
 }
 
 /** Returns the most frequent currency marker, or else the currency that the wording implies, or else the ledger's. */
@@ -37,5 +50,6 @@ export function findCurrency(lines: ReceiptLine[], context: CurrencyContext): Cu
   if (hintedCurrencies.includes(context.currency)) return ledgerCurrency;
   if (marker && !marker.isGuess) return marker;
   const [hintedCurrency] = hintedCurrencies;
-  return hintedCurrency ? { currency: hintedCurrency, isGuess: true } : (marker ?? ledgerCurrency);
+  if (hintedCurrency) return { currency: hintedCurrency, isGuess: true };
+  return marker ?? { currency: context.currency, isGuess: hasForeignNotation(lines, context) };
 }

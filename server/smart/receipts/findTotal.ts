@@ -7,6 +7,8 @@ import { isFromOcr } from './receiptLines';
 export interface ReceiptTotal {
   amountMinor: number;
   isNegative: boolean;
+  /** A payment app shows money received with a plus sign. */
+  hasPlusSign: boolean;
   /** True if a word such as "Total" labels the amount. */
   isLabelled: boolean;
   isGuess: boolean;
@@ -17,6 +19,9 @@ const MIN_SCORE_MARGIN = 1.5;
 
 /** The OCR confidence that a total needs when nothing else on the receipt confirms it. */
 const MIN_UNCONFIRMED_CONFIDENCE = 0.95;
+
+/** A currency symbol that OCR takes for a digit scores below this, and can be misread wherever the total is printed. */
+const MIN_REPEATED_CONFIDENCE = 0.85;
 
 /** OCR reads "$16.56" as "516.56" and "₹319.00" as "3319.00". The arithmetic shows that the first digit is surplus. */
 function removeMisreadSymbol(field: AmountField, expectedMinor: number | null): AmountField {
@@ -30,6 +35,7 @@ function isConfirmed(candidate: Candidate, allFields: AmountField[], expectedMin
   const labelledFields = fields.filter(({ role }) => isTotalRole(role) || isPaymentRole(role) || role === 'amount');
   if (labelledFields.length === 0) return fields.length > 0 && equations.some(({ kind }) => kind === 'change');
   if (equations.length > 0) return true;
+  if (fields.every(({ confidence }) => confidence < MIN_REPEATED_CONFIDENCE)) return false;
 
   const confidentFields = labelledFields.filter(({ confidence }) => confidence >= MIN_UNCONFIRMED_CONFIDENCE);
   if (expectedMinor !== null && expectedMinor !== amountMinor) return confidentFields.length > 1;
@@ -58,7 +64,8 @@ export function findTotal(allFields: AmountField[]): ReceiptTotal | null {
   const hasClearLead = best.score - (second?.score ?? 0) >= MIN_SCORE_MARGIN;
   return {
     amountMinor: best.amountMinor,
-    isNegative: totalFields.some(({ isNegative }) => isNegative),
+    isNegative: totalFields.some(({ sign }) => sign === '-'),
+    hasPlusSign: best.fields.some(({ sign }) => sign === '+'),
     isLabelled: totalFields.length > 0,
     isGuess: !hasClearLead || !isConfirmed(best, fields, expectedMinor),
   };

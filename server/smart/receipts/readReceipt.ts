@@ -11,11 +11,14 @@ import { findCurrency } from './findCurrency';
 import { findMerchant } from './findMerchant';
 import { findPurchaseTime } from './findPurchaseTime';
 import { findTotal, type ReceiptTotal } from './findTotal';
+import { labelHeadlineAmount } from './paymentScreens';
 import { toReceiptLines, type ReceiptLine } from './receiptLines';
 import { hasOpenTipLine, removeTipSuggestions } from './tipLines';
 
 const NAME_LINE_COUNT = 3;
 const TITLE_LINE_COUNT = 12;
+/** The end of a title such as "Credit note no. CN-2026-012". */
+const DOCUMENT_NUMBER = /(?: n[°or]?\.?)?[ :#]+[\w-]*\d{3}[\w-]*$/i;
 
 /** Bounds the lines and the amounts, because ranking compares every pair of amounts. */
 const MAX_LIST_LENGTH = 600;
@@ -33,8 +36,10 @@ function joinText(lines: ReceiptLine[]): string {
 }
 
 /** A return policy also mentions refunds, so the keyword must be a title, or the total must be negative. */
-function isRefund(lines: ReceiptLine[], total: ReceiptTotal): boolean {
-  const hasRefundTitle = lines.slice(0, TITLE_LINE_COUNT).some(({ text }) => findRefundKeyword(text)?.isExact);
+function showsRefund(lines: ReceiptLine[], total: ReceiptTotal): boolean {
+  const hasRefundTitle = lines
+    .slice(0, TITLE_LINE_COUNT)
+    .some(({ text }) => findRefundKeyword(text.replace(DOCUMENT_NUMBER, ''))?.isExact);
   return hasRefundTitle || (total.isNegative && findRefundKeyword(joinText(lines)) !== null);
 }
 
@@ -50,7 +55,7 @@ export function readReceipt(pages: TextPage[], options: ParseOptions): ParsedDra
   const lines = truncateMiddle(toReceiptLines(pages));
   const { currency, isGuess: isCurrencyGuess } = findCurrency(lines, options);
   const allFields = truncateMiddle(findAmountFields(lines, { currency, locale: options.locale }));
-  const fields = removeTipSuggestions(allFields, lines);
+  const fields = labelHeadlineAmount(removeTipSuggestions(allFields, lines), lines);
   const total = findTotal(fields);
   const purchaseTime = findPurchaseTime(lines, currency, options);
 
@@ -60,10 +65,11 @@ export function readReceipt(pages: TextPage[], options: ParseOptions): ParsedDra
     throw new InputError('no_receipt', 'the input has no total');
   }
 
-  const type = isRefund(lines, total) ? 'income' : 'expense';
+  const isRefund = showsRefund(lines, total);
+  const type = isRefund || total.hasPlusSign ? 'income' : 'expense';
   const warnings: DraftWarning[] = [];
   if (total.isGuess || hasOpenTipLine(allFields, lines)) warnings.push('amount');
-  if (total.isNegative !== (type === 'income')) warnings.push('type');
+  if (total.isNegative !== isRefund && !total.hasPlusSign) warnings.push('type');
   if (!purchaseTime || purchaseTime.isGuess) warnings.push('date');
   if (isCurrencyGuess) warnings.push('currency');
 
@@ -76,6 +82,7 @@ export function readReceipt(pages: TextPage[], options: ParseOptions): ParsedDra
     warnings,
     context: getCategoryText(lines, fields),
   });
-  const expenseCategoryKey = draft.categoryKey ?? findReceiptCategory(joinText(lines))?.label ?? null;
-  return { ...draft, categoryKey: type === 'income' ? 'refunds' : expenseCategoryKey, isTransfer: false };
+  const shopCategoryKey = type === 'expense' ? findReceiptCategory(joinText(lines))?.label : null;
+  const categoryKey = isRefund ? 'refunds' : (draft.categoryKey ?? shopCategoryKey ?? null);
+  return { ...draft, categoryKey, isTransfer: false };
 }

@@ -107,3 +107,9 @@ export const LOCAL_CURRENCY_MARKERS: Readonly<Record<string, string>> = {
 /** ISO 4217 codes that are more often a word or an abbreviation. They count under the same condition. */
 export const AMBIGUOUS_CURRENCY_CODES: readonly string[] =
   'ALL TOP CUP PEN BOB MAD GEL SOS MOP BAM AMD CHE COU ERN LSL SSP STN USN XXX XTS'.split(' ');
+
+/** The currencies whose symbol, such as €, £ or ₹, is missing from the OCR model's alphabet. */
+export const UNREADABLE_SYMBOL_CURRENCIES: readonly string[] = 'EUR GBP INR KRW ILS NGN PHP THB TRY'.split(' ');
+
+/** The currencies whose countries do not print a decimal comma. */
+export const DECIMAL_POINT_CURRENCIES: readonly string[] = 'USD GBP AUD NZD INR CNY HKD SGD MYR MXN JPY KRW'.split(' ');

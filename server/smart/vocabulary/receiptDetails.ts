@@ -78,7 +78,7 @@ export const NON_MERCHANT_KEYWORDS: Vocabulary = {
   pt: 'fatura, cupom, rua, cnpj',
   ms: 'resit, invois, jalan, jln, taman, terima kasih',
   ja: '領収, 领收, 請求書, レシート',
-  zh: '发票, 收据, 小票, 欢迎, 电话, 地址',
+  zh: '发票, 收据, 小票, 欢迎, 电话, 地址, 账单, 详情',
 };
 
 /** Headings of the buyer's address on an invoice. */
@@ -94,7 +94,7 @@ export const BUYER_KEYWORDS: Vocabulary = {
 };
 
 export const REFUND_KEYWORDS: Vocabulary = {
-  en: 'refund, refund receipt, return, return receipt, credit note, credit memo',
+  en: 'refund, refunded, refund receipt, return, returned, return receipt, credit note, credit memo',
   es: 'devolución, nota de crédito',
   de: 'gutschrift, retoure, rückgabe',
   fr: 'avoir, remboursement',
@@ -106,21 +106,36 @@ export const REFUND_KEYWORDS: Vocabulary = {
   zh: '退款, 退货',
 };
 
+/** Words of a payment app's confirmation screen. */
+export const CONFIRMATION_KEYWORDS: Vocabulary = {
+  en: 'completed, complete, successful, successfully, paid to, sent to, received from, transaction id',
+  es: 'completado, completada, pago realizado',
+  de: 'abgeschlossen, erfolgreich',
+  fr: 'terminé, effectué',
+  it: 'completato, eseguito',
+  nl: 'voltooid, geslaagd',
+  pt: 'concluído, comprovante',
+  ms: 'berjaya',
+  ja: '完了',
+  zh: '支付成功, 交易成功, 已收钱, 交易单号',
+};
+
 /** Tax names and legal forms, by the currencies of the countries that use them. The first currency is the default. */
 export const CURRENCY_HINT_KEYWORDS: Record<string, Vocabulary> = {
   'EUR CHF': { de: 'mwst, ust, rückgeld, summe' },
   'EUR CHF XOF XAF MAD TND DZD RON': { fr: 'tva, ttc' },
   EUR: { nl: 'btw', it: 'scontrino, documento commerciale', es: 'factura simplificada', pt: 'contribuinte' },
+  'EUR MXN ARS CLP COP UYU PYG GTQ CRC BOB AOA MZN CHF': { es: 'iva' },
   GBP: { en: 'co uk' },
   CAD: { en: 'hst', fr: 'tvq' },
   AUD: { en: 'abn' },
-  INR: { en: 'gstin, cgst, sgst' },
+  INR: { en: 'gstin, cgst, sgst, upi' },
   SGD: { en: 'pte ltd' },
   BRL: { pt: 'cnpj' },
   MYR: { ms: 'sdn bhd, selangor, kuala lumpur, johor' },
   'MYR IDR SGD BND': { ms: 'jalan' },
   JPY: { ja: '消費税, 消费税, 領収, 税込' },
-  CNY: { zh: '找零, 实付, 发票' },
+  CNY: { zh: '找零, 实付, 发票, 支付成功, 交易成功, 交易单号' },
 };
 
 /** Words that a kind of business prints on every receipt, whatever was bought. */

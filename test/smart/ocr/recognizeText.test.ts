@@ -52,6 +52,17 @@ describe('recognizeText', () => {
     expect(await recognizeLines(drawImage(ROWS, PAGE_WIDTH))).toEqual(EXPECTED_LINES);
   });
 
+  it('marks an amount whose symbol the model cannot read', async () => {
+    const { boxes } = await recognizeText(
+      drawImage([
+        ['Tomato soup', '6.90'],
+        ['Total', '€16.40'],
+      ])
+    );
+
+    expect(boxes.filter(({ hasUnreadSymbol }) => hasUnreadSymbol).map(({ text }) => text)).toEqual(['16.40']);
+  });
+
   it('reads a 12-megapixel photo', async () => {
     const image = await drawPage().resize(4000, 3000, { fit: 'contain', background: 'gray' }).jpeg().toBuffer();
 

@@ -61,6 +61,9 @@ describe('the currency of a receipt', () => {
     ['the ledger, without a symbol', [TOTAL], 'GBP', 'GBP', []],
     ['the ledger, despite a code in an item name', ['Cable 6 FT|21.60', TOTAL], 'USD', 'USD', []],
     ['the name of the tax, as a guess', ['Summe|21,60', 'MwSt|3,45'], 'USD', 'EUR', ['currency']],
+    ['the ledger, for a misread symbol that can be its own', ['Total|f21.60'], 'GBP', 'GBP', []],
+    ['the ledger, as a guess, for a misread foreign symbol', ['Total|f21.60'], 'USD', 'USD', ['currency']],
+    ['the ledger, as a guess, for decimal commas', ['Total|21,60', 'Visa|21,60'], 'GBP', 'GBP', ['currency']],
     ['a foreign shared symbol, as a guess', ['Total|21,60 kr'], 'EUR', 'SEK', ['currency']],
   ])('comes from %s', (_, lines, ledgerCurrency, currency, warnings) => {
     const draft = readPrintedLines(['2027-01-05', ...lines], { currency: ledgerCurrency });

@@ -8,17 +8,18 @@ export const OPTIONS: ParseOptions = {
   now: '2027-01-07T15:30:00-05:00',
 };
 
-/** Reads `lines` as OCR output with the given `confidence`. A "|" separates the columns of a line. */
+/** Reads `lines` as OCR output with the given `confidence`. A "|" separates columns, and "# " starts large print. */
 export function readPrintedLines(lines: string[], options: Partial<ParseOptions> = {}, confidence = 0.98) {
   const boxes = lines.flatMap((line, rowIndex) =>
     line
+      .replace(/^# /, '')
       .split('|')
       .map((text, columnIndex) => ({
         text,
         left: columnIndex * 300,
         top: rowIndex * 30,
         width: 200,
-        height: 20,
+        height: line.startsWith('# ') ? 28 : 20,
         confidence,
       }))
   );

@@ -85,6 +85,26 @@ describe('the total of a receipt', () => {
     expect(readBody('Soup|9.60; Salad|12.00; Total|21.60', 'USD', 0.85).warnings).toEqual([]);
   });
 
+  it('has a warning when it is repeated, but faint each time', () => {
+    expect(readBody('Total|3319.00; Paid|3319.00', 'INR', 0.6).warnings).toContain('amount');
+  });
+
+  it('is income on a return whose total is in parentheses', () => {
+    expect(readBody('Lamp returned|($45.00); Total|($45.00)').type).toBe('income');
+  });
+
+  it('is income when a payment app shows it with a plus sign', () => {
+    expect(readBody('+$40.00; Amount|$40.00').type).toBe('income');
+  });
+
+  it("is the amount in large print on a payment app's screen", () => {
+    expect(readBody('# -23.90; Status|Completed')).toMatchObject({ type: 'expense', amountMinor: 2390, warnings: [] });
+  });
+
+  it('is income on a numbered credit note', () => {
+    expect(readBody('Credit note no. CN-1042; Lamp|45.00; Total|45.00').type).toBe('income');
+  });
+
   it('is income on a refund', () => {
     expect(readBody('REFUND; Lamp|-45.00; Total|-45.00')).toMatchObject({
       type: 'income',
