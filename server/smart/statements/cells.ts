@@ -17,6 +17,7 @@ export interface AmountCell {
   /** The direction of a marker such as CR or DR. */
   markerType: EntryType | null;
   currency: CurrencyMatch | null;
+  hasGarbledSymbol: boolean;
 }
 
 export interface DateCell {
@@ -40,6 +41,8 @@ const AMOUNT = /^(\D*?)(\d(?:[\d.,' ]*\d)?|(?<!\p{L})[.,]\d+)(?:[.,]-{1,2}|\.)?(
 const GARBLED_SYMBOL = /^[?\u0080-\u024f\u2010-\u20cf\ufffd]{1,3}$/;
 // Shift JIS has the yen sign at the code of the backslash.
 const AFFIX = /F CFA|[^-+()△▲*\\ ]+/g;
+// A remark after the amount, as in "89.00 (20.00 refunded)".
+const AMOUNT_REMARK = /(?<=\d[.,]\d\d) ?\(.+\)$/;
 const SCIENTIFIC_NUMBER = /^[+-]?\d(?:[.,]\d+e[+-]?|e[+-])\d{1,2}$/i;
 const EMPTY_CELL = /^(?:[-/.*_ ]*|n\/?a|null|none)$/i;
 const DATE_PREFIX = /^(?:[\p{L}-]{1,13}[., ]{1,2})?$/u;
@@ -69,6 +72,8 @@ export function hasMoneyFormat({ numberText, sign, markerType, currency }: Amoun
 }
 
 function findSign(affixes: string): AmountCell['sign'] {
+  // An export that negates every amount by prefixing a minus sign writes a credit as "--900.00".
+  if (affixes.trimEnd() === '--') return '+';
   if (/[-△▲]|\(.*\)/.test(affixes)) return '-';
   return affixes.includes('+') ? '+' : null;
 }
@@ -83,7 +88,13 @@ function parseAmount(cell: string, parseCurrency: CellParser['parseCurrency']): 
   if (numberText === undefined || toMinorUnits(numberText, 'USD') === null) return null;
 
   const affixes = `${prefix} ${suffix}`.replace(/\((\p{L}+)\)/u, ' $1 ');
-  const amount: AmountCell = { numberText, sign: findSign(affixes), markerType: null, currency: null };
+  const amount: AmountCell = {
+    numberText,
+    sign: findSign(affixes),
+    markerType: null,
+    currency: null,
+    hasGarbledSymbol: false,
+  };
   for (const affix of affixes.match(AFFIX) ?? []) {
     const marker = affix.toLowerCase().replace(/\.$/, '');
     // A letter directly before digits begins an identifier, as in D1234.
@@ -94,7 +105,8 @@ function parseAmount(cell: string, parseCurrency: CellParser['parseCurrency']): 
     const currency = parseCurrency(affix);
     if (markerType) amount.markerType = markerType;
     else if (currency) amount.currency = amount.currency && affix.length === 1 ? amount.currency : currency;
-    else if (!GARBLED_SYMBOL.test(affix)) return null;
+    else if (GARBLED_SYMBOL.test(affix)) amount.hasGarbledSymbol = true;
+    else return null;
   }
   return amount;
 }
@@ -124,7 +136,10 @@ export function createCellParser(options: ParseOptions): CellParser {
   return {
     parseCurrency,
     findCurrency: (text) => findCurrencies(text, options)[0] ?? null,
-    parseAmount: memoize((cell) => parseAmount(expandExponent(cell), parseCurrency)),
+    parseAmount: memoize(
+      (cell) =>
+        parseAmount(expandExponent(cell), parseCurrency) ?? parseAmount(cell.replace(AMOUNT_REMARK, ''), parseCurrency)
+    ),
     parseDate: memoize(parseDate),
   };
 }

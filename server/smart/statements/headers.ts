@@ -9,6 +9,7 @@ import {
   DEBIT_HEADERS,
   FEE_HEADERS,
   FOREIGN_HEADERS,
+  IDENTIFIER_HEADER_SUFFIX,
   IDENTIFIER_HEADERS,
   PAYMENT_HEADERS,
 } from '../vocabulary/statementAmountHeaders';
@@ -57,6 +58,7 @@ const findTextRole = createKeywordClassifier(TEXT_HEADERS);
 export const hasCurrencyLabel = createKeywordMatcher(CURRENCY_LABELS);
 
 function findNumberRole(label: string): NumberColumnRole | null {
+  if (IDENTIFIER_HEADER_SUFFIX.test(label)) return 'identifier';
   if (hasBalanceWord(label)) return 'balance';
   if (hasAuxiliaryWord(label) && !(hasBilledWord(label) && hasAmountWord(label))) return 'auxiliary';
   const isDebit = hasDebitWord(label);
@@ -64,22 +66,22 @@ function findNumberRole(label: string): NumberColumnRole | null {
   if (isDebit !== isCredit) return isDebit ? 'debit' : 'credit';
   if (hasFeeWord(label) && !hasBilledWord(label)) return 'fee';
   if (isDebit || hasAmountWord(label)) return 'amount';
-  if (hasIdentifierWord(label) || label.endsWith('#')) return 'identifier';
+  if (hasIdentifierWord(label)) return 'identifier';
   return hasPaymentWord(label) ? 'debit' : null;
 }
 
 export function interpretHeader(header: string): HeaderMeaning {
   // Splitting camel case also restores most of the spaces that OCR drops.
   const label = header.length > MAX_HEADER_LENGTH ? '' : header.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2');
+  const numberRole = findNumberRole(label);
+  const isGenericDescription = numberRole === null && hasGenericDescriptionWord(label);
   return {
     isDate: hasDateWord(label),
     isCurrency: hasCurrencyLabel(label),
     datePriority: Number(hasTransactionDateWord(label)) - Number(hasValueDateWord(label)),
-    numberRole: findNumberRole(label),
+    numberRole,
     amountPriority: Number(hasBilledWord(label)) - Number(hasForeignWord(label)),
-    textRole:
-      findTextRole(label)?.label ??
-      (hasGenericDescriptionWord(label) && !hasIdentifierWord(label) ? 'description' : null),
+    textRole: findTextRole(label)?.label ?? (isGenericDescription ? 'description' : null),
   };
 }
 

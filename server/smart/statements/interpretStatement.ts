@@ -1,17 +1,12 @@
-import {
-  SMART_LIMITS,
-  type DraftWarning,
-  type ParsedDraft,
-  type ParseOptions,
-  type ParseResult,
-} from '@/core/api/smart';
+import { SMART_LIMITS, type ParsedDraft, type ParseOptions, type ParseResult } from '@/core/api/smart';
+import type { EntryType } from '@/core/records/fields';
 
 import { createDraft } from '../common/createDraft';
 import type { CurrencyMatch } from '../common/currencies';
 import { buildOccurredAt, type DateToken } from '../common/dates';
 import { InputError } from '../common/InputError';
 import { createKeywordMatcher } from '../common/text';
-import { CARD_HEADERS, CARD_TITLES } from '../vocabulary/statementHeaders';
+import { ACCOUNT_HEADERS, CARD_HEADERS, CARD_TITLES } from '../vocabulary/statementHeaders';
 
 import { createCellParser, type CellParser } from './cells';
 import { findMaxBy } from './collections';
@@ -23,6 +18,7 @@ import { createDayResolver, type DayResolver } from './rows/resolveDays';
 import { createTypeResolver } from './rows/resolveTypes';
 import { checkRunningBalance, includeSeparateFees } from './rows/runningBalance';
 import { findStatementCurrency } from './rows/statementCurrency';
+import type { Transaction } from './rows/transaction';
 import { createRowLimitError, createSkippedRow, type Statement, type Table } from './statement';
 
 interface StatementContext {
@@ -37,13 +33,18 @@ interface StatementContext {
 /** The period, the currency and the kind of account are named near the start. */
 const MAX_CONTEXT_LINE_COUNT = 300;
 
+const hasAccountHeaderWord = createKeywordMatcher(ACCOUNT_HEADERS);
 const hasCardHeaderWord = createKeywordMatcher(CARD_HEADERS);
 const hasCardTitleWord = createKeywordMatcher(CARD_TITLES);
 
 /** Maps the tables that list transactions. Beside one with descriptions, a table without them is a summary. */
-function mapTransactionTables(tables: readonly Table[], parser: CellParser): Map<Table, ColumnMapping> {
+function mapTransactionTables(
+  tables: readonly Table[],
+  parser: CellParser,
+  currency: string
+): Map<Table, ColumnMapping> {
   const candidates = tables.flatMap((table) => {
-    const mapping = mapColumns(table, parser);
+    const mapping = mapColumns(table, parser, currency);
     const isDescribed =
       table.header.map(interpretHeader).some(isDescriptionHeader) || table.rows.some(({ sectionType }) => sectionType);
     return mapping ? { table, mapping, isDescribed } : [];
@@ -61,6 +62,22 @@ function listDateTokens(mappings: readonly ColumnMapping[], parser: CellParser):
   return [...cells].flatMap((cell) => parser.parseDate(cell)?.token ?? []);
 }
 
+function buildDraft(transaction: Transaction, type: EntryType, { resolveDay, options }: StatementContext): ParsedDraft {
+  const { date, amountMinor, currency, merchants, description, warnings } = transaction;
+  const { day, alternativeDay, isGuess } = resolveDay(date.token);
+  const draft = createDraft({
+    type,
+    amountMinor,
+    currency,
+    occurredAt: buildOccurredAt(day, date.time, options.now),
+    merchant: merchants[type],
+    context: description,
+    warnings: isGuess ? [...warnings, 'date'] : warnings,
+  });
+  if (alternativeDay === day) return draft;
+  return { ...draft, alternativeOccurredAt: buildOccurredAt(alternativeDay, date.time, options.now) };
+}
+
 function readTable(table: Table, mapping: ColumnMapping, context: StatementContext): ParseResult {
   const { options, parser, defaultCurrency } = context;
   const { balanceRows, skipped } = readRows(table.rows, {
@@ -76,31 +93,17 @@ function readTable(table: Table, mapping: ColumnMapping, context: StatementConte
   const isCard = context.hasCardTitle || hasCardHeaderWord(table.header.join(' '));
   const resolveType = createTypeResolver(transactions, {
     isCard,
-    hasBalance: mapping.amounts.balance !== undefined,
+    isAccount: mapping.amounts.balance !== undefined || table.header.some(hasAccountHeaderWord),
     balanceSigns: signs,
   });
 
-  const drafts = transactions.map((transaction): ParsedDraft => {
-    const { date, amountMinor, currency, merchants, description } = transaction;
-    const { type, isGuess: isTypeGuess } = resolveType(transaction);
-    const { day, alternativeDay, isGuess: isDateGuess } = context.resolveDay(date.token);
-    const warnings: DraftWarning[] = [...transaction.warnings];
+  const drafts = transactions.map((transaction) => {
+    const { type, isGuess } = resolveType(transaction);
+    const warnings = [...transaction.warnings];
     const contradictsBalance = !isCard && signs.get(transaction) === (type === 'income' ? -1 : 1);
-    if (isTypeGuess || (context.isReconstructed && contradictsBalance)) warnings.push('type');
-    if (isDateGuess) warnings.push('date');
+    if (isGuess || (context.isReconstructed && contradictsBalance)) warnings.push('type');
     if (misreadTransactions.has(transaction)) warnings.push('amount');
-    const occurredAt = buildOccurredAt(day, date.time, options.now);
-    const draft = createDraft({
-      type,
-      amountMinor,
-      currency,
-      occurredAt,
-      merchant: merchants[type],
-      context: description,
-      warnings,
-    });
-    if (alternativeDay === day) return draft;
-    return { ...draft, alternativeOccurredAt: buildOccurredAt(alternativeDay, date.time, options.now) };
+    return buildDraft({ ...transaction, warnings }, type, context);
   });
   return { drafts, skipped };
 }
@@ -112,13 +115,15 @@ export function interpretStatement(
   ledgerOptions: ParseOptions
 ): ParseResult {
   const contextLines = statement.contextLines.slice(0, MAX_CONTEXT_LINE_COUNT);
-  const defaultCurrency = findStatementCurrency(contextLines, ledgerOptions);
+  const { currency, isGuess } = findStatementCurrency(contextLines, ledgerOptions);
+  const contradictsSymbols = currency === ledgerOptions.currency && statement.hasForeignSymbols === true;
+  const defaultCurrency = { currency, isGuess: isGuess || contradictsSymbols };
   // On a statement in Canadian dollars, "$" means CAD whatever the ledger's currency is.
-  const isForeign = defaultCurrency.currency !== ledgerOptions.currency && !defaultCurrency.isGuess;
-  const options = isForeign ? { ...ledgerOptions, currency: defaultCurrency.currency } : ledgerOptions;
+  const isForeign = currency !== ledgerOptions.currency && !isGuess;
+  const options = isForeign ? { ...ledgerOptions, currency } : ledgerOptions;
   const parser = isForeign ? createCellParser(options) : ledgerParser;
 
-  const mappingsByTable = mapTransactionTables(statement.tables, parser);
+  const mappingsByTable = mapTransactionTables(statement.tables, parser, options.currency);
   const mappings = [...mappingsByTable.values()];
   if (mappings.length === 0) throw new InputError('no_table', 'file has no table with a date and an amount column');
   if (mappings.reduce((count, { transactionCount }) => count + transactionCount, 0) > SMART_LIMITS.maxRowCount) {

@@ -26,6 +26,8 @@ export interface Statement {
   skipped: SkippedRow[];
   /** True when rows were rebuilt from text positions, so that a balance mismatch suggests a misread. */
   isReconstructed: boolean;
+  /** True when OCR skipped a symbol before the amounts that is not that of the ledger's currency. */
+  hasForeignSymbols?: boolean;
 }
 
 export function createRowLimitError(): InputError {

@@ -16,7 +16,7 @@ export const AMOUNT_HEADERS: Vocabulary = {
 
 export const DEBIT_HEADERS: Vocabulary = {
   en: `debit, debits, debited, debitamount, dr, withdraw*, out, paidout, moneyout, outflow*, outgoing*, spent, expense*,
-    payments, charges, charge, purchases`,
+    payments, charges, charge, purchases, subtract*, deduct*`,
   de: 'soll, belastung*, ausgang, ausgänge, ausgabe*, auszahlung*, lastschrift, abbuchung',
   fr: 'retrait*, dépense*, sortie*',
   es: 'cargo, cargos, debe, débito*, retiro*, egreso*, gasto*, giros, salida*',
@@ -25,8 +25,9 @@ export const DEBIT_HEADERS: Vocabulary = {
   nl: 'af, debet, uit, afschrijving*',
   nordic: 'uttag, ut, hævet, hævning, udbetaling, uttak, otto, veloitus',
   slavic: 'obciążeni*, wydatki, wypłat*, výdaj*, isplata, duguje, breme, расход*, списани*, дебет, дебит, витрати',
-  other: 'terhelés, borç, χρέωση, keluar, ghi nợ, nợ, rút, ถอน, *חובה, *مدين, *سحب',
-  cjk: '支出, 借, 出金, 引出, 引き出, 支払, 払戻, 提款, 提出, 支取, 转出, 출금, 찾으신, 지출, 지급',
+  // Matching ignores accents, so "nợ" alone would also match the "No." of "Card No.".
+  other: 'terhelés, borç, χρέωση, keluar, ghi nợ, phát sinh nợ, tiền rút, rút ra, ถอน, *חובה, *مدين, *سحب',
+  cjk: '支出, 借, 出金, 払出, 引出, 引き出, 支払, 払戻, 提款, 提出, 支取, 转出, 출금, 찾으신, 지출, 지급',
 };
 
 /** Money out on a bank statement, but as often a word of a plain amount column ("Payment amount"). */
@@ -35,7 +36,7 @@ export const PAYMENT_HEADERS: Vocabulary = { en: 'payment, paid', es: 'pagos', f
 /** A header with a debit and a credit word, such as "Debit/Credit" or 入出金, is that of a signed amount. */
 export const CREDIT_HEADERS: Vocabulary = {
   en: `credit, credits, credited, creditamount, cr, deposit*, paid in, paidin, money in, moneyin, cash in, inflow*,
-    incoming*, received, receipts, income, lodgement*, additions`,
+    incoming*, received, receipts, income, lodgement*, additions, added`,
   de: 'haben, gutschrift*, eingang, eingänge, einnahme*, einzahlung*',
   fr: 'dépôt*, recette*, entrée*, versement*',
   es: 'abono*, haber, crédito*, ingreso*, entrada*',
@@ -44,7 +45,7 @@ export const CREDIT_HEADERS: Vocabulary = {
   nl: 'bij, bijschrijving*',
   nordic: 'insättning*, inn, innskudd, indsat, indbetaling, pano, hyvitys, kredit',
   slavic: 'uznani*, wpływ*, wpłat*, příjem, příjmy, uplata, potražuje, dobro, приход*, поступлени*, зачислени*, кредит',
-  other: 'jóváírás, alacak, πίστωση, masuk, ghi có, gửi vào, ฝาก, *זכות, *دائن, *إيداع',
+  other: 'jóváírás, alacak, πίστωση, masuk, ghi có, phát sinh có, gửi vào, ฝาก, *זכות, *دائن, *إيداع',
   cjk: '收入, 贷, 貸, 入金, 預入, 預り, 預かり, 預け, 入出金, 存入, 存款, 转入, 입금, 맡기신, 수입, 입출금',
 };
 
@@ -85,10 +86,13 @@ export const BILLED_HEADERS: Vocabulary = {
 export const MINOR_UNIT_HEADERS: Vocabulary = { en: 'cents, pence, minor units' };
 
 export const FOREIGN_HEADERS: Vocabulary = {
-  en: 'foreign, original, orig, local, fx, target, converted, instructed',
+  en: 'foreign, international, intl, original, orig, local, fx, target, converted, instructed',
   european: 'fremdwährung*, original*, ursprung*, origine, étrangère, extranjera, origen, oorspr*, utl, utländskt',
   cjk: '外币, 原币, 外貨, 現地, 海外, 해외, 현지',
 };
+
+/** An identifier whatever precedes it: "Debit card number" is not a debit. */
+export const IDENTIFIER_HEADER_SUFFIX = /(?:[ _](?:id|no|nr|number)\.?|#)$/i;
 
 export const IDENTIFIER_HEADERS: Vocabulary = {
   en: 'id, no, nr, num, number, ref, reference, code, check, cheque, chq, account, card, serial, branch, phone, zip, mcc',

@@ -5,14 +5,14 @@ import type { Vocabulary } from '../common/text';
 /** Cell values that state a row's direction. `neutral` rows are neither income nor expense by the service's account. */
 export const DIRECTION_FLAGS: Record<EntryType | 'neutral', Vocabulary> = {
   expense: {
-    en: 'debit, dr, db, dbit, out, outgoing, outflow, money out, expense, withdrawal, sent',
+    en: 'debit, dr, db, dbit, out, outgoing, outflow, money out, expense, withdrawal, sent, buy, market buy, limit buy',
     de: 'soll, ausgang, ausgabe, belastung',
     european: `débito, cargo, debe, egreso, gasto, salida, saída, despesa, sortie, dépense, addebito, uscita, dare, af,
       debet, ut, uttag, obciążenie, výdaj, terhelés, borç, χρέωση, расход, списание, дебет`,
     other: 'keluar, חובה, مدين, 支出, 支, 借, 借方, 出金, 支払, 支払い, 출금, 지출',
   },
   income: {
-    en: 'credit, cr, crdt, in, incoming, inflow, money in, income, deposit, received',
+    en: 'credit, cr, crdt, in, incoming, inflow, money in, income, deposit, received, sell, market sell, limit sell',
     de: 'haben, eingang, einnahme, gutschrift',
     european: `crédito, abono, haber, ingreso, entrada, receita, entrée, recette, accredito, entrata, avere, bij, kredit,
       inn, insättning, uznanie, příjem, jóváírás, alacak, πίστωση, приход, доход, зачисление, пополнение, кредит`,
@@ -55,7 +55,7 @@ export const DIRECTION_HINTS: Record<EntryType, Vocabulary> = {
   income: {
     en: `deposit, direct dep, credit, income, received, transfer from, payment from,
       transfer in, top up, topup, cash in, sell, sold, tax refund, fee refund, purchase refund, purchase return`,
-    de: '*gutschrift, *einzahlung, zahlungseingang',
+    de: '*gutschrift, gutschr, *einzahlung, zahlungseingang',
     fr: 'reçu, dépôt, versement, remise, avoir',
     european:
       'abono, ingreso, depósito, recibid*, recebid*, accredito, insättning, innbetaling, lön, wpłata, пополнение',
@@ -74,7 +74,7 @@ export const CARD_CREDIT_WORDS: Vocabulary = {
 export const SECTION_HEADINGS: Record<EntryType | 'mixed' | 'excluded', Vocabulary> = {
   expense: {
     en: `*withdrawals, *debits, *purchases, checks, checkspaid, cheques, fees, charges, subtractions, electronic payments,
-      money out, payments out, cash advances, interest charged, outgoing, expenses`,
+      deductions, money out, payments out, cash advances, interest charged, outgoing, expenses`,
     european: `belastungen, ausgänge, retraits, paiements par carte, prélèvements, virements émis, chèques émis, achats,
       cargos, retiros, compras, débitos, saídas, despesas, addebiti, uscite`,
   },

@@ -64,7 +64,7 @@ export const TEXT_HEADERS: Record<TextColumnRole, Vocabulary> = {
   },
   direction: {
     en: 'direction, dr cr, cr dr, debit credit, credit debit, d c, c d, dc, in out, sign, indicator, balance impact',
-    european: 'soll haben, s h, af bij, sens, signo, segno, natureza, d k',
+    european: 'soll haben, s h, af bij, sens, signo, segno, natureza, deb cred, d k',
     cjk: '收 支, 收支, 借贷, 借 贷, 入払, 入出金, 구분',
   },
   type: {
@@ -97,6 +97,12 @@ export const CARD_HEADERS: Vocabulary = {
   en: 'card, cardholder, cardmember, merchant, purchased by',
   european: 'karte, kartennummer, carte, tarjeta, cartão, parcela, estabelecimento, kortnummer',
   other: 'בית עסק, בית העסק, 卡号, 末四位, 利用店, 利用日, 利用金額, 利用先, 가맹점, 이용금액',
+};
+
+/** Words of a header that mark a bank account's statement, whose positive amounts are income. */
+export const ACCOUNT_HEADERS: Vocabulary = {
+  en: 'iban, bic, counterparty, counter party, sort code, check number, cheque number',
+  european: 'blz, mandatsreferenz, gegenkonto, tegenrekening, contrepartie, protiúčet, tilinumero',
 };
 
 export const CARD_TITLES: Vocabulary = {

@@ -47,6 +47,7 @@ export const DECLINED_STATUSES: Vocabulary = {
   de: 'abgelehnt, storniert, fehlgeschlagen, abgebrochen',
   european: `refusé*, annulé*, rejeté*, échoué*, échec, rechazad*, cancelad*, anulad*, fallid*, recusad*, rifiutat*,
     annullat*, geweigerd, geannuleerd, mislukt, odrzucon*, anulowan*, iptal, отклонен*, отменен*`,
+  nordic: 'slettet, afvist, avvist, annulleret, makulerad, nekad, hylätty, peruttu',
   cjk: '交易关闭, 已关闭, 失败, 已取消, 已撤销, 失敗, キャンセル, 실패, 거절',
 };
 

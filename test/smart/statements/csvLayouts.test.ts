@@ -101,6 +101,41 @@ const LAYOUTS = {
     "2026-03-14,Acme,-4.50"
     "2026-03-15,Globex,""1,200.00"""
     "2026-03-16,Initech,-30.00"`,
+  'identifiers whose headers have a word for debit': `Date,Card No.,Charge ID,Description,Debit,Credit
+    2026-03-14,1234,71,Acme,4.50,
+    2026-03-15,1234,72,Globex,,1200.00
+    2026-03-16,1234,73,Initech,30.00,`,
+  'debit and credit accounts': `Date,Debit account,Credit account,Description,Amount
+    2026-03-14,6000,1020,Acme,-4.50
+    2026-03-15,1020,3000,Globex,1200.00
+    2026-03-16,6000,1020,Initech,-30.00`,
+  'one header for the foreign and the billed amount': `Date,Payee,Foreign currency,Amount,Currency,Amount
+    2026-03-14,Acme,EUR,-4.10,USD,-4.50
+    2026-03-15,Globex,EUR,1090.00,USD,1200.00
+    2026-03-16,Initech,EUR,-27.30,USD,-30.00`,
+  'each amount in two currencies': `Date,Payee,Amount (EUR),Amount (USD)
+    2026-03-14,Acme,-4.10,-4.50
+    2026-03-15,Globex,1090.00,1200.00
+    2026-03-16,Initech,-27.30,-30.00`,
+  'no header and negative payments before the charges': `2026-03-14,Acme store,,4.50
+    2026-03-15,Payment - thank you,-1200.00,
+    2026-03-16,Initech,,30.00`,
+  'amount columns with unknown directions': `Date,Description,Amount taken,Amount given
+    2026-03-14,Acme,4.50,
+    2026-03-15,Globex,,1200.00
+    2026-03-16,Initech,30.00,`,
+  'a doubled minus sign': `Date,Description,Amount
+    2026-03-14,Acme,-4.50
+    2026-03-15,Globex,--1200.00
+    2026-03-16,Initech,-30.00`,
+  'a remark after an amount': `Date,Description,Amount
+    2026-03-14,Acme,-4.50 (4.10 EUR)
+    2026-03-15,Globex,1200.00
+    2026-03-16,Initech,-30.00`,
+  'cells padded with tabs': `Date,Description,Amount,Order,Item
+    2026-03-14\t,Acme,-4.50,1\t,2
+    2026-03-15\t,Globex,1200.00,3\t,4
+    2026-03-16\t,Initech,-30.00,5\t,6`,
   'a summary table and two accounts': `Statement date,Total debits,Total credits
     2026-03-31,34.50,1200.00
     Date,Description,Amount

@@ -73,6 +73,11 @@ describe('amounts', () => {
     const result = await readCsv(['2026-03-14,Acme,-4.50,-4.10', '2026-03-15,Acme,-7.00,-6.40']);
     expect(summarizeDrafts(result)).toEqual(['2026-03-14 -450 amount', '2026-03-15 -700 amount']);
   });
+
+  it('warns when two labelled columns could be the amount', async () => {
+    const result = await readCsv([`${HEADER},Value`, '2026-03-14,Acme,-4.50,-4.10']);
+    expect(summarizeDrafts(result)).toEqual(['2026-03-14 -450 amount']);
+  });
 });
 
 describe('directions', () => {
@@ -92,6 +97,18 @@ describe('directions', () => {
     expect(drafts.map(({ type }) => type)).toEqual(['expense', 'income']);
   });
 
+  it('warns when only the share of positive rows suggests a card', async () => {
+    const charges = ['Acme', 'Globex', 'Initech', 'Hooli'].map((name) => `2026-03-14,${name},9.00`);
+    const result = await readCsv([HEADER, ...charges, '2026-03-15,Payment,-20.00']);
+    expect(summarizeDrafts(result)[0]).toBe('2026-03-14 -900 type');
+  });
+
+  it('does not take a table with an IBAN column for a card', async () => {
+    const credits = ['Acme', 'Globex', 'Initech', 'Hooli'].map((name) => `2026-03-14,${name},9.00,`);
+    const { drafts } = await readCsv([`${HEADER},IBAN`, ...credits, '2026-03-15,Payment,-20.00,']);
+    expect(drafts[0]?.type).toBe('income');
+  });
+
   it('does not take an account with mostly income for a card', async () => {
     const rows = ['Globex,900.00', 'Initech,500.00', 'Hooli,400.00', 'Acme,-20.00'].map((row) => `2026-03-14,${row}`);
     const { drafts } = await readCsv([HEADER, ...rows]);
@@ -107,6 +124,11 @@ describe('currencies', () => {
     ['a title row', ['Currency:,JPY', HEADER, '2026-03-14,Acme,-450']],
   ])('takes the currency from %s', async (_source, lines) => {
     expect((await readCsv(lines)).drafts).toMatchObject([{ amountMinor: 450, currency: 'JPY', warnings: [] }]);
+  });
+
+  it('warns of a symbol that was saved in the wrong encoding', async () => {
+    const result = await readCsv([HEADER, '2026-03-14,Acme,-?4.50']);
+    expect(summarizeDrafts(result)).toEqual(['2026-03-14 -450 currency']);
   });
 
   it('does not take a transaction code for a currency', async () => {
@@ -161,6 +183,7 @@ describe('unusable files', () => {
     ['empty_input', ' \n'],
     ['no_table', HEADER],
     ['no_table', 'Name,Phone\nMaria,5550199'],
+    ['unsupported_file', 'OFXHEADER:100\n<OFX>\n<DTPOSTED>20260314\n<TRNAMT>-4.50'],
     ['unsupported_file', 'SQLite format 3\0'],
     ['file_too_large', 'x'.repeat(SMART_LIMITS.maxFileBytes + 1)],
     ['too_many_rows', '2026-03-14,-1.00\n'.repeat(SMART_LIMITS.maxRowCount + 1)],

@@ -25,6 +25,42 @@ describe('a PDF statement', () => {
     expect(result.drafts.map(({ merchant }) => merchant)).toEqual(['Card payment Acme', 'Globex', 'Initech']);
   });
 
+  it('keeps the rows of a section above the first recognized header', async () => {
+    const page = splitLines(`
+      Credits
+      03/13/26    Globex                       -90.00
+      03/14/26    Initech                      -20.00
+
+      Purchases
+
+      Date        Description                  Amount
+      03/15/26    Acme                           4.50`);
+    expect(summarizeDrafts(await readPdf([page]))).toEqual(['2026-03-13 +9000', '2026-03-14 +2000', '2026-03-15 -450']);
+  });
+
+  it('reads a column headed "Transaction amount" as amounts', async () => {
+    const page = splitLines(`
+      Date        Description     Transaction amount    Balance
+      03/14/26    Acme                         -4.50      95.50
+                  Total debits                  4.50`);
+    expect(summarizeDrafts(await readPdf([page]))).toEqual(['2026-03-14 -450']);
+  });
+
+  it('reads an amount that resembles a date', async () => {
+    const page = splitLines(`
+      Date       Debit    Description of the transaction                  Reference
+      03/14/26   23.10    Acme                                            A1`);
+    expect(summarizeDrafts(await readPdf([page]))).toEqual(['2026-03-14 -2310']);
+  });
+
+  it('does not take a note beside the header for a column', async () => {
+    const page = splitLines(`
+      Date        Amount    Description      There were 2 withdrawals
+      03/14/26     -4.50    Acme             totaling $34.50
+      03/16/26    -30.00    Initech`);
+    expect(summarizeDrafts(await readPdf([page]))).toEqual(['2026-03-14 -450', '2026-03-16 -3000']);
+  });
+
   it('takes directions from section headings, and leaves out daily balances', async () => {
     const page = splitLines(`
       March 1, 2026 through March 31, 2026

@@ -78,18 +78,18 @@ function selectCurrencyColumn(columns: readonly Column[], amount: Column): Colum
   return findMaxBy(
     candidates,
     (column) =>
-      4 * Number(column.amountPriority === amount.amountPriority) - Math.abs(column.index - amount.index - side / 2)
+      4 * Number(column.amountPriority === amount.amountPriority) - Math.abs(column.index - amount.index - side / 4)
   );
 }
 
 /** Works out the role of each column. Returns null for a table that has no dates or no amounts. */
-export function mapColumns(table: Table, parser: CellParser): ColumnMapping | null {
+export function mapColumns(table: Table, parser: CellParser, currency: string): ColumnMapping | null {
   const rows = table.rows.map(({ cells }) => cells).filter((cells) => hasDateAndAmount(cells, parser));
   if (rows.length === 0) return null;
   const columns = profileColumns(table.header, rows, parser);
   const scoreDate = ({ isDate, datePriority }: Column): number => Number(isDate) + datePriority;
   const dates = columns.filter(({ content }) => content === 'date').sort((a, b) => scoreDate(b) - scoreDate(a));
-  const amounts = selectAmountColumns(columns, parser);
+  const amounts = selectAmountColumns(columns, parser, currency);
   const amount = amounts?.sources[0]?.column;
   if (dates.length === 0 || !amounts || !amount) return null;
 

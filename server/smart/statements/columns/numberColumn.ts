@@ -10,7 +10,7 @@ export interface AmountColumns {
   /** Columns of signed or flagged amounts, which have no type, or a debit and a credit column. */
   sources: { column: Column; type: EntryType | null }[];
   balance: Column | undefined;
-  /** Set when neither a header nor the running balance identified the columns. */
+  /** Set when the headers and the running balance leave more than one choice of columns. */
   warning?: 'amount' | 'type';
 }
 
@@ -47,6 +47,20 @@ export function areComplementary(first: NumberColumn, second: NumberColumn): boo
     return false;
   const overlapRate = getFraction(first.values, (value, index) => value && second.values[index]);
   return overlapRate <= 0.05 && first.nonZeroCount + second.nonZeroCount >= 0.7 * first.values.length;
+}
+
+/** True when another of `candidates` scores the same as `amount` and has other values. */
+export function hasRival(
+  amount: NumberColumn,
+  candidates: readonly NumberColumn[],
+  scoreColumn: (column: NumberColumn) => number
+): boolean {
+  return candidates.some(
+    (column) =>
+      column.values.some((value, index) => value !== amount.values[index]) &&
+      scoreColumn(column) === scoreColumn(amount) &&
+      (column.hasNegativeValue || !amount.hasNegativeValue)
+  );
 }
 
 export function createPair(debit: Column, credit: Column): AmountColumns['sources'] {

@@ -1,7 +1,7 @@
 import { countWhere, findMaxBy } from '../collections';
 import { suggestType } from '../descriptions';
 
-import { areComplementary, createPair, type AmountColumns, type NumberColumn } from './numberColumn';
+import { areComplementary, createPair, hasRival, type AmountColumns, type NumberColumn } from './numberColumn';
 import type { Column } from './profileColumns';
 
 /** Comparing columns in pairs is quadratic, so it is limited to this many columns. */
@@ -31,7 +31,7 @@ function explainsBalance(amount: NumberColumn, balance: NumberColumn): boolean {
 }
 
 /** Decides which of two unlabelled columns holds debits: by sign, then by balance, then by descriptions. */
-function orderPair(
+export function orderPair(
   first: NumberColumn,
   second: NumberColumn,
   balance: NumberColumn | undefined,
@@ -52,7 +52,7 @@ function orderPair(
   const isConventional = first.nonZeroCount > second.nonZeroCount;
   // A card's balance rises with each charge, so the balance cannot overrule both the descriptions and the usual order.
   const balanceMargin = isConventional && hintMargin > 0 ? 0 : scoreBalance(first) - scoreBalance(second);
-  const signMargin = hintMargin > 1 ? 0 : Number(first.hasNegativeValue) - Number(second.hasNegativeValue);
+  const signMargin = Math.abs(hintMargin) > 1 ? 0 : Number(first.hasNegativeValue) - Number(second.hasNegativeValue);
   const margin = signMargin || balanceMargin || hintMargin;
   return {
     sources: margin >= 0 ? createPair(first, second) : createPair(second, first),
@@ -82,6 +82,7 @@ export function selectByContent(
   const scoreColumn = (column: NumberColumn): number =>
     4 * Number(isProven(column)) +
     3 * Number(column.hasMoneyFormat) +
+    Number(column.hasNegativeValue) / 2 +
     Math.round((2 * column.nonZeroCount) / column.values.length);
 
   const pairs = candidates.flatMap((first, index) =>
@@ -96,15 +97,9 @@ export function selectByContent(
   if (pair && (pair.first.hasMoneyFormat || pair.second === amount || !amount.hasMoneyFormat)) {
     return orderPair(pair.first, pair.second, balance, textColumns);
   }
-  const hasRival = candidates.some(
-    (column) =>
-      column.values.some((value, index) => value !== amount.values[index]) &&
-      scoreColumn(column) === scoreColumn(amount) &&
-      (column.hasNegativeValue || !amount.hasNegativeValue)
-  );
   return {
     sources: [{ column: amount, type: null }],
     balance,
-    warning: hasRival && !isProven(amount) ? 'amount' : undefined,
+    warning: hasRival(amount, candidates, scoreColumn) && !isProven(amount) ? 'amount' : undefined,
   };
 }

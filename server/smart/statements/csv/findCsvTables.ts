@@ -18,7 +18,7 @@ function hasOnlyLabels(cells: readonly string[], { parseDate, parseAmount }: Cel
   return !cells.some((cell) => parseAmount(cell) ?? parseDate(cell)) && countWhere(cells, Boolean) >= 2;
 }
 
-function isKnownHeader(cells: readonly string[], parser: CellParser): boolean {
+export function isKnownHeader(cells: readonly string[], parser: CellParser): boolean {
   if (!hasOnlyLabels(cells, parser)) return false;
   const meanings = cells.map(interpretHeader);
   const hasAmount = meanings.some((meaning) => isAmountHeader(meaning) || meaning.numberRole === 'balance');

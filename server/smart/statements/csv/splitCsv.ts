@@ -5,8 +5,10 @@ import { decodeText } from '../../common/decodeText';
 import { InputError } from '../../common/InputError';
 import { normalizeText } from '../../common/text';
 import { hasDateAndAmount, type CellParser } from '../cells';
-import { countWhere, findMaxBy } from '../collections';
+import { countWhere, findMaxBy, getFraction } from '../collections';
 import { createRowLimitError } from '../statement';
+
+import { isKnownHeader } from './findCsvTables';
 
 // The comma is last because it also occurs inside the amounts and descriptions of other dialects.
 const DELIMITERS = ['\t', ';', '|', '~', '^', ','];
@@ -47,11 +49,18 @@ function splitRows(text: string, delimiter: string, maxRowCount: number): string
 function detectDelimiter(text: string, parser: CellParser): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const scoreDelimiter = (delimiter: string): number => {
-    const rows = splitRows(sample, delimiter, SAMPLE_ROW_COUNT).filter((row) => hasDateAndAmount(row, parser));
+    const rows = splitRows(sample, delimiter, SAMPLE_ROW_COUNT).filter(
+      (row) => hasDateAndAmount(row, parser) || isKnownHeader(row, parser)
+    );
     return rows.length + countWhere(rows, (row) => row.length > 2);
   };
   const candidates = DELIMITERS.filter((delimiter) => sample.includes(delimiter));
   return findMaxBy(candidates, scoreDelimiter) ?? ',';
+}
+
+/** False for formats with one field on each line, such as OFX, QIF and MT940. */
+function isDelimited(rows: readonly string[][], parser: CellParser): boolean {
+  return getFraction(rows, (row) => row.length > 1) >= 0.5 || rows.some((row) => hasDateAndAmount(row, parser));
 }
 
 function countLineFeeds(file: Uint8Array): number {
@@ -69,5 +78,6 @@ export function splitCsv(file: Uint8Array, parser: CellParser): string[][] {
   if (text === '') throw new InputError('empty_input', 'file has no text');
   const rows = splitRows(text, detectDelimiter(text, parser), MAX_LINE_COUNT + 1);
   if (rows.length > MAX_LINE_COUNT) throw createRowLimitError();
+  if (!isDelimited(rows, parser)) throw new InputError('unsupported_file', 'file is text without delimited columns');
   return rows.filter((row) => row.some((cell) => /[\p{L}\d]/u.test(cell)));
 }

@@ -2,6 +2,7 @@ import type { ParseOptions } from '@/core/api/smart';
 
 import { findDates } from '../../common/dates';
 import type { TextPage } from '../../documents/positionedText';
+import { hasForeignSymbols } from '../../documents/unreadSymbols';
 import { hasDateAndAmount, type CellParser } from '../cells';
 import { countWhere } from '../collections';
 import { createSkippedRow, mergeTables, type Statement } from '../statement';
@@ -52,5 +53,9 @@ export function findPageTables(pages: readonly TextPage[], parser: CellParser, o
       ...otherLines.filter(isIncompleteRow).map(({ text }) => createSkippedRow([text], 'missingAmount')),
     ],
     isReconstructed: true,
+    hasForeignSymbols: hasForeignSymbols(
+      pages.flatMap(({ boxes }) => boxes),
+      options.currency
+    ),
   };
 }

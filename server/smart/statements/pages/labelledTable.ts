@@ -5,6 +5,15 @@ import { createPageTable, groupTableRows, type LineGroup } from './groupRows';
 import { findColumn, type PageColumn } from './pageColumns';
 import { reclassifyAsText, type PageCell, type PageLine, type PageTable } from './pageLine';
 
+const DECIMAL_NUMBER = /^\d+\.\d\d$/;
+
+/** "23.10" near the left margin was taken for a date, but under an amount's label it is an amount. */
+function restoreAmounts(line: PageLine, columns: readonly PageColumn[]): PageLine {
+  const isAmount = (cell: PageCell): boolean =>
+    DECIMAL_NUMBER.test(cell.text) && findColumn(columns, cell)?.kind === 'amount';
+  return { ...line, cells: line.cells.map((cell) => (isAmount(cell) ? { ...cell, kind: 'amount' } : cell)) };
+}
+
 /** True for a date or a number that is part of a description, such as a purchase date or an exchange rate. */
 function isInsideDescription(cell: PageCell, line: PageLine, columns: readonly PageColumn[]): boolean {
   const column = findColumn(columns, cell);
@@ -41,7 +50,9 @@ function readCells({ anchor, lines, date }: LineGroup, columns: readonly PageCol
 /** Builds a table whose cells are assigned to the columns of its printed header. */
 export function buildLabelledTable(lines: readonly PageLine[], columns: readonly PageColumn[]): PageTable {
   const groupedLines = groupTableRows(
-    lines.map((line) => reclassifyAsText(line, (cell) => isInsideDescription(cell, line, columns))),
+    lines.map((line) =>
+      reclassifyAsText(restoreAmounts(line, columns), (cell) => isInsideDescription(cell, line, columns))
+    ),
     columns.some(({ label }) => interpretHeader(label).numberRole === 'balance')
   );
   const header = columns.map(({ label }) => label);

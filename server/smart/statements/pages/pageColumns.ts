@@ -13,6 +13,8 @@ export interface PageColumn extends Span {
 }
 
 const MAX_LABEL_LENGTH = 48;
+/** A note beside the header, such as "There were 2 withdrawals", has a count between its words. */
+const SIDE_NOTE = /\p{L} \d+ \p{L}/u;
 const MAX_TITLE_LEFT = 0.4;
 /** The largest gap between the lines of a wrapped header, in multiples of the line's height. */
 const MAX_WRAP_GAP = 0.6;
@@ -67,7 +69,7 @@ export function readHeader(
   const upperLabels = wrapsAbove ? mergeWrappedLine(line.cells, above, true) : line.cells;
   const labels = wrapsBelow ? mergeWrappedLine(upperLabels, below, false) : upperLabels;
   const columns = labels.map(({ text, left, right }) => {
-    const label = repairLabel(text);
+    const label = SIDE_NOTE.test(text) ? '' : repairLabel(text);
     const meaning = interpretHeader(label);
     return {
       label,

@@ -1,5 +1,7 @@
+import { countWhere } from '../collections';
+
 import { findColumn, readHeader, type PageColumn } from './pageColumns';
-import { hasCell, type PageLine } from './pageLine';
+import { getOverlap, hasCell, type PageLine } from './pageLine';
 import { createSectionTracker } from './sections';
 
 /** The lines from one header to the next. The first segment, above all headers, has no columns. */
@@ -8,26 +10,38 @@ interface Segment {
   lines: PageLine[];
 }
 
-const MIN_LEADING_ROW_COUNT = 4;
+/** A title can have one line that resembles a row. */
+const MIN_LEADING_ROW_COUNT = 2;
+const MAX_SAMPLE_ROW_COUNT = 50;
 
-/** Gives the first header's columns to the rows above it, as on a first page whose own header was not recognized. */
+function isTransactionLine(line: PageLine): boolean {
+  return line.cells[0]?.kind === 'date' && hasCell(line, 'text') && hasCell(line, 'amount');
+}
+
+/** True when `line` has a date above a date of `row`, and an amount above one of its amounts. */
+function isAlignedWith(line: PageLine, row: PageLine): boolean {
+  return ['date', 'amount'].every((kind) =>
+    line.cells.some(
+      (cell) =>
+        cell.kind === kind && row.cells.some((rowCell) => rowCell.kind === kind && getOverlap(cell, rowCell) > 0)
+    )
+  );
+}
+
+/** Gives the first header's columns to the rows above it, as in a first section whose own header was not recognized. */
 function labelLeadingRows(segments: Segment[]): Segment[] {
-  const [{ lines = [] } = {}, { columns = [] } = {}] = segments;
-  const rows = lines.filter((line) => {
-    const [cell] = line.cells;
-    return (
-      cell?.kind === 'date' &&
-      findColumn(columns, cell)?.kind === 'date' &&
-      hasCell(line, 'text') &&
-      hasCell(line, 'amount')
-    );
-  });
-  if (rows.length < MIN_LEADING_ROW_COUNT) return segments;
-  const startIndex = lines.findIndex((line) => line === rows[0]);
+  const [title, firstTable, ...otherTables] = segments;
+  if (!title || !firstTable) return segments;
+  const tableRows = firstTable.lines.filter(isTransactionLine).slice(0, MAX_SAMPLE_ROW_COUNT);
+  const isLeadingRow = (line: PageLine): boolean =>
+    isTransactionLine(line) && tableRows.some((row) => isAlignedWith(line, row));
+  if (countWhere(title.lines, isLeadingRow) < MIN_LEADING_ROW_COUNT) return segments;
+  const startIndex = title.lines.findIndex(isLeadingRow);
   return [
-    { columns: [], lines: lines.slice(0, startIndex) },
-    { columns, lines: lines.slice(startIndex) },
-    ...segments.slice(1),
+    { columns: [], lines: title.lines.slice(0, startIndex) },
+    { columns: firstTable.columns, lines: title.lines.slice(startIndex) },
+    firstTable,
+    ...otherTables,
   ];
 }
 

@@ -42,7 +42,7 @@ function listMonthStarts(text: string, today: LocalDay): LocalDay[] {
 }
 
 function findFromMedian(days: readonly LocalDay[]): LocalDay | undefined {
-  const medianDay = days.toSorted()[days.length >> 1];
+  const medianDay = days.toSorted()[Math.floor(days.length / 2)];
   return medianDay && addDays(medianDay, MAX_DAYS_AFTER_STATEMENT_DATE);
 }
 

@@ -11,7 +11,8 @@ import type { Transaction } from './transaction';
 export interface TypeEvidence {
   /** True when the header or the title is that of a card statement. */
   isCard: boolean;
-  hasBalance: boolean;
+  /** True when the table has a column that is typical of a bank account, such as a balance or an IBAN. */
+  isAccount: boolean;
   balanceSigns: ReadonlyMap<Transaction, number>;
 }
 
@@ -24,6 +25,7 @@ type TypeResolver = (transaction: Transaction) => ResolvedType;
 
 const OPPOSITE_TYPES = { expense: 'income', income: 'expense' } as const;
 const MAX_VOTE_COUNT = 300;
+const MIN_CARD_MARGIN = 2;
 
 const hasCardCreditWord = createKeywordMatcher(CARD_CREDIT_WORDS);
 const hasRepaymentWord = createKeywordMatcher(CARD_REPAYMENT_KEYWORDS);
@@ -50,24 +52,31 @@ function countAgreement(
 }
 
 /** Decides what a minus sign means: an expense on an account, but a payment or a refund on most card statements. */
-function inferNegativeType(transactions: readonly Transaction[], { isCard, hasBalance }: TypeEvidence): ResolvedType {
+function inferNegativeType(transactions: readonly Transaction[], { isCard, isAccount }: TypeEvidence): ResolvedType {
   const negatives = transactions.filter(isNegative);
   const positiveRate = 1 - negatives.length / transactions.length;
   const cardMargin = countAgreement(transactions, (transaction) => (isNegative(transaction) ? 'income' : 'expense'));
   const descriptions = negatives.slice(0, MAX_VOTE_COUNT).map(({ description }) => description);
   const creditRate = getFraction(descriptions, isCardCreditDescription);
+  const hasRepayments = getFraction(descriptions, hasRepaymentWord) >= 0.3;
 
   // Each term is one observation for or against a card statement; an account is the default.
   const score =
     Math.max(-4, Math.min(4, cardMargin)) +
     (isCard ? 1.5 : 0) +
     (isCard && creditRate === 1 ? 2 : 0) +
-    (hasBalance ? -2 : 0) +
+    (isAccount ? -2 : 0) +
     (creditRate >= 0.5 ? 1 : -1) +
-    (getFraction(descriptions, hasRepaymentWord) >= 0.3 ? 2 : 0) +
+    (hasRepayments ? 2 : 0) +
     6 * (positiveRate - 0.5) -
     1.5;
-  return { type: score > 0 ? 'income' : 'expense', isGuess: Math.abs(score) < 1 && (score > 0 || positiveRate > 0.5) };
+  if (score <= 0) {
+    const isContradicted = !isAccount && cardMargin > 0 && descriptions.every((text) => suggestType(text) === 'income');
+    return { type: 'expense', isGuess: isContradicted || (score > -1 && positiveRate > 0.5) };
+  }
+  // A savings account has mostly positive rows too, so their share alone does not prove a card.
+  const hasCardEvidence = isCard || hasRepayments || cardMargin >= MIN_CARD_MARGIN;
+  return { type: 'income', isGuess: score < 1 || !hasCardEvidence };
 }
 
 function createSignResolver(transactions: readonly Transaction[], evidence: TypeEvidence): TypeResolver {
@@ -86,7 +95,7 @@ function inferUnmarkedType(transactions: readonly Transaction[]): EntryType | nu
 
 function createUnsignedResolver(
   transactions: readonly Transaction[],
-  { isCard, hasBalance, balanceSigns }: TypeEvidence
+  { isCard, isAccount, balanceSigns }: TypeEvidence
 ): TypeResolver {
   const provenTransactions = [...balanceSigns.keys()];
   const getAccountType = (transaction: Transaction): EntryType =>
@@ -97,7 +106,7 @@ function createUnsignedResolver(
   const unmarkedType = inferUnmarkedType(transactions);
   const hasMarks = transactions.some(({ statedType }) => statedType !== null);
   const isAllIncome =
-    hasBalance && !isCard && !isDebtBalance && !hasMarks && (riseRate === 1 || transactions.length === 1);
+    isAccount && !isCard && !isDebtBalance && !hasMarks && (riseRate === 1 || transactions.length === 1);
 
   return (transaction) => {
     if (balanceSigns.has(transaction)) {
@@ -124,11 +133,11 @@ export function createTypeResolver(transactions: readonly Transaction[], evidenc
       isNegative
     );
   const areExpensesNegative = getNegativeRate('expense') > 0.5;
-  const hasPositiveCharges =
-    !areExpensesNegative && transactions.some(({ statedType, sign }) => statedType !== 'income' && sign !== '-');
+  const charges = transactions.filter(({ statedType }) => statedType !== 'income');
+  const areChargesNegative = areExpensesNegative || getFraction(charges, isNegative) === 1;
   const isUsuallyNegative = {
     expense: areExpensesNegative,
-    income: hasPositiveCharges && getNegativeRate('income') > 0.5,
+    income: !areChargesNegative && getNegativeRate('income') > 0.5,
   };
   const resolveUnstated = (transactions.some(isNegative) ? createSignResolver : createUnsignedResolver)(
     transactions,

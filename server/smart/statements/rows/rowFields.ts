@@ -27,14 +27,10 @@ export function getCell({ cells }: TableRow, column: { index: number } | undefin
 }
 
 export function readDate(row: TableRow, { mapping, parser }: RowContext): DateCell | null {
-  for (const column of mapping.dates) {
-    const date = parser.parseDate(getCell(row, column));
-    if (date)
-      return date.time || !mapping.time
-        ? date
-        : { ...date, time: findTimes(getCell(row, mapping.time))[0]?.time ?? null };
-  }
-  return null;
+  const date = mapping.dates.map((column) => parser.parseDate(getCell(row, column))).find(Boolean);
+  if (!date) return null;
+  if (date.time || !mapping.time) return date;
+  return { ...date, time: findTimes(getCell(row, mapping.time))[0]?.time ?? null };
 }
 
 /** Returns two amounts for a row that has both a debit and a credit. */
@@ -59,7 +55,9 @@ export function readAmounts(row: TableRow, context: RowContext): RowAmount[] {
 
 function readCurrency(row: TableRow, column: Column, amount: AmountCell, context: RowContext): CurrencyMatch {
   const columnCurrency = context.parser.parseCurrency(getCell(row, context.mapping.currency));
-  return column.headerCurrency ?? columnCurrency ?? amount.currency ?? context.defaultCurrency;
+  const statedCurrency = column.headerCurrency ?? columnCurrency ?? amount.currency;
+  if (statedCurrency) return statedCurrency;
+  return amount.hasGarbledSymbol ? { ...context.defaultCurrency, isGuess: true } : context.defaultCurrency;
 }
 
 export function readBalance(row: TableRow, currency: CurrencyMatch, context: RowContext): number | null {
