@@ -16,7 +16,7 @@ export const TRANSACTION_DATE_HEADERS: Vocabulary = {
 };
 
 export const VALUE_DATE_HEADERS: Vocabulary = {
-  en: 'value, valuedate, settlement, due, statement, interest, available, updated',
+  en: 'value, valuedate, settle*, cleared, clearing, due, statement, interest, available, updated',
   european: 'wert*, valuta*, valeur, valor, rente*, arvopäivä, waluty',
   cjk: '起息, 修改, 支払',
 };
@@ -64,7 +64,8 @@ export const TEXT_HEADERS: Record<TextColumnRole, Vocabulary> = {
   },
   direction: {
     en: 'direction, dr cr, cr dr, debit credit, credit debit, d c, c d, dc, in out, sign, indicator, balance impact',
-    european: 'soll haben, s h, af bij, sens, signo, segno, natureza, deb cred, d k',
+    european: `soll haben, s h, af bij, sens, signo, segno, natureza, deb cred, d k, auswirkung auf guthaben,
+      impact sur le solde, repercusiones en el saldo, impatto sul saldo, effect op saldo`,
     cjk: '收 支, 收支, 借贷, 借 贷, 入払, 入出金, 구분',
   },
   type: {
@@ -81,8 +82,9 @@ export const TEXT_HEADERS: Record<TextColumnRole, Vocabulary> = {
   other: {
     en: `account, account name, account type, card type, card name, cardholder, cardholder name, card member, member name,
       bank name, method, funding, address, city, city state, country, product, merchant category, merchant id,
-      merchant city, merchant state, merchant country`,
-    european: 'kontoname, kontotyp, auftraggeberkonto, kartentyp, type de compte, tipo de cuenta, tipo de tarjeta',
+      merchant city, merchant state, merchant country, time zone, timezone`,
+    european:
+      'kontoname, kontotyp, auftraggeberkonto, kartentyp, zeitzone, type de compte, tipo de cuenta, tipo de tarjeta',
     cjk: '方式, 账号',
   },
 };
