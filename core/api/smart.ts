@@ -34,6 +34,8 @@ export const SKIP_REASONS = [
   'verificationCode',
   'advertisement',
   'reminder',
+  // An unexplained amount inside a pasted message, which can be a second message.
+  'extraAmount',
 ] as const;
 
 /** The `code` of a 413 or 422 response: the server received the input and cannot use it. */

@@ -72,6 +72,7 @@ export const drafts: Catalog['drafts'] = {
       verificationCode: 'Ein Bestätigungscode',
       advertisement: 'Werbung',
       reminder: 'Eine Erinnerung, keine Zahlung',
+      extraAmount: 'Ein weiterer Betrag. Falls es eine eigene Zahlung ist, bitte einzeln einfügen.',
     },
   },
   category: {

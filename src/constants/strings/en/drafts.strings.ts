@@ -70,6 +70,7 @@ export const drafts = {
       verificationCode: 'A verification code',
       advertisement: 'An advertisement',
       reminder: 'A reminder, not a payment',
+      extraAmount: 'Another amount. Paste it alone if it is a separate payment.',
     },
   },
   category: {

@@ -72,6 +72,7 @@ export const drafts: Catalog['drafts'] = {
       verificationCode: 'Un código de verificación',
       advertisement: 'Publicidad',
       reminder: 'Un recordatorio, no un pago',
+      extraAmount: 'Otro importe. Si es un pago distinto, pégalo por separado.',
     },
   },
   category: {

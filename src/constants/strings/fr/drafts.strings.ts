@@ -72,6 +72,7 @@ export const drafts: Catalog['drafts'] = {
       verificationCode: 'Un code de vérification',
       advertisement: 'Une publicité',
       reminder: 'Un rappel, pas un paiement',
+      extraAmount: 'Un autre montant, à coller séparément si le paiement est distinct.',
     },
   },
   category: {

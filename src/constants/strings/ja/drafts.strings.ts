@@ -68,6 +68,7 @@ export const drafts: CatalogWithoutSingular['drafts'] = {
       verificationCode: '認証コード',
       advertisement: '広告',
       reminder: '支払いではなくお知らせ',
+      extraAmount: '別の金額です。別の支払いの場合は分けて貼り付けてください。',
     },
   },
   category: {

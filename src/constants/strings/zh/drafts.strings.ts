@@ -68,6 +68,7 @@ export const drafts: CatalogWithoutSingular['drafts'] = {
       verificationCode: '验证码',
       advertisement: '广告',
       reminder: '提醒，并非付款',
+      extraAmount: '另一笔金额。如果是另一笔付款，请单独粘贴。',
     },
   },
   category: {
