@@ -14,18 +14,6 @@ export class BackupFileError extends Error {
   }
 }
 
-/** A ledger's currency has other decimal places in the backup than on the device, so their amounts cannot be mixed. */
-export class BackupCurrencyError extends Error {
-  override readonly name = 'BackupCurrencyError';
-
-  constructor(
-    readonly deviceLedger: Ledger,
-    readonly backupCurrency: string
-  ) {
-    super(`ledger ${deviceLedger.id} has currency ${deviceLedger.currency}, but ${backupCurrency} in the backup`);
-  }
-}
-
 /** Counts exclude deleted records. */
 export interface BackupPreview {
   /** Milliseconds since the Unix epoch. */

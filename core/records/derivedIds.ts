@@ -26,3 +26,15 @@ export function deriveOccurrenceId(repeatRuleId: string, day: LocalDay): string 
 export function deriveSuccessorRuleId(repeatRuleId: string): string {
   return uuidV5(`successorRule/${repeatRuleId}`, UUID_NAMESPACE);
 }
+
+const REPLACEMENT_SEPARATOR = '.replacement.';
+
+/** Returns the same id for a ledger and for each ledger that has replaced it in a change of currency. */
+export function getOriginalLedgerId(ledgerId: string): string {
+  return ledgerId.split(REPLACEMENT_SEPARATOR)[0] ?? ledgerId;
+}
+
+/** The link is in the id, because the server purges the content of the replaced ledger. */
+export function createReplacementLedgerId(ledgerId: string, randomId: string): string {
+  return `${getOriginalLedgerId(ledgerId)}${REPLACEMENT_SEPARATOR}${randomId}`;
+}

@@ -3,7 +3,8 @@ import { getNextStamp } from '@/core/records/stamps';
 
 import type { QueryBuilder, Transaction } from '../database';
 import { reconcileLedgers } from '../ledgerMerge/reconcileLedgers';
-import { hasAmounts } from '../queries/ledgerCurrency';
+import { hasAmounts } from '../queries/ledgerAmounts';
+import { listLedgers } from '../queries/ledgers';
 import { enqueueRecords, storeRecords } from '../queries/records';
 import { findSyncState } from '../sync/state';
 
@@ -46,7 +47,13 @@ export async function resolveDefaultLedger(
 ): Promise<void> {
   const deviceDefault = findUnsharedDefault(deviceLedgers, backupLedgers);
   const backupDefault = findUnsharedDefault(backupLedgers, deviceLedgers);
-  if (!deviceDefault || !backupDefault) return reconcileLedgers(transaction, { unsyncedLedgerId: null, nowMs });
+  // One of the two is deleted if the other replaced it in a change of currency.
+  const liveDefaults = (await listLedgers(transaction.db)).filter(
+    ({ id }) => id === deviceDefault?.id || id === backupDefault?.id
+  );
+  if (!deviceDefault || !backupDefault || liveDefaults.length < 2) {
+    return reconcileLedgers(transaction, { unsyncedLedgerId: null, nowMs });
+  }
 
   if (deviceDefault.currency !== backupDefault.currency) {
     await archiveFirstEmptyLedger(transaction, [deviceDefault, backupDefault], nowMs);

@@ -2,7 +2,7 @@ import type { BackupPreview } from '@/core/backup';
 
 import type { QueryBuilder } from '../database';
 
-import { findDeletedSince, getUndeletedRecords, readLedgers } from './deviceComparison';
+import { findDeletedSince, getUndeletedRecords, getUndeletedLedgers } from './deviceComparison';
 import type { BackupInput } from './frames';
 import type { RecordPage } from './payloads';
 import { readBackup } from './readBackup';
@@ -15,7 +15,7 @@ export async function previewBackup(db: QueryBuilder, input: BackupInput): Promi
 
   async function handlePage(page: RecordPage): Promise<void> {
     const records = getUndeletedRecords(page);
-    for (const ledger of await readLedgers(db, page)) ledgers.push({ ...ledger, entryCount: 0 });
+    for (const ledger of getUndeletedLedgers(page)) ledgers.push({ ...ledger, entryCount: 0 });
     if (page.kind === 'entry') {
       for (const ledger of ledgers)
         ledger.entryCount += records.filter(({ data }) => data?.ledgerId === ledger.id).length;

@@ -12,7 +12,7 @@ import { getIds, mergeVersions, storeVersions } from '../sync/versions';
 import { runWrite, type WriteContext } from '../write/writer';
 
 import { resolveDefaultLedger } from './defaultLedger';
-import { findDeletedSince, readLedgers } from './deviceComparison';
+import { findDeletedSince, getUndeletedLedgers } from './deviceComparison';
 import type { BackupInput } from './frames';
 import type { RecordPage } from './payloads';
 import { readBackup } from './readBackup';
@@ -52,7 +52,7 @@ export function restoreBackup(context: WriteContext, input: BackupInput, options
 
     await readBackup(input, {
       async handlePage(page) {
-        backupLedgers.push(...(await readLedgers(db, page)));
+        backupLedgers.push(...getUndeletedLedgers(page));
         if (options.shouldRecoverDeleted) await recoverDeletedRecords(transaction, page, serverNowMs);
         const { storedIds } = await mergeVersions(transaction, page.kind, page.records);
         await enqueueRecords(transaction, page.kind, storedIds);

@@ -57,9 +57,7 @@ async function forEachPage(
   kind: RecordKind,
   handlePage: (page: RecordPage) => Promise<void>
 ): Promise<void> {
-  await forEachRecordPage(db, { kind }, (rows) =>
-    handlePage({ kind, records: rows.map((row) => toVersion(kind, row)) })
-  );
+  await forEachRecordPage(db, kind, (rows) => handlePage({ kind, records: rows.map((row) => toVersion(kind, row)) }));
   await forEachRowPage(db, { table: rawRecords, condition: isPurgedTombstone(kind) }, (rows) =>
     handlePage({ kind, records: rows.map((row) => ({ ...row, kind })) })
   );

@@ -1,12 +1,14 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
+import { shiftAmountFields } from '@/core/money/relabel';
 import { deriveBudgetId, deriveCategoryId, deriveCategoryLimitId } from '@/core/records/derivedIds';
-import type { RecordKind, StoredRecord } from '@/core/records/kinds';
+import { RECORD_SCHEMAS } from '@/core/records/kinds';
+import type { RecordVersion } from '@/core/records/versions';
 
-import type { Transaction } from '../database';
+import type { QueryBuilder, Transaction } from '../database';
 import { enqueueRecords } from '../queries/records';
 import { budgets, categories, categoryLimits } from '../schema/records';
-import { mergeVersions, toVersion } from '../sync/versions';
+import { findVersions, groupByKind, mergeVersions, toVersion } from '../sync/versions';
 
 export interface LedgerPair {
   sourceLedgerId: string;
@@ -16,27 +18,16 @@ export interface LedgerPair {
 /** The target's id for each default category of the source. */
 export type CategoryIdMap = Record<string, string>;
 
-async function mergeCopies(
-  transaction: Transaction,
-  kind: RecordKind,
-  copies: StoredRecord<RecordKind>[]
-): Promise<void> {
-  const versions = copies.map((copy) => toVersion(kind, copy));
-  const { storedIds } = await mergeVersions(transaction, kind, versions);
-  await enqueueRecords(transaction, kind, storedIds);
+export interface LedgerMapping extends LedgerPair {
+  categoryIdMap: CategoryIdMap;
+  /** From the source's currency to the target's. */
+  decimalShift: number;
 }
 
-/**
- * Copies the records whose ids derive from the ledger's. A copy keeps its stamp and replaces the target's record only
- * if it wins by the sync rule, so a renamed category beats a seeded one and copying again changes nothing.
- */
-export async function copyDerivedRecords(
-  transaction: Transaction,
-  { sourceLedgerId, targetLedgerId: ledgerId }: LedgerPair,
-  categoryIdMap: CategoryIdMap
-): Promise<void> {
-  const { db } = transaction;
-
+async function buildCopies(
+  db: QueryBuilder,
+  { sourceLedgerId, targetLedgerId: ledgerId, categoryIdMap, decimalShift }: LedgerMapping
+): Promise<RecordVersion[]> {
   // A category's deletion is not copied, because the target can have entries in that category.
   const sourceCategories = await db
     .select()
@@ -45,7 +36,6 @@ export async function copyDerivedRecords(
   const categoryCopies = sourceCategories.flatMap((category) =>
     category.defaultKey === null ? [] : { ...category, ledgerId, id: deriveCategoryId(ledgerId, category.defaultKey) }
   );
-  await mergeCopies(transaction, 'category', categoryCopies);
 
   const sourceBudgets = await db.select().from(budgets).where(eq(budgets.ledgerId, sourceLedgerId));
   const budgetCopies = sourceBudgets.map((budget) => ({
@@ -53,7 +43,6 @@ export async function copyDerivedRecords(
     ledgerId,
     id: deriveBudgetId(ledgerId, budget.month),
   }));
-  await mergeCopies(transaction, 'budget', budgetCopies);
 
   const sourceLimits = await db
     .select({ limit: categoryLimits, month: budgets.month })
@@ -65,5 +54,38 @@ export async function copyDerivedRecords(
     const categoryId = categoryIdMap[limit.categoryId] ?? limit.categoryId;
     return { ...limit, ledgerId, budgetId, categoryId, id: deriveCategoryLimitId(budgetId, categoryId) };
   });
-  await mergeCopies(transaction, 'categoryLimit', limitCopies);
+
+  return [
+    ...categoryCopies.map((copy) => toVersion('category', copy)),
+    ...budgetCopies.map((copy) => toVersion('budget', shiftAmountFields(copy, decimalShift))),
+    ...limitCopies.map((copy) => toVersion('categoryLimit', shiftAmountFields(copy, decimalShift))),
+  ];
+}
+
+function isValidCopy({ kind, data }: RecordVersion): boolean {
+  return RECORD_SCHEMAS[kind].safeParse(data).success;
+}
+
+/** True if a limit does not fit the target's currency. Originals stay in the source, so superseded ones do not count. */
+export async function hasBlockedCopies(db: QueryBuilder, mapping: LedgerMapping): Promise<boolean> {
+  const invalidCopies = (await buildCopies(db, mapping)).filter(
+    (copy) => copy.deletedAt === null && !isValidCopy(copy)
+  );
+  for (const { kind, id, updatedAt } of invalidCopies) {
+    const targetVersion = (await findVersions(db, kind, [id])).get(id);
+    if (!targetVersion || targetVersion.updatedAt < updatedAt) return true;
+  }
+  return false;
+}
+
+/**
+ * Copies the records whose ids derive from the ledger's. A copy keeps its stamp and replaces the target's record only
+ * if it wins by the sync rule, so a renamed category beats a seeded one and copying again changes nothing.
+ */
+export async function copyDerivedRecords(transaction: Transaction, mapping: LedgerMapping): Promise<void> {
+  const copies = (await buildCopies(transaction.db, mapping)).filter(isValidCopy);
+  for (const [kind, versions] of groupByKind(copies)) {
+    const { storedIds } = await mergeVersions(transaction, kind, versions);
+    await enqueueRecords(transaction, kind, storedIds);
+  }
 }

@@ -4,7 +4,7 @@ import type { Ledger } from '@/core/records/kinds';
 import { getNextStamp } from '@/core/records/stamps';
 
 import type { QueryBuilder, Transaction } from '../database';
-import { listLedgers } from '../queries/ledgers';
+import { getLedger, listLedgers } from '../queries/ledgers';
 import { enqueueRecords, storeRecords } from '../queries/records';
 import { ledgers, RECORD_TABLES } from '../schema/records';
 import { dequeueRecords } from '../sync/queue';
@@ -71,12 +71,22 @@ async function ensureDefaultLedger(transaction: Transaction, nowMs: number): Pro
   await enqueueRecords(transaction, 'ledger', [ledger.id]);
 }
 
+/** An amount is never rounded: if one does not fit the target's currency, the merged ledger is restored to hold it. */
+async function moveLateRecords(transaction: Transaction, nowMs: number): Promise<void> {
+  for (const [sourceLedgerId, { ledgerId: targetLedgerId }] of await findMergeTargets(transaction.db)) {
+    if ((await moveLedgerRecords(transaction, { sourceLedgerId, targetLedgerId })) === 'moved') continue;
+
+    const source = await getLedger(transaction.db, sourceLedgerId);
+    const updatedAt = getNextStamp(nowMs, source.updatedAt);
+    await storeRecords(transaction, 'ledger', [{ ...source, deletedAt: null, updatedAt }]);
+    await enqueueRecords(transaction, 'ledger', [sourceLedgerId]);
+  }
+}
+
 /** Merges the default ledgers that devices created independently, and moves records that arrived in a merged ledger. */
 export async function reconcileLedgers(transaction: Transaction, options: ReconcileOptions): Promise<void> {
   await mergeUnsyncedLedger(transaction, options);
   await mergeDuplicateLedgers(transaction, options.nowMs);
   await ensureDefaultLedger(transaction, options.nowMs);
-  for (const [sourceLedgerId, targetLedgerId] of await findMergeTargets(transaction.db)) {
-    await moveLedgerRecords(transaction, { sourceLedgerId, targetLedgerId });
-  }
+  await moveLateRecords(transaction, options.nowMs);
 }

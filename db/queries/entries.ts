@@ -10,6 +10,7 @@ import type { Writer } from '../write/writer';
 
 import { deleteUnreferencedAttachments, storeAttachment, type AttachmentInput } from './attachments';
 import { isEntryInLedger } from './entryConditions';
+import { alignFormAmounts } from './ledgerAmounts';
 import { findRecords } from './records';
 
 const RECENT_ENTRY_COUNT = 20;
@@ -57,6 +58,12 @@ export async function findEntry(db: QueryBuilder, ledgerId: string, id: string):
   return entry ?? null;
 }
 
+async function getStoredEntry(db: QueryBuilder, id: string): Promise<Entry> {
+  const entry = (await findRecords(db, 'entry', [id])).get(id);
+  if (!entry) throw new Error(`entry ${id} does not exist`);
+  return entry;
+}
+
 /** Returns the id of the new rule. */
 async function createRepeatRule(
   writer: Writer,
@@ -82,14 +89,20 @@ export async function createEntry(
 }
 
 /** Changes only the given fields, and marks an occurrence as confirmed. It restores an entry that sync has deleted since the editor opened. */
-export async function updateEntry(writer: Writer, { id, fields, photo, schedule }: EntryChanges): Promise<void> {
-  await writer.updateRecord('entry', id, { ...fields, isAutomatic: false, deletedAt: null });
+export async function updateEntry(
+  writer: Writer,
+  { id, fields, photo, schedule }: EntryChanges,
+  formCurrency?: string
+): Promise<void> {
+  const { ledgerId } = await getStoredEntry(writer.db, id);
+  const alignedFields = await alignFormAmounts(writer.db, fields, { ledgerId, formCurrency });
+  await writer.updateRecord('entry', id, { ...alignedFields, isAutomatic: false, deletedAt: null });
   if (photo) await storeAttachment(writer, photo);
   if (fields.attachmentKey !== undefined) await deleteUnreferencedAttachments(writer);
   if (!schedule) return;
 
-  const entry = (await findRecords(writer.db, 'entry', [id])).get(id);
-  if (entry?.repeatRuleId === null) {
+  const entry = await getStoredEntry(writer.db, id);
+  if (entry.repeatRuleId === null) {
     await writer.updateRecord('entry', id, {
       repeatRuleId: await createRepeatRule(writer, entry.ledgerId, entry, schedule),
     });

@@ -11,6 +11,7 @@ import type { QueryBuilder } from '../database';
 import { goals } from '../schema/records';
 import type { Writer } from '../write/writer';
 
+import { alignFormAmounts } from './ledgerAmounts';
 import { findRecords } from './records';
 import { listDayTotals } from './totals';
 
@@ -72,9 +73,16 @@ export async function createGoal(writer: Writer, ledgerId: string, fields: GoalF
   return id;
 }
 
-export async function editGoal(writer: Writer, goalId: string, fields: GoalFields): Promise<void> {
-  const terms = getEditedTerms(await getStoredGoal(writer.db, goalId), fields, toLocalDay(writer.nowMs));
-  await writer.updateRecord('goal', goalId, { ...fields, ...terms });
+export async function editGoal(
+  writer: Writer,
+  goalId: string,
+  fields: GoalFields,
+  formCurrency?: string
+): Promise<void> {
+  const goal = await getStoredGoal(writer.db, goalId);
+  const alignedFields = await alignFormAmounts(writer.db, fields, { ledgerId: goal.ledgerId, formCurrency });
+  const terms = getEditedTerms(goal, alignedFields, toLocalDay(writer.nowMs));
+  await writer.updateRecord('goal', goalId, { ...alignedFields, ...terms });
 }
 
 export async function applyGoalAction(writer: Writer, goalId: string, action: GoalAction): Promise<void> {

@@ -1,4 +1,4 @@
-import { asc, desc, isNull } from 'drizzle-orm';
+import { asc, desc, eq, isNull } from 'drizzle-orm';
 
 import { DEFAULT_CATEGORIES } from '@/core/defaultCategories';
 import { deriveCategoryId } from '@/core/records/derivedIds';
@@ -15,6 +15,13 @@ export function listLedgers(db: QueryBuilder): Promise<Ledger[]> {
     .from(ledgers)
     .where(isNull(ledgers.deletedAt))
     .orderBy(desc(ledgers.isDefault), asc(ledgers.createdAt), asc(ledgers.id));
+}
+
+/** Also returns a deleted ledger. */
+export async function getLedger(db: QueryBuilder, ledgerId: string): Promise<Ledger> {
+  const ledger = await db.select().from(ledgers).where(eq(ledgers.id, ledgerId)).get();
+  if (!ledger) throw new Error(`ledger ${ledgerId} does not exist`);
+  return ledger;
 }
 
 /** Creates a ledger with the default categories and returns its id. The first ledger becomes the default ledger. */

@@ -29,13 +29,13 @@ export async function forEachRowPage<Table extends SQLiteTable>(
   }
 }
 
-/** Calls `handlePage` with each page of the records that match `condition`. Without one, deleted records are included. */
+/** Calls `handlePage` with each page of the records of `kind`, including deleted ones. */
 export function forEachRecordPage<Kind extends RecordKind>(
   db: QueryBuilder,
-  { kind, condition }: { kind: Kind; condition?: SQL },
+  kind: Kind,
   handlePage: (records: StoredRecord<Kind>[]) => Promise<void>
 ): Promise<void> {
   const table: SQLiteTable = RECORD_TABLES[kind];
   // TypeScript cannot relate a generic `kind` to the row type of its table.
-  return forEachRowPage(db, { table, condition }, (rows) => handlePage(rows as StoredRecord<Kind>[]));
+  return forEachRowPage(db, { table }, (rows) => handlePage(rows as StoredRecord<Kind>[]));
 }

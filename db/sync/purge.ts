@@ -12,7 +12,7 @@ import { findSyncState } from './state';
 import { getIds, storeVersions } from './versions';
 
 /** A deleted category that has entries is shown as archived. Storing it that way keeps its name past the purge. */
-async function archiveUsedCategories(transaction: Transaction, cutoffMs: number): Promise<void> {
+export async function archiveUsedCategories(transaction: Transaction, cutoffMs: number): Promise<void> {
   const { db } = transaction;
   const entriesOfCategory = db
     .select({ id: entries.id })

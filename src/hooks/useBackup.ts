@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { BackupCurrencyError, BackupFileError, type BackupPreview, type RestoreOptions } from '@/core/backup';
+import { BackupFileError, type BackupPreview, type RestoreOptions } from '@/core/backup';
 import { toLocalDay } from '@/core/calendar/day';
 import { previewBackup } from '@/db/backup/previewBackup';
 import { restoreBackup } from '@/db/backup/restoreBackup';
@@ -31,7 +31,7 @@ function useBackupTask<Input, Result>(
     // Whole percentages limit a task to 100 renders.
     mutationFn: (input) => runTask(input, (fraction) => setProgress(Math.floor(fraction * 100) / 100)),
     onError(error) {
-      if (!(error instanceof BackupFileError || error instanceof BackupCurrencyError)) reportError(error);
+      if (!(error instanceof BackupFileError)) reportError(error);
     },
   });
   return { ...mutation, progress };

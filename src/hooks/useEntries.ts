@@ -44,7 +44,8 @@ export function useCreateEntry(): (input: EntryInput) => Promise<void> {
 }
 
 export function useUpdateEntry(): UseMutationResult<void, Error, EntryChanges> {
-  return useDatabaseWrite(updateEntry);
+  const { currency } = useCurrentLedger();
+  return useDatabaseWrite((writer, changes) => updateEntry(writer, changes, currency));
 }
 
 export function useDeleteEntry(): UseMutationResult<void, Error, string> {

@@ -10,10 +10,10 @@ import { useDatabaseWrite } from './useDatabase';
 
 /** Creates a goal in the current ledger when `goalId` is undefined. */
 export function useSaveGoal(goalId: string | undefined): UseMutationResult<void, Error, GoalFields> {
-  const ledgerId = useCurrentLedger().id;
+  const { id: ledgerId, currency } = useCurrentLedger();
   return useDatabaseWrite(async (writer, fields: GoalFields) => {
     if (goalId === undefined) await createGoal(writer, ledgerId, fields);
-    else await editGoal(writer, goalId, fields);
+    else await editGoal(writer, goalId, fields, currency);
   });
 }
 

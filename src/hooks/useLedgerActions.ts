@@ -2,7 +2,8 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import type { RelabelPreview } from '@/core/money/relabel';
 import { RECORD_KINDS, type Ledger } from '@/core/records/kinds';
-import { changeLedgerCurrency, hasAmounts, previewRelabel } from '@/db/queries/ledgerCurrency';
+import { hasAmounts } from '@/db/queries/ledgerAmounts';
+import { changeLedgerCurrency, previewRelabel } from '@/db/queries/ledgerCurrency';
 import { createLedger, renameLedger, setDefaultLedger, setLedgerArchived } from '@/db/queries/ledgers';
 import { updatePreferences, usePreferencesStore } from '@/src/store/preferencesStore';
 

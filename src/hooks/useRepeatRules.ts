@@ -2,6 +2,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import type { RepeatRule } from '@/core/records/kinds';
 import { selectRunningRules, type RepeatRuleChanges, type RunningRule } from '@/core/repeats';
+import { alignFormAmounts } from '@/db/queries/ledgerAmounts';
 import { changeRepeatRule, listRepeatRules, stopRepeatRule } from '@/db/queries/repeats';
 
 import { useToday } from './useClock';
@@ -19,7 +20,11 @@ export function useRunningRules(): UseQueryResult<RunningRule[]> {
 }
 
 export function useChangeRepeatRule(rule: RepeatRule): UseMutationResult<void, Error, RepeatRuleChanges> {
-  return useDatabaseWrite((writer, changes) => changeRepeatRule(writer, rule, changes));
+  const formCurrency = useCurrentLedger().currency;
+  return useDatabaseWrite(async (writer, changes: RepeatRuleChanges) => {
+    const alignedChanges = await alignFormAmounts(writer.db, changes, { ledgerId: rule.ledgerId, formCurrency });
+    await changeRepeatRule(writer, rule, alignedChanges);
+  });
 }
 
 export function useStopRepeatRule(rule: RepeatRule): UseMutationResult<void, Error, void> {

@@ -1,6 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { BackupCurrencyError } from '@/core/backup';
 import { FREE_ENTITLEMENT } from '@/core/plans';
 import { deriveCategoryId } from '@/core/records/derivedIds';
 import { previewBackup } from '@/db/backup/previewBackup';
@@ -42,11 +41,38 @@ describe('on the phone that made the backup', () => {
 
     expect(await findStoredEntry(oldPhone)).toMatchObject({ note: 'edited' });
   });
+});
 
-  test('a ledger whose decimal places have changed since is refused', async () => {
-    await oldPhone.write((writer) => changeLedgerCurrency(writer, { id: oldPhone.ledgerId, currency: 'JPY' }));
+describe('across a change from USD to JPY', () => {
+  function changeToYen(device) {
+    return device.write((writer) => changeLedgerCurrency(writer, { id: oldPhone.ledgerId, currency: 'JPY' }));
+  }
 
-    await expect(restoreBackupBytes(oldPhone, backup)).rejects.toThrow(BackupCurrencyError);
+  test('a recovered entry of 10.00 is 10', async () => {
+    await oldPhone.write((writer) => writer.deleteRecord('entry', entry.id));
+    await changeToYen(oldPhone);
+
+    await restoreBackupBytes(oldPhone, backup, { shouldRecoverDeleted: true });
+
+    const ledgers = await listLedgers(oldPhone.db);
+    expect(ledgers).toMatchObject([{ currency: 'JPY', isDefault: true }]);
+    expect(await findStoredEntry(oldPhone)).toMatchObject({ ledgerId: ledgers[0].id, amountMinor: 10 });
+  });
+
+  test('a later backup also relabels the entries that it lacks', async () => {
+    const newPhone = await createOnboardedDevice('USD');
+    await saveEntry(newPhone);
+    await restoreBackupBytes(newPhone, backup);
+    await changeToYen(oldPhone);
+
+    await restoreBackupBytes(newPhone, await createBackupBytes(oldPhone));
+
+    const ledgers = await listLedgers(newPhone.db);
+    expect(ledgers).toMatchObject([{ currency: 'JPY' }]);
+    expect(await listRecentEntries(newPhone.db, ledgers[0].id)).toMatchObject([
+      { amountMinor: 10 },
+      { amountMinor: 10 },
+    ]);
   });
 });
 

@@ -2,16 +2,12 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackupCurrencyError, BackupFileError } from '@/core/backup';
+import { BackupFileError } from '@/core/backup';
 import { Box, Notice, ProgressBar, Text } from '@/src/components/ui';
 import { useLocale } from '@/src/hooks/useLocale';
 
 function getErrorText(error: Error, t: TFunction): string {
   if (error instanceof BackupFileError) return t(`backup.errors.${error.code}`);
-  if (error instanceof BackupCurrencyError) {
-    const { name, currency: deviceCurrency } = error.deviceLedger;
-    return t('backup.errors.currency', { name, deviceCurrency, backupCurrency: error.backupCurrency });
-  }
   return t('backup.errors.storage');
 }
 

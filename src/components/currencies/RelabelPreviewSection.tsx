@@ -44,7 +44,6 @@ export function RelabelPreviewSection({ preview, currency }: RelabelPreviewSecti
         <Divider />
         <Text color="muted">{t('currencies.affected', { count: amounts.count, currency })}</Text>
       </Card>
-      {decimalShift !== 0 && <Notice color="warning" message={t('currencies.syncFirst')} />}
     </Section>
   );
 }

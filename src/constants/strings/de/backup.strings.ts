@@ -43,8 +43,6 @@ export const backup: Catalog['backup'] = {
       'Diese Sicherung stammt von einer neueren Dreamward-Version. Aktualisiere die App und versuche es erneut.',
     truncated: 'Diese Sicherung ist unvollständig. Kopiere sie erneut oder lade sie noch einmal herunter.',
     damaged: 'Diese Sicherung ist beschädigt. Versuche es mit einer anderen Kopie.',
-    currency:
-      '„{{name}}“ verwendet hier {{deviceCurrency}}, in der Sicherung aber {{backupCurrency}}. Stelle die Währung zuerst auf {{backupCurrency}} um.',
     storage: 'Das hat nicht geklappt. Prüfe den freien Speicher und versuche es erneut.',
     unchanged: 'Auf diesem Gerät wurde nichts geändert.',
   },

@@ -11,8 +11,6 @@ export const currencies: Catalog['currencies'] = {
   after: 'Danach',
   affected_one: '{{count, number}} Betrag in diesem Buch wird ohne Umrechnung in {{currency}} angezeigt.',
   affected_other: '{{count, number}} Beträge in diesem Buch werden ohne Umrechnung in {{currency}} angezeigt.',
-  syncFirst:
-    'Die Währungen haben verschieden viele Nachkommastellen. Synchronisiere weitere Geräte direkt vor und nach dem Wechsel.',
   blocked: {
     tooManyDecimals_one: '{{count, number}} Betrag ({{example}}) hat mehr Nachkommastellen, als {{currency}} erlaubt.',
     tooManyDecimals_other:

@@ -40,8 +40,6 @@ export const backup = {
     newerVersion: 'This backup is from a newer version of Dreamward. Update the app, then try again.',
     truncated: 'This backup is incomplete. Copy or download it again.',
     damaged: 'This backup is damaged. Try another copy of it.',
-    currency:
-      '“{{name}}” uses {{deviceCurrency}} here but {{backupCurrency}} in the backup. Change its currency to {{backupCurrency}}, then restore.',
     storage: "That didn't work. Check that the device has free storage, then try again.",
     unchanged: 'Nothing on this device was changed.',
   },

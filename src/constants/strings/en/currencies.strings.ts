@@ -9,8 +9,6 @@ export const currencies = {
   after: 'After',
   affected_one: '{{count, number}} amount in this ledger will be shown in {{currency}}, without conversion.',
   affected_other: '{{count, number}} amounts in this ledger will be shown in {{currency}}, without conversion.',
-  syncFirst:
-    'These currencies have different decimal places. If you use other devices, sync them right before and after this change.',
   blocked: {
     tooManyDecimals_one: '{{count, number}} amount, {{example}}, has more decimal places than {{currency}} allows.',
     tooManyDecimals_other:

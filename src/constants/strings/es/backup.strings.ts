@@ -41,8 +41,6 @@ export const backup: Catalog['backup'] = {
     newerVersion: 'Esta copia es de una versión más reciente de Dreamward. Actualiza la app e inténtalo de nuevo.',
     truncated: 'Esta copia está incompleta. Cópiala o descárgala de nuevo.',
     damaged: 'Esta copia está dañada. Prueba con otra.',
-    currency:
-      '«{{name}}» usa {{deviceCurrency}} aquí, pero {{backupCurrency}} en la copia. Cambia su moneda a {{backupCurrency}} y restaura.',
     storage: 'No funcionó. Comprueba que haya espacio libre e inténtalo de nuevo.',
     unchanged: 'No cambió nada en este dispositivo.',
   },

@@ -11,8 +11,6 @@ export const currencies: Catalog['currencies'] = {
   after: 'Después',
   affected_one: '{{count, number}} importe de este libro se mostrará en {{currency}}, sin conversión.',
   affected_other: '{{count, number}} importes de este libro se mostrarán en {{currency}}, sin conversión.',
-  syncFirst:
-    'Estas monedas tienen distintos decimales. Si usas otros dispositivos, sincronízalos justo antes y después del cambio.',
   blocked: {
     tooManyDecimals_one: '{{count, number}} importe, {{example}}, tiene más decimales de los que admite {{currency}}.',
     tooManyDecimals_other:

@@ -44,8 +44,6 @@ export const backup: Catalog['backup'] = {
       'Cette sauvegarde provient d’une version plus récente de Dreamward. Mettez l’app à jour, puis réessayez.',
     truncated: 'Cette sauvegarde est incomplète. Copiez-la ou téléchargez-la à nouveau.',
     damaged: 'Cette sauvegarde est endommagée. Essayez une autre copie.',
-    currency:
-      '« {{name}} » est en {{deviceCurrency}} ici, mais en {{backupCurrency}} dans la sauvegarde. Passez-le en {{backupCurrency}}, puis restaurez.',
     storage: 'Cela n’a pas fonctionné. Vérifiez l’espace de stockage, puis réessayez.',
     unchanged: 'Rien n’a été modifié sur cet appareil.',
   },

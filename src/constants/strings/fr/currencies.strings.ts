@@ -10,8 +10,6 @@ export const currencies: Catalog['currencies'] = {
   after: 'Après',
   affected_one: '{{count, number}} montant de ce carnet sera affiché en {{currency}}, sans conversion.',
   affected_other: '{{count, number}} montants de ce carnet seront affichés en {{currency}}, sans conversion.',
-  syncFirst:
-    'Ces devises n’ont pas le même nombre de décimales. Synchronisez vos autres appareils juste avant et après ce changement.',
   blocked: {
     tooManyDecimals_one: '{{count, number}} montant, {{example}}, a trop de décimales pour la devise {{currency}}.',
     tooManyDecimals_other:

@@ -36,8 +36,6 @@ export const backup: CatalogWithoutSingular['backup'] = {
     newerVersion: '新しいバージョンのDreamwardで作成されたバックアップです。アプリを更新してからお試しください。',
     truncated: 'バックアップが途中で切れています。もう一度コピーまたはダウンロードしてください。',
     damaged: 'バックアップが破損しています。別のコピーをお試しください。',
-    currency:
-      '「{{name}}」の通貨は、この端末では{{deviceCurrency}}、バックアップでは{{backupCurrency}}です。{{backupCurrency}}に変更してから復元してください。',
     storage: 'うまくいきませんでした。端末の空き容量を確認して、もう一度お試しください。',
     unchanged: 'この端末のデータは変更されていません。',
   },

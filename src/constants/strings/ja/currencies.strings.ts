@@ -9,8 +9,6 @@ export const currencies: CatalogWithoutSingular['currencies'] = {
   before: '変更前',
   after: '変更後',
   affected_other: 'この帳簿の{{count, number}}件の金額が、換算されずに{{currency}}で表示されます。',
-  syncFirst:
-    '2つの通貨は小数点以下の桁数が異なります。ほかの端末もお使いの場合は、変更の直前と直後に同期してください。',
   blocked: {
     tooManyDecimals_other: '{{example}}など{{count, number}}件の金額に、{{currency}}では表せない端数があります。',
     tooLarge_other: '{{example}}など{{count, number}}件の金額が、{{currency}}の上限を超えています。',

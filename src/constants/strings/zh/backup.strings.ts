@@ -35,8 +35,6 @@ export const backup: CatalogWithoutSingular['backup'] = {
     newerVersion: '此备份来自更新版本的 Dreamward。请更新应用后重试。',
     truncated: '此备份不完整，请重新复制或下载。',
     damaged: '此备份已损坏，请尝试其他副本。',
-    currency:
-      '“{{name}}”在本设备上使用 {{deviceCurrency}}，在备份中则是 {{backupCurrency}}。请先改为 {{backupCurrency}} 再恢复。',
     storage: '操作未成功。请检查设备的可用存储空间后重试。',
     unchanged: '本设备上的数据未做任何更改。',
   },

@@ -9,7 +9,6 @@ export const currencies: CatalogWithoutSingular['currencies'] = {
   before: '更改前',
   after: '更改后',
   affected_other: '此账本中的 {{count, number}} 个金额将以 {{currency}} 显示，不做换算。',
-  syncFirst: '这两种货币的小数位数不同。如果你还使用其他设备，请在更改前后立即同步。',
   blocked: {
     tooManyDecimals_other: '有 {{count, number}} 个金额（如 {{example}}）的小数位数超出了 {{currency}} 的范围。',
     tooLarge_other: '有 {{count, number}} 个金额（如 {{example}}）超过了 {{currency}} 的上限。',
