@@ -126,6 +126,15 @@ describe('currencies', () => {
     expect((await readCsv(lines)).drafts).toMatchObject([{ amountMinor: 450, currency: 'JPY', warnings: [] }]);
   });
 
+  it('takes the account currency from between the amount and the original amount', async () => {
+    const { drafts } = await readCsv([
+      `${HEADER},Currency,Original amount,Original currency,Debit,Credit`,
+      '2026-03-14,Acme,-4.50,GBP,-5.20,EUR,4.50,',
+      '2026-03-15,Globex,9.00,GBP,9.00,GBP,,9.00',
+    ]);
+    expect(drafts.map(({ currency }) => currency)).toEqual(['GBP', 'GBP']);
+  });
+
   it('warns of a symbol that was saved in the wrong encoding', async () => {
     const result = await readCsv([HEADER, '2026-03-14,Acme,-?4.50']);
     expect(summarizeDrafts(result)).toEqual(['2026-03-14 -450 currency']);

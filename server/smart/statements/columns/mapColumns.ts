@@ -57,19 +57,30 @@ function rankDescriptionColumns(columns: readonly Column[]): Column[] {
     .map(({ column }) => column);
 }
 
+/**
+ * True when `column` is the currency of an adjacent original amount. A column between that amount and the account's is
+ * ambiguous: it is the account's if the table has a second currency column.
+ */
+function isForeignCurrencyColumn(column: Column, columns: readonly Column[], amount: Column): boolean {
+  const isAdjacent = ({ index }: Column): boolean => Math.abs(index - column.index) === 1;
+  if (isAdjacent(amount)) return false;
+  const adjacentAmounts = columns
+    .filter(isAdjacent)
+    .filter(({ numberRole, content }) => numberRole === 'amount' && content !== 'currency');
+  const hasSecondCurrencyColumn = columns.some(
+    ({ content, index }) => content === 'currency' && index !== column.index
+  );
+  const foreignAmounts = adjacentAmounts.filter(({ amountPriority }) => amountPriority < 0);
+  return foreignAmounts.length > 0 && (foreignAmounts.length === adjacentAmounts.length || !hasSecondCurrencyColumn);
+}
+
 /** Selects the currency column that belongs to `amount`, and not to an original amount in another currency. */
 function selectCurrencyColumn(columns: readonly Column[], amount: Column): Column | undefined {
-  const getDistance = (first: Column, second: Column): number => Math.abs(first.index - second.index);
-  const foreignAmounts = columns.filter(
-    ({ numberRole, amountPriority, content }) => numberRole === 'amount' && content !== 'currency' && amountPriority < 0
-  );
   const candidates = columns.filter(
     (column) =>
       column.content === 'currency' &&
       column.amountPriority >= Math.min(0, amount.amountPriority) &&
-      !foreignAmounts.some(
-        (foreignAmount) => getDistance(foreignAmount, column) < Math.min(2, getDistance(amount, column))
-      )
+      !isForeignCurrencyColumn(column, columns, amount)
   );
   // Where each amount has its own currency column, the first pair shows on which side it is.
   const firstAmount =
