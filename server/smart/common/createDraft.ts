@@ -2,6 +2,7 @@ import { DRAFT_WARNINGS, type DraftWarning, type ParsedDraft } from '@/core/api/
 import { truncateText } from '@/core/records/fields';
 
 import { EXPENSE_CATEGORY_KEYWORDS, INCOME_CATEGORY_KEYWORDS } from '../vocabulary/categories';
+import { MERCHANT_NAMES } from '../vocabulary/merchants';
 import { CARD_REPAYMENT_KEYWORDS, TRANSFER_KEYWORDS } from '../vocabulary/transfers';
 
 import { collapseWhitespace, createKeywordClassifier, createKeywordMatcher, listKeywords } from './text';
@@ -24,6 +25,7 @@ const categoryClassifiers = {
   expense: createKeywordClassifier(EXPENSE_CATEGORY_KEYWORDS),
   income: createKeywordClassifier(INCOME_CATEGORY_KEYWORDS),
 };
+const classifyMerchantName = createKeywordClassifier(MERCHANT_NAMES);
 const hasTransferKeyword = createKeywordMatcher({
   ...TRANSFER_KEYWORDS,
   repayments: listKeywords(CARD_REPAYMENT_KEYWORDS),
@@ -36,12 +38,19 @@ function formatMerchant(text: string): string {
   return truncateText(name || printableText, MAX_MERCHANT_LENGTH).replace(/^[ ,;:*/|.-]+|[ ,;:*/|-]+$/g, '');
 }
 
+/** A keyword is more specific than a chain's name, as in "Walmart Pharmacy". */
+function suggestCategoryKey(type: ParsedDraft['type'], merchant: string, context: string): ParsedDraft['categoryKey'] {
+  const classifyText = categoryClassifiers[type];
+  const match =
+    classifyText(merchant) ?? (type === 'expense' ? classifyMerchantName(merchant) : null) ?? classifyText(context);
+  return match?.label ?? null;
+}
+
 /** Builds a draft. `amountMinor` must be from 1 to MAX_AMOUNT_MINOR. */
 export function createDraft(fields: DraftFields): ParsedDraft {
   const { type, amountMinor, currency, occurredAt, context = '' } = fields;
   const merchant = formatMerchant(fields.merchant);
   const warnings = DRAFT_WARNINGS.filter((warning) => fields.warnings?.includes(warning));
-  const findCategory = categoryClassifiers[type];
   return {
     type,
     amountMinor,
@@ -50,7 +59,7 @@ export function createDraft(fields: DraftFields): ParsedDraft {
     merchant,
     confidence: CONFIDENCE_BY_WARNING_COUNT[warnings.length] ?? MIN_CONFIDENCE,
     warnings,
-    categoryKey: (findCategory(merchant) ?? findCategory(context))?.label ?? null,
+    categoryKey: suggestCategoryKey(type, merchant, context),
     isTransfer: hasTransferKeyword(context.includes(merchant) ? context : `${merchant} ${context}`),
   };
 }

@@ -2,7 +2,7 @@ import type { DefaultCategoryKey } from '@/core/defaultCategories';
 
 import type { Vocabulary } from '../common/text';
 
-type CategoryVocabularies = Partial<Record<DefaultCategoryKey, Vocabulary>>;
+export type CategoryVocabularies = Partial<Record<DefaultCategoryKey, Vocabulary>>;
 
 export const EXPENSE_CATEGORY_KEYWORDS: CategoryVocabularies = {
   food: {
@@ -19,7 +19,7 @@ export const EXPENSE_CATEGORY_KEYWORDS: CategoryVocabularies = {
     ko: '식당, 카페, 커피, 마트, 편의점, 점심',
   },
   transport: {
-    en: 'taxi, cab, bus, metro, train, tram, rail*, transit, transport*, fuel, petrol, gas station, parking, toll',
+    en: 'taxi, cab, bus, metro, train, tram, ferry, rail*, transit, transport*, fuel, petrol, gas station, parking, toll',
     de: '*tankstelle, tanken, benzin, *bahn, fahrkarte, parkhaus',
     es: 'gasolin*, autobús, peaje, estacionamiento, aparcamiento, tren',
     fr: 'essence, carburant, péage',

@@ -14,7 +14,7 @@ export const CARD_REPAYMENT_KEYWORDS: Vocabulary = {
 
 /** Card-bill payments and transfers between one person's accounts. A plain "transfer" can be to anyone. */
 export const TRANSFER_KEYWORDS: Vocabulary = {
-  en: `credit card payment, credit card bill, credit card pmt, credit card autopay, credit crd, card bill, cc payment,
+  en: `credit card payment, credit card bill, credit card pmt, card autopay, credit crd, card bill, cc payment,
     payment to credit card, card repayment, own account, own accounts, internal transfer, between accounts,
     self transfer, to savings, from savings, to checking, from checking, transfer to sav, transfer from sav,
     transfer to chk, transfer from chk, to chequing, from chequing, pot transfer, balance transfer`,

@@ -33,6 +33,10 @@ describe('createDraft', () => {
     ['expense', '城市地铁', 'transport'],
     ['income', 'ACME PAYROLL', 'salary'],
     ['expense', 'ACME PAYROLL', null],
+    ['expense', 'POS STARBUCKS #1234', 'food'],
+    ['expense', 'Amazon Prime Video', 'entertainment'],
+    ['expense', 'Walmart Pharmacy', 'health'],
+    ['income', 'Amazon', null],
   ] as const)('suggests for the %s %j the category %s', (type, merchant, expected) => {
     expect(createDraft({ ...FIELDS, type, merchant }).categoryKey).toBe(expected);
   });
@@ -40,6 +44,7 @@ describe('createDraft', () => {
   it.each([
     ['PAYMENT - THANK YOU', true],
     ['Transfer to savings', true],
+    ['NORTHWIND CARD AUTOPAY', true],
     ['Transfer to Maria', false],
   ])('sets isTransfer for %j to %s', (merchant, expected) => {
     expect(createDraft({ ...FIELDS, merchant }).isTransfer).toBe(expected);

@@ -1,0 +1,68 @@
+import type { CategoryVocabularies } from './categories';
+
+/** Chains and services whose name has no category keyword, by market. A name with a common second meaning is omitted. */
+export const MERCHANT_NAMES: CategoryVocabularies = {
+  food: {
+    global: `starbucks, mcdonald*, kfc, domino*, dunkin*, taco bell, 7 eleven, aldi, lidl, carrefour, uber eats,
+      ubereats, deliveroo, just eat, glovo, wolt, foodpanda, hellofresh, nespresso`,
+    us: `trader joe*, wholefds, kroger, safeway, publix, albertsons, wegmans, chipotle, panera, chick fil a, wendys,
+      popeyes, sweetgreen, shake shack, doordash, grubhub, instacart`,
+    ca: 'tim hortons, loblaws, sobeys, no frills',
+    gb: 'tesco, sainsbury*, asda, waitrose, morrisons, ocado, greggs, pret a manger, nandos, nando s',
+    de: 'rewe, edeka, kaufland, netto marken*, billa, migros, lieferando',
+    fr: 'leclerc, auchan, intermarché, monoprix, franprix',
+    es: 'mercadona, eroski, alcampo, oxxo, rappi',
+    other: 'albert heijn, esselunga, biedronka, żabka, woolworths, coles, fairprice, swiggy, zomato, ifood',
+    jp: 'セブンイレブン, ファミリーマート, ローソン, スターバックス, マクドナルド, すき家, 吉野家, ドトール',
+    cn: '美团, 饿了么, 星巴克, 麦当劳, 肯德基, 瑞幸, 盒马, 海底捞',
+  },
+  transport: {
+    global: 'uber, lyft, didi, shell, esso, exxon*, chevron, texaco, totalenergies, flixbus',
+    us: 'amtrak, mta, sunoco, valero, e zpass, ezpass',
+    gb: 'tfl, trainline',
+    de: 'aral, db vertrieb, bvg, mvg, hvv, öbb, sbb',
+    fr: 'sncf, ratp, navigo, blablacar',
+    es: 'renfe, repsol, cepsa, cabify',
+    jp: 'suica, pasmo, icoca, eneos',
+    cn: '滴滴, 中国石化, 中国石油, 哈啰',
+  },
+  shopping: {
+    global: `amazon, amzn, ebay, etsy, aliexpress, temu, shein, ikea, zara, h&m, uniqlo, primark, decathlon, nike,
+      adidas, sephora, apple store`,
+    us: 'walmart, wal mart, target, costco, best buy, home depot, lowes, macys, nordstrom, tj maxx, dollar tree',
+    gb: 'argos, john lewis, asos, currys',
+    de: 'zalando, mediamarkt, media markt, rossmann',
+    fr: 'fnac, darty, leroy merlin, cdiscount',
+    es: 'el corte inglés, mercado libre, mercadolibre',
+    other: 'dollarama, flipkart, shopee, lazada, coupang',
+    jp: 'アマゾン, 楽天市場, ユニクロ, ニトリ, 無印良品, ヨドバシ, メルカリ, ダイソー',
+    cn: '淘宝, 天猫, 京东商城, 拼多多, 唯品会, 优衣库',
+  },
+  bills: {
+    global: 'vodafone, t mobile, icloud, google one, dropbox',
+    us: 'verizon, at&t, comcast, xfinity, pg&e, con edison, geico, state farm',
+    gb: 'british gas, thames water, virgin media, giffgaff',
+    de: 'telekom, vattenfall',
+    fr: 'edf, engie, sfr, bouygues, free mobile',
+    es: 'movistar, iberdrola, endesa, naturgy',
+    jp: 'ドコモ, ソフトバンク, 東京電力, 東京ガス',
+    cn: '中国移动, 中国联通, 中国电信, 国家电网',
+  },
+  health: {
+    us: 'cvs, walgreens, rite aid, peloton',
+    gb: 'superdrug, specsavers, puregym',
+    other: 'mcfit, basic fit, fielmann, doctolib, shoppers drug mart',
+    jp: 'マツモトキヨシ, ウエルシア',
+  },
+  entertainment: {
+    global: `netflix, spotify, disney*, hulu, hbo, prime video, youtube*, itunes, deezer, audible, twitch, dazn,
+      steampowered, steamgames, playstation, xbox, nintendo, ticketmaster, eventim`,
+    cn: '爱奇艺, 腾讯视频, 哔哩哔哩, 网易云音乐',
+  },
+  travel: {
+    global: `airbnb, booking com, expedia, agoda, marriott, hilton, hyatt, hertz, sixt, europcar, ryanair, easyjet,
+      lufthansa, air france, air canada, klm, iberia, vueling, delta air, jetblue`,
+    cn: '携程, 飞猪',
+  },
+  education: { global: 'udemy, coursera, duolingo, skillshare' },
+};
