@@ -124,11 +124,10 @@ export function resolveDate({ readings }: DateToken, order: DateFieldOrder, refe
 
 /**
  * Combines `day` and `time` (HH:mm or HH:mm:ss) with the UTC offset of `now`.
- * A null `time` is noon, or the time of `now` when `day` is today and noon is still ahead.
+ * A null `time` is noon, or the time of `now` when `day` is today.
  */
 export function buildOccurredAt(day: LocalDay, time: string | null, now: OffsetDateTime): OffsetDateTime {
   const offset = now.endsWith('Z') ? '+00:00' : now.slice(-6);
-  const currentTime = now.slice(11, 16);
-  const defaultTime = day === getDay(now) && currentTime < NOON ? currentTime : NOON;
+  const defaultTime = day === getDay(now) ? now.slice(11, 16) : NOON;
   return `${day}T${(time ?? defaultTime).padEnd(8, ':00')}${offset}`;
 }

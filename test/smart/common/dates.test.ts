@@ -109,4 +109,8 @@ describe('buildOccurredAt', () => {
   it('is not later than now for today', () => {
     expect(buildOccurredAt(TODAY, null, now)).toBe('2027-01-07T08:30:00-05:00');
   });
+
+  it('uses the current time for today in the evening', () => {
+    expect(buildOccurredAt(TODAY, null, '2027-01-07T19:45:15-05:00')).toBe('2027-01-07T19:45:00-05:00');
+  });
 });
