@@ -1,16 +1,10 @@
 import { asc, isNull } from 'drizzle-orm';
 
-import { listLedgers } from '@/db/queries/ledgers';
+import { createLedger, listLedgers } from '@/db/queries/ledgers';
 import { entries } from '@/db/schema/records';
 import type { RecordInput } from '@/db/write/writer';
 import { syncDevice, type Interceptor } from '@/test/support/syncDevice';
-import {
-  buildEntry,
-  createOnboardedDevice,
-  createTestDevice,
-  TEST_NOW_MS,
-  type TestDevice,
-} from '@/test/support/testDevice';
+import { buildEntry, createTestDevice, TEST_NOW_MS, type TestDevice } from '@/test/support/testDevice';
 import type { TestServer } from '@/test/support/testServer';
 
 export const isPush = (url: string) => url.endsWith('/sync/push');
@@ -63,7 +57,11 @@ export async function createAccount(server: TestServer) {
   return {
     /** A client that is independent of the app. */
     user,
-    addOnboardedDevice: async (currency?: string) => connectDevice(await createOnboardedDevice(currency)),
+    async addOnboardedDevice(currency = 'USD') {
+      const device = connectDevice(await createTestDevice());
+      await device.write((writer) => createLedger(writer, { name: 'Personal', currency }));
+      return device;
+    },
     addEmptyDevice: async () => connectDevice(await createTestDevice()),
     advanceTime(durationMs: number) {
       server.clock.advance(durationMs);

@@ -43,8 +43,11 @@ function failRequest(choice: number, handleRequest: (send: () => Promise<Respons
   };
 }
 
-async function readMeasurementTime({ database }: SimulatedDevice) {
-  return (await findSyncState(database.db))?.clockMeasuredAt ?? 0;
+async function readDeviceState({ database }: SimulatedDevice) {
+  return {
+    clockMeasuredAt: (await findSyncState(database.db))?.clockMeasuredAt ?? 0,
+    visibleValues: await readVisibleValues(database),
+  };
 }
 
 /** Onboards each device separately, runs `commands`, and then lets the devices settle without faults. */
@@ -103,18 +106,22 @@ export async function runSimulation(
     return handlers[command.name]();
   }
 
+  // Only a device's own commands change its database, so its state is read once, after each of them.
+  const deviceStates = await Promise.all(devices.map(readDeviceState));
   for (const command of [...commands, ...SETTLING_COMMANDS]) {
     const device = devices[command.deviceIndex]!;
-    const previousMeasurementTime = await readMeasurementTime(device);
-    const visibleWrites = writeLog.listVisibleWrites(await readVisibleValues(device.database));
+    const previousState = deviceStates[device.index]!;
+    const visibleWrites = writeLog.listVisibleWrites(previousState.visibleValues);
     server.clock.advance(MINUTE_MS);
     await runCommand(device, command);
+    const state = await readDeviceState(device);
+    deviceStates[device.index] = state;
 
-    if (device.hasUnmeasuredClockChange && (await readMeasurementTime(device)) !== previousMeasurementTime) {
-      writeLog.markUncertain(device.index, previousMeasurementTime, server.clock.now());
+    if (device.hasUnmeasuredClockChange && state.clockMeasuredAt !== previousState.clockMeasuredAt) {
+      writeLog.markUncertain(device.index, previousState.clockMeasuredAt, server.clock.now());
       device.hasUnmeasuredClockChange = false;
     }
-    const lostWrites = writeLog.listLostWrites(await readVisibleValues(device.database), visibleWrites);
+    const lostWrites = writeLog.listLostWrites(state.visibleValues, visibleWrites);
     expect(lostWrites, 'no step replaces a visible edit with an earlier one').toEqual([]);
   }
   return { devices, writeLog };
