@@ -55,6 +55,8 @@ export class Database {
       // `synchronous = full` makes each commit durable across a power loss.
       // The cache grows only as pages are read. Its limit holds the pages that a search of 100,000 entries scans.
       await driver.executeScript('pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -64000;');
+      // Otherwise each multi-row statement copies the pages that it changes to a temporary file.
+      await driver.executeScript('pragma temp_store = memory');
       await applyMigrations(driver, migrationScripts);
     } catch (error) {
       await driver.close();

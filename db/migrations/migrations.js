@@ -9,6 +9,7 @@ import m0004 from './0004_category_index.sql';
 import m0005 from './0005_drafts.sql';
 import m0006 from './0006_tips.sql';
 import m0007 from './0007_month_category_totals.sql';
+import m0008 from './0008_pending_indexes.sql';
 
   export default {
     journal,
@@ -20,7 +21,8 @@ m0003,
 m0004,
 m0005,
 m0006,
-m0007
+m0007,
+m0008
     }
   }
   

@@ -1,4 +1,5 @@
-import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import type { RecordKind } from '@/core/records/kinds';
 
@@ -13,7 +14,12 @@ export const syncQueue = sqliteTable(
     /** The server's reason for rejecting this version. */
     rejection: text('rejection'),
   },
-  (table) => [uniqueIndex('sync_queue_by_record').on(table.kind, table.recordId)]
+  (table) => [
+    uniqueIndex('sync_queue_by_record').on(table.kind, table.recordId),
+    index('sync_queue_rejected')
+      .on(table.sequence)
+      .where(sql`rejection is not null`),
+  ]
 );
 
 /** Has one row while the database belongs to an account, and none otherwise. */

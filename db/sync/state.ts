@@ -1,4 +1,4 @@
-import { count, eq } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 
 import type { QueryBuilder, Transaction } from '../database';
 import { attachments } from '../schema/attachments';
@@ -28,11 +28,10 @@ export async function updateSyncState(transaction: Transaction, changes: Partial
   transaction.markChanged('syncState');
 }
 
+/** It runs after each pushed batch. Without a condition, SQLite counts by pages and reads no rows. */
 export async function countPendingChanges(db: QueryBuilder): Promise<PendingCounts> {
-  const queueCounts = await db
-    .select({ recordCount: count(), rejectedCount: count(syncQueue.rejection) })
-    .from(syncQueue)
-    .get();
+  const recordCount = await db.$count(syncQueue);
   const photoCount = await db.$count(attachments, eq(attachments.isUploaded, false));
-  return { pendingCount: (queueCounts?.recordCount ?? 0) + photoCount, rejectedCount: queueCounts?.rejectedCount ?? 0 };
+  const rejectedCount = await db.$count(syncQueue, isNotNull(syncQueue.rejection));
+  return { pendingCount: recordCount + photoCount, rejectedCount };
 }
