@@ -71,7 +71,10 @@ export const pushResponseSchema = z.object({
 });
 
 /** GET /sync/pull */
-export const pullQuerySchema = z.object({ since: cursorSchema.default('') });
+export const pullQuerySchema = z.object({
+  since: cursorSchema.default(''),
+  limit: z.coerce.number().int().min(1).max(SYNC_LIMITS.pullPageSize).default(SYNC_LIMITS.pullPageSize),
+});
 
 export const pullResponseSchema = z.object({
   records: z.array(syncRecordSchema),
@@ -89,6 +92,7 @@ export type SyncRecord = z.output<typeof syncRecordSchema>;
 export type PushRequest = z.output<typeof pushRequestSchema>;
 export type PushResult = z.output<typeof pushResultSchema>;
 export type PushResponse = z.output<typeof pushResponseSchema>;
+export type PullQuery = z.output<typeof pullQuerySchema>;
 export type PullResponse = z.output<typeof pullResponseSchema>;
 
 /** A version whose kind may be one that only a newer app has. */

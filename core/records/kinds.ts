@@ -41,9 +41,9 @@ const entrySchema = z.object({
   amountMinor: amountMinorSchema,
   categoryId: idSchema,
   occurredAt: offsetDateTimeSchema,
-  note: createTextSchema(MAX_LENGTHS.note),
-  source: z.enum(ENTRY_SOURCES),
-  attachmentKey: idSchema.nullable(),
+  note: createTextSchema(MAX_LENGTHS.note).default(''),
+  source: z.enum(ENTRY_SOURCES).default('manual'),
+  attachmentKey: idSchema.nullable().default(null),
   /** The rule that generated this entry. */
   repeatRuleId: idSchema.nullable().default(null),
   /** True for a generated entry until the user edits or confirms it. The streak and the reminder ignore it. */

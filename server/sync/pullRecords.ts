@@ -1,4 +1,4 @@
-import { type PullResponse, SYNC_LIMITS, toSyncRecord } from '@/core/api/sync';
+import { type PullQuery, type PullResponse, toSyncRecord } from '@/core/api/sync';
 
 import { getUser } from '@/server/account/users';
 import type { ServerContext } from '@/server/context';
@@ -10,7 +10,7 @@ import { listVersionsAfter } from './recordQueries';
 export async function pullRecords(
   { database, clock }: ServerContext,
   userId: string,
-  since: string
+  { since, limit }: PullQuery
 ): Promise<PullResponse> {
   const cursor = parseCursor(since);
   const user = await getUser(database, userId);
@@ -18,8 +18,8 @@ export async function pullRecords(
   const startPosition = cursor?.epoch === epoch ? cursor.position : 0;
 
   // One additional row tells whether another page follows.
-  const versions = await listVersionsAfter(database, user, startPosition, SYNC_LIMITS.pullPageSize + 1);
-  const page = versions.slice(0, SYNC_LIMITS.pullPageSize);
+  const versions = await listVersionsAfter(database, user, startPosition, limit + 1);
+  const page = versions.slice(0, limit);
   const position = page.at(-1)?.sequence ?? startPosition;
 
   return {

@@ -25,6 +25,6 @@ export const syncRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, cont
   app.get(
     '/sync/pull',
     { schema: { querystring: pullQuerySchema, response: { 200: pullResponseSchema } } },
-    async (request) => pullRecords(context, getSession(request).userId, request.query.since)
+    async (request) => pullRecords(context, getSession(request).userId, request.query)
   );
 };

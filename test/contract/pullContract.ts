@@ -46,6 +46,12 @@ export function definePullTests(server: ContractServer) {
     expect(await user.pull(firstPage.cursor)).toMatchObject({ records: [record], hasMore: false });
   });
 
+  it('returns at most `limit` records', async () => {
+    await user.push([record, createEntryRecord(NOW_MS)]);
+    const response = await readResponse(user.send('GET', '/sync/pull?limit=1'));
+    expect(response).toMatchObject({ records: [record], hasMore: true });
+  });
+
   it('keeps the pull position in the cursor that a push returns', async () => {
     const { cursor } = await user.pull();
     await user.push([record]);

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { type PullResponse, pushRequestSchema, type PushResponse, SYNC_LIMITS, toSyncRecord } from '@/core/api/sync';
+import {
+  pullQuerySchema,
+  type PullResponse,
+  pushRequestSchema,
+  type PushResponse,
+  SYNC_LIMITS,
+  toSyncRecord,
+} from '@/core/api/sync';
 import { DAY_MS } from '@/server/durations';
 import { advanceCursor, formatCursor, isCursorAhead, parseCursor } from '@/server/sync/cursor';
 import { getRecordKey, mergePush } from '@/server/sync/mergePush';
@@ -50,13 +57,14 @@ export function createSyncRoutes(state: FakeState): FakeRoutes {
 
     'GET /sync/pull'(request): PullResponse {
       const { account } = requireAccount(state, request);
-      const cursor = receiveCursor(account, request.query.since);
+      const { since, limit } = pullQuerySchema.parse(request.query);
+      const cursor = receiveCursor(account, since);
       const { syncEpoch: epoch, syncCounter: observedCounter } = account;
       const startPosition = cursor?.epoch === epoch ? cursor.position : 0;
       const versions = Object.values(account.versionsByKey)
         .filter(({ sequence }) => sequence > startPosition)
         .sort((first, second) => first.sequence - second.sequence);
-      const page = versions.slice(0, SYNC_LIMITS.pullPageSize);
+      const page = versions.slice(0, limit);
 
       return {
         records: page.map(toSyncRecord),

@@ -53,3 +53,13 @@ it('lists an entry whose category never arrives', async () => {
   await phone.runSync();
   expect(await listRecentEntries(phone.db, ledgerId)).toMatchObject([{ note: 'original' }, { note: 'uncategorized' }]);
 });
+
+it('accepts an entry without a note, a source or a photo', async () => {
+  const { phone, user } = await createSyncedPair(server);
+  const record = createEntryRecord(TEST_NOW_MS, { note: undefined, source: undefined, attachmentKey: undefined });
+  await user.push([record]);
+  await phone.runSync();
+  expect(await phone.listEntries()).toContainEqual(
+    expect.objectContaining({ id: record.id, note: '', source: 'manual', attachmentKey: null })
+  );
+});

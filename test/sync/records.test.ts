@@ -161,7 +161,7 @@ describe('a pull of three pages', () => {
   async function createInterruptedDevice() {
     const tablet = await createDeviceBehind();
     const interruptedSync = tablet.runSync((url, send) =>
-      url.endsWith('since=') ? send() : Promise.reject(new Error('killed'))
+      new URL(url).searchParams.get('since') === '' ? send() : Promise.reject(new Error('killed'))
     );
     await expect(interruptedSync).rejects.toThrow();
     return tablet;

@@ -4,6 +4,7 @@ import { RequestError } from '@/src/services/api/requestError';
 import { SyncScheduler } from '@/src/services/sync/syncScheduler';
 
 const SERVER_ERROR = new RequestError('internal_error', 'failed', { status: 500 });
+const TIMEOUT_ERROR = new RequestError('timeout', 'no response');
 
 beforeEach(() => {
   vi.useFakeTimers({ now: 0 });
@@ -11,12 +12,12 @@ beforeEach(() => {
 });
 afterEach(() => vi.useRealTimers());
 
-function createScheduler(work: () => Promise<unknown> = async () => {}) {
+function createScheduler(work: (timeoutCount: number) => Promise<unknown> = async () => {}) {
   const startTimes: number[] = [];
   const callbacks = { onActivityChange: vi.fn(), onUnauthorized: vi.fn(), reportError: vi.fn() };
-  const runSync = async () => {
+  const runSync = async (_signal: AbortSignal, timeoutCount: number) => {
     startTimes.push(Date.now());
-    await work();
+    await work(timeoutCount);
   };
   return { ...callbacks, startTimes, scheduler: new SyncScheduler({ ...callbacks, runSync }) };
 }
@@ -68,4 +69,13 @@ it('cancels a pending retry when it is stopped', async () => {
   await scheduler.stop();
   await vi.runAllTimersAsync();
   expect(startTimes).toEqual([0]);
+});
+
+it('counts the timeouts since the last complete run', async () => {
+  const work = vi.fn().mockRejectedValueOnce(TIMEOUT_ERROR).mockRejectedValueOnce(SERVER_ERROR);
+  const { scheduler } = createScheduler(work);
+  scheduler.syncNow();
+  await vi.runAllTimersAsync();
+  await scheduler.syncNow();
+  expect(work.mock.calls).toEqual([[0], [1], [1], [0]]);
 });

@@ -197,7 +197,7 @@ export class AccountManager {
     };
 
     const scheduler = new SyncScheduler({
-      runSync: (signal) => runSync({ ...context, signal }),
+      runSync: (signal, timeoutCount) => runSync({ ...context, signal, timeoutCount }),
       onActivityChange: (syncActivity) => this.store.setState({ syncActivity, pulledRecordCount: 0 }),
       onUnauthorized: () => this.mutex.runExclusive(expireSession).catch(reportError),
       reportError,

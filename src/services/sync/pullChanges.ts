@@ -1,4 +1,4 @@
-import { pullResponseSchema, type PullResponse } from '@/core/api/sync';
+import { pullResponseSchema, SYNC_LIMITS, type PullResponse } from '@/core/api/sync';
 import type { Database, DataTopic, Transaction } from '@/db/database';
 import { reconcileLedgers } from '@/db/ledgerMerge/reconcileLedgers';
 import { storeClockOffset, storePullPage } from '@/db/sync/pullPages';
@@ -7,6 +7,10 @@ import { DEFAULT_TIMEOUT_MS } from '@/src/services/api/apiClient';
 
 import type { SyncContext } from './syncContext';
 
+/** A full page may never arrive in time on a slow connection, so each timeout reduces the size for the next run. */
+const PAGE_SIZE_DIVISOR = 4;
+const MIN_PAGE_SIZE = 50;
+
 interface FetchedPage extends PullResponse {
   /** Undefined if the app was suspended, or its clock was changed, during the request. */
   clockOffsetMs: number | undefined;
@@ -14,8 +18,12 @@ interface FetchedPage extends PullResponse {
 
 type RunTransaction = (work: (transaction: Transaction) => Promise<void>) => Promise<void>;
 
-async function fetchPage({ api, clock, token, signal }: SyncContext, cursor: string): Promise<FetchedPage> {
-  const path = `/sync/pull?since=${encodeURIComponent(cursor)}`;
+async function fetchPage(
+  { api, clock, token, signal, timeoutCount = 0 }: SyncContext,
+  cursor: string
+): Promise<FetchedPage> {
+  const limit = Math.max(MIN_PAGE_SIZE, Math.ceil(SYNC_LIMITS.pullPageSize / PAGE_SIZE_DIVISOR ** timeoutCount));
+  const path = `/sync/pull?since=${encodeURIComponent(cursor)}&limit=${limit}`;
   const sentAt = clock.now();
   const page = await api.requestJson({ method: 'GET', path, token, signal }, pullResponseSchema);
   const receivedAt = clock.now();

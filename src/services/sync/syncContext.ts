@@ -10,6 +10,8 @@ export interface SyncContext {
   token: string;
   /** Aborting it ends the run at the current or the next request. */
   signal?: AbortSignal;
+  /** The number of runs that have timed out since the last complete one. */
+  timeoutCount?: number;
   /** Called after each page with the number of records that the current pull has stored. */
   onPullProgress?: (recordCount: number) => void;
 }

@@ -8,7 +8,8 @@ const MAX_RETRY_DELAY_MS = 5 * 60_000;
 export type SyncActivity = 'running' | 'idle' | 'failed';
 
 interface SyncSchedulerOptions {
-  runSync: (signal: AbortSignal) => Promise<void>;
+  /** `timeoutCount` is the number of runs that have timed out since the last complete one. */
+  runSync: (signal: AbortSignal, timeoutCount: number) => Promise<void>;
   onActivityChange: (activity: SyncActivity) => void;
   /** Called for a 401, after which the scheduler starts no further run. */
   onUnauthorized: () => void;
@@ -29,6 +30,7 @@ export class SyncScheduler {
   private currentRuns?: Promise<void>;
   private isRunRequested = false;
   private failureCount = 0;
+  private timeoutCount = 0;
 
   constructor(private readonly options: SyncSchedulerOptions) {}
 
@@ -63,8 +65,9 @@ export class SyncScheduler {
       clearTimeout(this.timer);
       this.options.onActivityChange('running');
       try {
-        await this.options.runSync(signal);
+        await this.options.runSync(signal, this.timeoutCount);
         this.failureCount = 0;
+        this.timeoutCount = 0;
         this.options.onActivityChange('idle');
       } catch (error) {
         if (!signal.aborted) this.handleFailure(error);
@@ -81,6 +84,7 @@ export class SyncScheduler {
       return;
     }
     this.failureCount += 1;
+    if (hasErrorCode(error, 'timeout')) this.timeoutCount += 1;
     if (!(error instanceof RequestError) && this.failureCount === 1) this.options.reportError(error);
     this.scheduleRun(getRetryDelayMs(this.failureCount, error));
   }
