@@ -27,14 +27,12 @@ export interface ReviewRow {
   /** A saved entry with the same type, amount and day. */
   duplicateOf: MatchingEntry | null;
   blocker: DraftBlocker | null;
+  /** False for a transfer, and for the one draft that an entry deselects. */
+  isSelectedByDefault: boolean;
   isSelected: boolean;
 }
 
-interface DuplicateGroup {
-  entries: MatchingEntry[];
-  /** The number of drafts that have matched the group so far. */
-  draftCount: number;
-}
+type KeyGetter = (payment: Draft | MatchingEntry) => string;
 
 export const REVIEW_FILTERS = ['all', 'toCheck', 'duplicates'] as const;
 
@@ -55,15 +53,38 @@ export function findBlocker(draft: Draft, { currency, categories, nowMs }: Revie
   return category?.type === draft.type && !category.archived ? null : 'missingCategory';
 }
 
-function groupByDuplicateKey(entries: readonly MatchingEntry[]): Map<string, DuplicateGroup> {
-  const groups = new Map<string, DuplicateGroup>();
+/** Ordered from the closest match to the loosest. */
+const PAIRING_KEY_GETTERS: KeyGetter[] = [
+  (payment) => `${getDuplicateKey(payment)} ${payment.note}`,
+  (payment) => `${getDuplicateKey(payment)} ${payment.categoryId}`,
+  getDuplicateKey,
+];
+
+function groupEntries(entries: readonly MatchingEntry[], getKey: KeyGetter): Map<string, MatchingEntry[]> {
+  const groups = new Map<string, MatchingEntry[]>();
   for (const entry of entries) {
-    const key = getDuplicateKey(entry);
-    const group = groups.get(key) ?? { entries: [], draftCount: 0 };
-    group.entries.push(entry);
+    const key = getKey(entry);
+    const group = groups.get(key) ?? [];
+    group.push(entry);
     groups.set(key, group);
   }
   return groups;
+}
+
+/** Assigns each entry to the one matching draft that is most similar to it. Returns the entries by draft id. */
+function pairEntries(drafts: readonly Draft[], entries: readonly MatchingEntry[]): Map<string, MatchingEntry> {
+  const entriesByDraftId = new Map<string, MatchingEntry>();
+  let unpairedEntries = entries;
+  for (const getKey of PAIRING_KEY_GETTERS) {
+    if (unpairedEntries.length === 0) break;
+    const groups = groupEntries(unpairedEntries, getKey);
+    for (const draft of drafts.filter(({ id }) => !entriesByDraftId.has(id))) {
+      const entry = groups.get(getKey(draft))?.shift();
+      if (entry) entriesByDraftId.set(draft.id, entry);
+    }
+    unpairedEntries = [...groups.values()].flat();
+  }
+  return entriesByDraftId;
 }
 
 /**
@@ -75,18 +96,20 @@ export function reviewDrafts(
   entries: readonly MatchingEntry[],
   context: ReviewContext
 ): ReviewRow[] {
-  const groups = groupByDuplicateKey(entries);
+  const groups = groupEntries(entries, getDuplicateKey);
+  const comparableDrafts = drafts.filter(({ currency }) => currency === context.currency);
+  const entriesByDraftId = pairEntries(comparableDrafts, entries);
   return drafts.map((draft) => {
     const blocker = findBlocker(draft, context);
     const group = blocker === 'rateUnavailable' ? undefined : groups.get(getDuplicateKey(draft));
-    const pairedEntry = group?.entries[group.draftCount];
-    if (group) group.draftCount += 1;
+    const pairedEntry = entriesByDraftId.get(draft.id);
 
     const isSelectedByDefault = !pairedEntry && !draft.isTransfer;
     return {
       draft,
       blocker,
-      duplicateOf: pairedEntry ?? group?.entries[0] ?? null,
+      duplicateOf: pairedEntry ?? group?.[0] ?? null,
+      isSelectedByDefault,
       isSelected: blocker === null && (draft.selectionOverride ?? isSelectedByDefault),
     };
   });
@@ -102,4 +125,9 @@ export function groupRowsByFilter(rows: ReviewRow[]): Record<ReviewFilter, Revie
 
 export function listSelectedDrafts(rows: readonly ReviewRow[]): Draft[] {
   return rows.filter(({ isSelected }) => isSelected).map(({ draft }) => draft);
+}
+
+/** Returns the selected drafts whose money is probably in the ledger already. */
+export function listDoubleCountedDrafts(rows: readonly ReviewRow[]): Draft[] {
+  return listSelectedDrafts(rows.filter(({ isSelectedByDefault }) => !isSelectedByDefault));
 }

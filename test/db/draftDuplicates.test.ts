@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { listDoubleCountedDrafts } from '@/core/drafts/review';
 import { setDraftsSelected } from '@/db/queries/draftActions';
 import { importDrafts } from '@/test/support/draftDevice';
 import { buildEntry, createOnboardedDevice } from '@/test/support/testDevice';
@@ -130,4 +131,25 @@ test('a transfer starts deselected', async () => {
   const batch = await importDrafts(await createDevice([]), [{ isTransfer: true }]);
 
   expect(await listFlags(batch)).toEqual([[null, false]]);
+});
+
+test('selecting every draft double counts the paired duplicate and the transfer', async () => {
+  const device = await createDevice([COFFEE]);
+  const batch = await importDrafts(device, [{}, {}, { amountMinor: 900, isTransfer: true }, { amountMinor: 700 }]);
+  const draftIds = await batch.listIds();
+
+  await device.write((writer) => setDraftsSelected(writer, draftIds, true));
+
+  expect(listDoubleCountedDrafts(await batch.listRows()).map(({ rowIndex }) => rowIndex)).toEqual([0, 2]);
+});
+
+test('an entry deselects the matching draft that has its note', async () => {
+  const device = await createDevice([{ ...COFFEE, id: 'coffee', note: 'Blue Kettle' }]);
+
+  const batch = await importDrafts(device, [{ merchant: 'City Bus' }, { merchant: 'Blue Kettle' }]);
+
+  expect(await listFlags(batch)).toEqual([
+    ['coffee', true],
+    ['coffee', false],
+  ]);
 });

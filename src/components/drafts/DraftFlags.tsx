@@ -40,12 +40,20 @@ function Flag({ icon, color, message, detail }: FlagProps): ReactNode {
   );
 }
 
-function DuplicateFlag({ entry, categoryList }: { entry: MatchingEntry; categoryList: CategoryList }): ReactNode {
+interface DuplicateFlagProps {
+  entry: MatchingEntry;
+  categoryList: CategoryList;
+  /** An earlier draft is already paired with `entry`. */
+  isAdditionalMatch: boolean;
+}
+
+function DuplicateFlag({ entry, categoryList, isAdditionalMatch }: DuplicateFlagProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useLocale();
   const parts = [entry.note, categoryList.getAppearance(entry.categoryId).label, formatTime(getTime(entry.occurredAt))];
   const detail = t('drafts.duplicateOf', { description: parts.filter(Boolean).join(' · ') });
-  return <Flag icon="copy-outline" color="primary" message={t('drafts.duplicate')} detail={detail} />;
+  const message = t(isAdditionalMatch ? 'drafts.duplicateOrNew' : 'drafts.duplicate');
+  return <Flag icon="copy-outline" color="primary" message={message} detail={detail} />;
 }
 
 function RateActions({ draft }: { draft: Draft }): ReactNode {
@@ -54,13 +62,17 @@ function RateActions({ draft }: { draft: Draft }): ReactNode {
   const retryConversion = useRetryConversion(draft.batchId);
   return (
     <Box row wrap gap="sm" style={styles.flag}>
-      <Button variant="secondary" label={t('drafts.rate.retry')} disabled={isReadOnly} onPress={retryConversion} />
-      <Button
-        variant="secondary"
-        label={t('drafts.rate.typeAmount')}
-        disabled={isReadOnly}
-        onPress={() => openDraftEditor(draft.id)}
-      />
+      <Box style={styles.action}>
+        <Button variant="secondary" label={t('drafts.rate.retry')} disabled={isReadOnly} onPress={retryConversion} />
+      </Box>
+      <Box style={styles.action}>
+        <Button
+          variant="secondary"
+          label={t('drafts.rate.typeAmount')}
+          disabled={isReadOnly}
+          onPress={() => openDraftEditor(draft.id)}
+        />
+      </Box>
     </Box>
   );
 }
@@ -69,9 +81,11 @@ function RateActions({ draft }: { draft: Draft }): ReactNode {
 export function DraftFlags({ row, categoryList }: { row: ReviewRow; categoryList: CategoryList }): ReactNode {
   const { t } = useTranslation();
   const { numberLocale: locale } = useLocale();
-  const { draft, blocker, duplicateOf } = row;
+  const { draft, blocker, duplicateOf, isSelectedByDefault } = row;
   const { originalAmountMinor, originalCurrency: currency } = draft;
-  const warningText = draft.warnings.map((warning) => t(`drafts.warnings.${warning}`)).join(' ');
+  // The blocker's message already asks for another date.
+  const warnings = draft.warnings.filter((warning) => warning !== 'date' || blocker !== 'tooFarAhead');
+  const warningText = warnings.map((warning) => t(`drafts.warnings.${warning}`)).join(' ');
 
   return (
     <>
@@ -82,7 +96,9 @@ export function DraftFlags({ row, categoryList }: { row: ReviewRow; categoryList
           message={t('drafts.rate.convertedFrom', { amount: formatMoney(originalAmountMinor, { locale, currency }) })}
         />
       )}
-      {duplicateOf && <DuplicateFlag entry={duplicateOf} categoryList={categoryList} />}
+      {duplicateOf && (
+        <DuplicateFlag entry={duplicateOf} categoryList={categoryList} isAdditionalMatch={isSelectedByDefault} />
+      )}
       {draft.isTransfer && (
         <Flag
           icon="swap-horizontal-outline"
@@ -98,4 +114,7 @@ export function DraftFlags({ row, categoryList }: { row: ReviewRow; categoryList
   );
 }
 
-const styles = StyleSheet.create({ flag: { marginHorizontal: SPACE.sm, marginBottom: SPACE.sm } });
+const styles = StyleSheet.create({
+  flag: { marginHorizontal: SPACE.sm, marginBottom: SPACE.sm },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -36,7 +36,7 @@ export const DraftRow = memo(function DraftRow({
   const isIncome = draft.type === 'income';
   const label = draft.note || category.label;
   const amountText = `${isIncome ? '+' : ''}${formatMoney(getSignedAmount(draft), { locale, currency: draft.currency })}`;
-  const caption = `${category.label} · ${dateTimeLabel}`;
+  const caption = draft.note ? `${category.label} · ${dateTimeLabel}` : dateTimeLabel;
   const description = `${label}, ${amountText}, ${caption}`;
 
   return (

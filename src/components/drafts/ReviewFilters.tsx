@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { REVIEW_FILTERS, type ReviewFilter, type ReviewRow } from '@/core/drafts/review';
 import { Box, Chip } from '@/src/components/ui';
@@ -23,17 +22,15 @@ export function ReviewFilters({ rowsByFilter, value, onChange }: ReviewFiltersPr
   if (!isUseful && value === 'all') return null;
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-      <Box row gap="sm" role="radiogroup" aria-label={t('drafts.filters.label')}>
-        {filters.map((filter) => (
-          <Chip
-            key={filter}
-            label={`${t(`drafts.filters.${filter}`)} · ${formatNumber(rowsByFilter[filter].length)}`}
-            selected={filter === value}
-            onPress={() => onChange(filter)}
-          />
-        ))}
-      </Box>
-    </ScrollView>
+    <Box row wrap gap="sm" role="radiogroup" aria-label={t('drafts.filters.label')}>
+      {filters.map((filter) => (
+        <Chip
+          key={filter}
+          label={`${t(`drafts.filters.${filter}`)} · ${formatNumber(rowsByFilter[filter].length)}`}
+          selected={filter === value}
+          onPress={() => onChange(filter)}
+        />
+      ))}
+    </Box>
   );
 }

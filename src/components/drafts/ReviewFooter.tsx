@@ -12,6 +12,7 @@ import { useSaveDrafts } from '@/src/hooks/useDraftActions';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 import { DiscardDraftsSheet } from './DiscardDraftsSheet';
+import { DoubleCountWarning } from './DoubleCountWarning';
 
 function TypeTotal({ type, drafts }: { type: EntryType; drafts: Draft[] }): ReactNode {
   const { formatSignedMoney } = useMoneyFormat();
@@ -24,7 +25,13 @@ function TypeTotal({ type, drafts }: { type: EntryType; drafts: Draft[] }): Reac
   );
 }
 
-export function ReviewFooter({ batchId, rows }: { batchId: string; rows: ReviewRow[] }): ReactNode {
+interface ReviewFooterProps {
+  batchId: string;
+  rows: ReviewRow[];
+  onSelect: (draftIds: string[], isSelected: boolean) => void;
+}
+
+export function ReviewFooter({ batchId, rows, onSelect }: ReviewFooterProps): ReactNode {
   const { t } = useTranslation();
   const isReadOnly = useIsLedgerReadOnly();
   const saveDrafts = useSaveDrafts();
@@ -34,6 +41,7 @@ export function ReviewFooter({ batchId, rows }: { batchId: string; rows: ReviewR
 
   return (
     <>
+      {!isReadOnly && <DoubleCountWarning rows={rows} onSelect={onSelect} />}
       <Box row wrap justify="space-between" gap="sm" aria-live="polite">
         <Text color="muted">
           {t('drafts.selectedCount', { selectedCount: selectedDrafts.length, totalCount: rows.length })}

@@ -25,9 +25,15 @@ export const drafts: Catalog['drafts'] = {
   saved_other: '{{count, number}} Einträge gespeichert.',
   editRow: 'Bearbeiten: {{description}}',
   duplicate: 'Mögliches Duplikat',
+  duplicateOrNew: 'Mögliches Duplikat oder zweite Zahlung',
   duplicateOf: 'Schon gespeichert: {{description}}',
   transfer: 'Wohl eine Umbuchung oder Kartenabrechnung',
   transferDetail: 'Gespeichert könnte dasselbe Geld doppelt zählen.',
+  doubleCount: {
+    message_one: '{{count, number}} Entwurf könnte doppelt zählen.',
+    message_other: '{{count, number}} Entwürfe könnten doppelt zählen.',
+    deselect: 'Abwählen',
+  },
   warnings: {
     amount: 'Prüfe den Betrag.',
     type: 'Prüfe, ob es Ausgabe oder Einnahme ist.',

@@ -23,9 +23,15 @@ export const drafts = {
   saved_other: '{{count, number}} entries saved.',
   editRow: 'Edit {{description}}',
   duplicate: 'Possible duplicate',
+  duplicateOrNew: 'Possible duplicate, or a second payment',
   duplicateOf: 'Already saved: {{description}}',
   transfer: 'Looks like a transfer or a card payment',
   transferDetail: 'Saving it could count the same money twice.',
+  doubleCount: {
+    message_one: '{{count, number}} selected draft may count money twice.',
+    message_other: '{{count, number}} selected drafts may count money twice.',
+    deselect: 'Uncheck',
+  },
   warnings: {
     amount: 'Check the amount.',
     type: 'Check whether this is an expense or income.',

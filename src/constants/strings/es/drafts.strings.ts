@@ -25,9 +25,15 @@ export const drafts: Catalog['drafts'] = {
   saved_other: '{{count, number}} movimientos guardados.',
   editRow: 'Editar {{description}}',
   duplicate: 'Posible duplicado',
+  duplicateOrNew: 'Posible duplicado, o un segundo pago',
   duplicateOf: 'Ya guardado: {{description}}',
   transfer: 'Parece un traspaso o un pago de tarjeta',
   transferDetail: 'Guardarlo podría contar dos veces el mismo dinero.',
+  doubleCount: {
+    message_one: '{{count, number}} borrador marcado podría contar doble.',
+    message_other: '{{count, number}} borradores marcados podrían contar doble.',
+    deselect: 'Desmarcar',
+  },
   warnings: {
     amount: 'Revisa el importe.',
     type: 'Revisa si es un gasto o un ingreso.',

@@ -25,9 +25,15 @@ export const drafts: Catalog['drafts'] = {
   saved_other: '{{count, number}} opérations enregistrées.',
   editRow: 'Modifier {{description}}',
   duplicate: 'Doublon possible',
+  duplicateOrNew: 'Doublon possible, ou second paiement',
   duplicateOf: 'Déjà enregistré : {{description}}',
   transfer: 'Sans doute un virement interne ou un règlement de carte',
   transferDetail: 'L’enregistrer pourrait compter deux fois le même argent.',
+  doubleCount: {
+    message_one: '{{count, number}} brouillon coché pourrait compter double.',
+    message_other: '{{count, number}} brouillons cochés pourraient compter double.',
+    deselect: 'Décocher',
+  },
   warnings: {
     amount: 'Vérifiez le montant.',
     type: 'Vérifiez s’il s’agit d’une dépense ou d’un revenu.',

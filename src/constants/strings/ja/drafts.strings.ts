@@ -22,9 +22,14 @@ export const drafts: CatalogWithoutSingular['drafts'] = {
   saved_other: '{{count, number}}件の記録を保存しました。',
   editRow: '編集：{{description}}',
   duplicate: '重複の可能性',
+  duplicateOrNew: '重複、または同額の別の支払い',
   duplicateOf: '保存済み：{{description}}',
   transfer: '振替かカード引き落としの可能性',
   transferDetail: '保存すると二重に計上されるおそれがあります。',
+  doubleCount: {
+    message_other: '選択中の{{count, number}}件は二重計上のおそれがあります。',
+    deselect: '選択解除',
+  },
   warnings: {
     amount: '金額を確認してください。',
     type: '支出か収入かを確認してください。',

@@ -22,9 +22,14 @@ export const drafts: CatalogWithoutSingular['drafts'] = {
   saved_other: '已保存 {{count, number}} 条记录。',
   editRow: '编辑 {{description}}',
   duplicate: '可能重复',
+  duplicateOrNew: '可能重复，或是另一笔同额收支',
   duplicateOf: '已保存：{{description}}',
   transfer: '像是转账或信用卡还款',
   transferDetail: '保存后同一笔钱可能被重复计算。',
+  doubleCount: {
+    message_other: '已选的 {{count, number}} 条草稿可能重复计算。',
+    deselect: '取消勾选',
+  },
   warnings: {
     amount: '请核对金额。',
     type: '请核对是支出还是收入。',
