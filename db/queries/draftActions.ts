@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, ne, notExists, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, notExists, sql, type SQL } from 'drizzle-orm';
 
 import { OPPOSITE_DATE_ORDERS } from '@/core/api/smart';
 import { composeEntryNote, convertMoney, type ExchangeRates } from '@/core/drafts/conversion';
@@ -75,13 +75,14 @@ export async function updateDraft(writer: Writer, { draftId, edit, recategorized
     await setDraftCategory(writer, { batchId, draftIds: recategorizedIds, categoryId: edit.categoryId });
 }
 
-/** Switches every ambiguous date of the batch to its other reading. */
+/** Switches every ambiguous date of the batch to its other reading. That confirms it, so its date warning is removed. */
 export async function swapDateOrder(writer: Writer, batchId: string): Promise<void> {
   const batch = await beginBatchChange(writer, batchId);
   if (!batch?.assumedDateOrder) return;
+  const warnings = sql`(select json_group_array(value) from json_each(${drafts.warnings}) where value != 'date')`;
   await writer.db
     .update(drafts)
-    .set({ occurredAt: drafts.alternativeOccurredAt, alternativeOccurredAt: drafts.occurredAt })
+    .set({ occurredAt: drafts.alternativeOccurredAt, alternativeOccurredAt: drafts.occurredAt, warnings })
     .where(and(eq(drafts.batchId, batchId), isNotNull(drafts.alternativeOccurredAt)));
   await writer.db
     .update(draftBatches)

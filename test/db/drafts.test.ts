@@ -176,6 +176,16 @@ describe('swapDateOrder', () => {
     expect(await batch.listRows()).toMatchObject([{ draft: { occurredAt } }]);
   });
 
+  test('removes only the date warning, and only from an ambiguous date', async () => {
+    const batch = await importDrafts(device, [{ ...AMBIGUOUS, warnings: ['amount', 'date'] }, { warnings: ['date'] }], {
+      assumedDateOrder: 'monthFirst',
+    });
+
+    await device.write((writer) => swapDateOrder(writer, batch.batchId));
+
+    expect((await batch.listRows()).map(({ draft }) => draft.warnings)).toEqual([['amount'], ['date']]);
+  });
+
   test('restores the first reading when it is called again', async () => {
     const { batchId } = await importDrafts(device, [AMBIGUOUS, {}], { assumedDateOrder: 'monthFirst' });
     const initialReview = await loadDraftReview(device.db, device.ledgerId, batchId);
