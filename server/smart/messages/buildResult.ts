@@ -79,7 +79,7 @@ export function buildDraftResult(transaction: Transaction, options: ParseOptions
   const allGuesses = {
     ...guesses,
     amount: guesses.amount || isAmountGuess,
-    date: dayToken?.isGuess,
+    date: guesses.date || dayToken?.isGuess,
     currency: money.currency?.isGuess,
   };
   const warnings = DRAFT_WARNINGS.filter((warning) => allGuesses[warning]);

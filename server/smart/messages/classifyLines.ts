@@ -41,6 +41,8 @@ const MAX_WORDS_PER_PRICE = 14;
 const MAX_WORDS_WITHOUT_VERB = 8;
 const MAX_WORDS_PER_PLAIN_ITEM = 4;
 const MAX_WORDS_PER_LIST_ITEM = 2.5;
+// "Payly: Noor ...", "Good news! Your ..."
+const NOTIFICATION_TITLE = /^\D{1,30}[:!] \p{Lu}/u;
 
 /** True when a line uses a word such as "debited" or "transaction", as opposed to "paid" or "salary". */
 function hasBankWording(line: Passage): boolean {
@@ -53,13 +55,13 @@ function hasBankWording(line: Passage): boolean {
   return keywords.some(({ start, end }) => start < (noteKeywordStartsByEnd.get(end) ?? Infinity));
 }
 
-/** True for a sentence that says "your", or is long without a known verb. Unlike a note's, its type needs evidence. */
+/** True for a notification whose words are not in the vocabulary. Unlike a note's, its type needs evidence. */
 function isUnknownAlert(line: Passage, wordsPerPrice: number): boolean {
   if (wordsPerPrice <= MAX_WORDS_PER_LIST_ITEM) return false;
   const words = listNoteWords(line);
-  return (
-    words.some(({ role }) => role === 'addressee') || (wordsPerPrice > MAX_WORDS_WITHOUT_VERB && !words.some(isVerb))
-  );
+  if (words.some(({ role }) => role === 'addressee')) return true;
+  const hasTitle = !isTypedNote(line) && NOTIFICATION_TITLE.test(getText(line));
+  return !words.some(isVerb) && (hasTitle || wordsPerPrice > MAX_WORDS_WITHOUT_VERB);
 }
 
 function isNote(line: Passage): boolean {
@@ -70,7 +72,7 @@ function isNote(line: Passage): boolean {
   if (tokens.some(({ kind, start, end }) => kind === 'reference' && end - start >= MIN_REFERENCE_LENGTH)) return false;
   if (money.some((token) => hasLabel(token, ['balance', 'amountDue', 'amount', 'subtotal']))) return false;
   if (money.some((token) => hasLabel(token, TOTAL_KINDS)) && !isPriceList(tokens)) return false;
-  if (hasKind(tokens, ['declined', 'verificationCode', 'reminder'])) return false;
+  if (hasKind(tokens, ['declined', 'verificationCode', 'reminder', 'summary'])) return false;
 
   const hasCurrency = money.some(({ currency }) => currency !== null);
   const isShort = wordsPerPrice <= (hasCurrency ? MAX_WORDS_PER_LIST_ITEM : MAX_WORDS_PER_PLAIN_ITEM);

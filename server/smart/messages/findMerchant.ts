@@ -26,7 +26,15 @@ const MARKERS_BY_TYPE: Record<ParsedDraft['type'], Phrase['marker'][]> = {
   expense: ['merchant', 'recipient', 'purpose', 'sender'],
   income: ['sender', 'subject', 'merchant', 'purpose'],
 };
-const CONNECTING_KINDS: readonly TokenKind[] = ['merchant', 'recipient', 'sender', 'purpose', 'functionWord'];
+const CONNECTING_KINDS: readonly TokenKind[] = [
+  'merchant',
+  'recipient',
+  'sender',
+  'purpose',
+  'functionWord',
+  'auxiliary',
+  'failureHint',
+];
 /** Keywords that are also common in names and descriptions. */
 const NAME_KINDS: readonly TokenKind[] = [
   'reference',
@@ -40,10 +48,13 @@ const NAME_KINDS: readonly TokenKind[] = [
   'transfer',
 ];
 const MAX_PHRASE_LENGTH = 120;
-const LINK_OR_CODE = /https?:\S+|\w*(?:\d{4}|xx[x\d])\w*/gi;
+const LINK_OR_CODE = /https?:\S+|\w*(?:\d{4}|xx[x\d]|\d[a-z]+\d+[a-z])\w*/gi;
 const APP_NAME_PREFIX = /^.*: /;
 // Without a marker, such words are the rest of a sentence and not a name.
 const LOWER_CASE_WORDS = /^[\p{Ll} ]+$/u;
+const SHORT_WORD = /^\p{Lu}\p{Ll}{1,2}$/u;
+// After the amount's sentence, a phrase with a lower-case word is advice or an offer.
+const PROSE = /(?<![^ ])\p{Ll}{3,}(?![^ ])/u;
 const LINK_DOMAIN = /https?:\/\/(?:www\.)?([a-z\d.-]{4,60})/i;
 
 function isPartOfName(source: string, token: Token, phraseStart: number): boolean {
@@ -112,13 +123,20 @@ export function findMerchant(message: Passage, money: MoneyToken, type: ParsedDr
   if (hasLabel(money, TOTAL_KINDS)) return findShop(message, phrases);
 
   const balance = message.tokens.find(({ kind, start }) => kind === 'balance' && start > money.end);
+  const sentenceEnd = message.tokens.find((token) => token.start >= money.end && isKind(token, ['sentenceEnd']));
   const rankedPhrases = [
     ...phrases.filter(({ start }) => start >= money.end && start < (balance?.start ?? message.end)),
     ...phrases.filter(({ start }) => start < money.start).reverse(),
     ...phrases,
-  ];
+  ].filter(
+    ({ text, start, marker }) =>
+      start < (sentenceEnd?.start ?? message.end) || marker === 'merchant' || !PROSE.test(text)
+  );
   const [markedPhrase] = MARKERS_BY_TYPE[type].flatMap(
     (kind) => rankedPhrases.find(({ marker }) => marker === kind) ?? []
   );
-  return (markedPhrase ?? rankedPhrases.find(({ text }) => !LOWER_CASE_WORDS.test(text)))?.text ?? '';
+  return (
+    (markedPhrase ?? rankedPhrases.find(({ text }) => !LOWER_CASE_WORDS.test(text) && !SHORT_WORD.test(text)))?.text ??
+    ''
+  );
 }

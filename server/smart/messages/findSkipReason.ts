@@ -91,6 +91,7 @@ export function findNoticeReason(tokens: readonly Token[]): SkipReason {
 /** Returns why a message with an amount gives no draft, or null when it reports a transaction. */
 export function findSkipReason(context: AmountContext): SkipReason | null {
   const { money, before, sentence, after } = context;
+  if (hasKind([...before, ...sentence], ['summary'])) return 'summary';
   // An order confirmation also advertises, and says what "will be" shipped.
   if (hasLabel(money, TOTAL_KINDS) && !hasKind(sentence, NOTICE_KINDS))
     return hasKind(before, ['declined']) ? 'declined' : null;

@@ -1,7 +1,10 @@
+import type { ParsedDraft } from '@/core/api/smart';
+
 import { getAmountContext } from './amountContext';
 import type { Line } from './classifyLines';
 import { findSkipReason } from './findSkipReason';
 import { groupLines } from './groupLines';
+import { readDirection } from './readDirection';
 import { selectAmount } from './selectAmount';
 import {
   DIRECTION_KINDS,
@@ -27,6 +30,8 @@ export interface Block extends Passage {
   amountText: string | undefined;
   /** True when the amount is that of a code, a declined payment, a bill or an offer. */
   isUnpaid: boolean;
+  /** The direction of the amount, unless it is a guess. */
+  type: ParsedDraft['type'] | undefined;
 }
 
 export function areNoteLines(lines: readonly Line[]): boolean {
@@ -52,7 +57,15 @@ export function groupBlocks(allLines: readonly Line[]): Block[] {
   return groupLines(allLines).map((lines) => {
     const passage = joinPassages(lines);
     const money = selectAmount(passage.tokens)?.money;
-    const isUnpaid = money !== undefined && findSkipReason(getAmountContext(passage.tokens, money)) !== null;
-    return { ...passage, kind: classifyBlock(lines, passage, money), lines, amountText: money?.numberText, isUnpaid };
+    const context = money && getAmountContext(passage.tokens, money);
+    const direction = context && readDirection(passage.source, context);
+    return {
+      ...passage,
+      kind: classifyBlock(lines, passage, money),
+      lines,
+      amountText: money?.numberText,
+      isUnpaid: context !== undefined && findSkipReason(context) !== null,
+      type: direction?.isGuess ? undefined : direction?.type,
+    };
   });
 }

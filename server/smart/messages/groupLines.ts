@@ -13,6 +13,7 @@ import {
   isKind,
   listMoney,
   NOTICE_KINDS,
+  TOTAL_KINDS,
   TRANSACTION_KINDS,
 } from './tokens';
 
@@ -63,15 +64,17 @@ function startsAfterOneLineMessage(line: Line, message: Line): boolean {
   // Without an amount or a period, a line such as "Purchase declined" is the title of the next one.
   if (!message.amount && !hasKind(message.tokens, ['sentenceEnd'])) return false;
   if (line.kind === 'note') return isSentence(line) || isTypedNote(line) || !getText(line).includes(':');
-  const namesTransaction = hasKind(line.tokens, TRANSACTION_KINDS) && !hasKind(line.tokens, NOTICE_KINDS);
+  if (line.kind === 'total') return isTypedNote(line) || (isSentence(line) && !isKind(line.tokens[0], TOTAL_KINDS));
+  const namesTransaction =
+    hasKind(line.tokens, [...TRANSACTION_KINDS, 'greeting']) && !hasKind(line.tokens, NOTICE_KINDS);
   return line.kind === 'other' ? namesTransaction && hasKind(message.tokens, ['money']) : isOneLineMessage(line);
 }
 
-/** A balance ends an alert, so a code or a purchase with an amount below it is another message. */
+/** A balance ends an alert, so a code, a purchase or a signed amount below it is another message. */
 function startsAfterBalance({ kind, amount, tokens }: Line): boolean {
   return kind === 'alert'
     ? hasKind(tokens, ['verificationCode'])
-    : amount !== undefined && hasLabel(amount, DIRECTION_KINDS);
+    : amount !== undefined && (amount.sign !== null || hasLabel(amount, DIRECTION_KINDS));
 }
 
 /** True when `line` is the first line of another message. */
@@ -79,7 +82,10 @@ function startsMessage(line: Line, group: readonly Line[]): boolean {
   const [firstLine] = group;
   const lastLine = group.at(-1);
   if (line.startsParagraph || !firstLine || !lastLine) return true;
-  if (firstLine.kind === 'note' && lastLine.kind === 'note') return startsAfterNotes(line, lastLine);
+  const startsWithNote =
+    (firstLine.kind === 'heading' && isTypedNote(firstLine) ? group[1] : firstLine)?.kind === 'note';
+  if (startsWithNote && lastLine.kind === 'note') return startsAfterNotes(line, lastLine);
+  if (startsWithNote && isOneLineMessage(line)) return true;
   if (group.length === 1 && isOneLineMessage(firstLine) && startsAfterOneLineMessage(line, firstLine)) return true;
 
   const recentLines = group.slice(-MAX_ALERT_LINE_COUNT);

@@ -93,7 +93,7 @@ function getRangeLabel(rangeStart: Token | undefined, preposition: Token | undef
     : null;
 }
 
-/** "You've spent $45" reports a purchase, but "You've spent $45 this week" is a running total. */
+/** "You've spent $45" reports a purchase, but with "today" or "this week" it is a running total. */
 function resolveSpendingVerbs(sentence: readonly Token[]): Token[] {
   const isRunningTotal =
     hasKind(sentence, ['period', 'relativeDay']) && !hasKind(sentence, ['merchant', 'card', 'reference']);

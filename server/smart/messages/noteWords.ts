@@ -33,7 +33,7 @@ export function isVerb(word: NoteWord): boolean {
 }
 
 export function isDescriptive(word: NoteWord | undefined): boolean {
-  return hasRole(word, 'text', 'expenseNoun', 'incomeNoun', 'unit');
+  return hasRole(word, 'text', 'expenseNoun', 'incomeNoun', 'objectPronoun', 'companionPreposition', 'unit', 'perUnit');
 }
 
 export function listNoteWords(note: Passage): NoteWord[] {

@@ -4,10 +4,14 @@ import { getAmountContext, type AmountContext } from './amountContext';
 import { buildDraftResult, buildSkippedResult } from './buildResult';
 import { findMerchant } from './findMerchant';
 import { findNoticeReason, findSkipReason } from './findSkipReason';
+import { isUnconfirmed } from './isUnconfirmed';
 import { readDirection } from './readDirection';
 import { selectAmount } from './selectAmount';
 import { countWords, hasLetters } from './spans';
-import { hasKind, isKind, type Passage, type Token, type TokenKind } from './tokens';
+import { getText, hasKind, isKind, type Passage, type Token, type TokenKind } from './tokens';
+
+// "1405/10/13" or "260423 12:10", in a calendar or a format that gives no date token.
+const DATE_SHAPE = /(?<![\w./-])(?:\d{1,4}([-/])\d\d?\1\d{2,4}(?![\d/-])|(?:\d{6}|\d{8})[ _-]\d\d:\d\d)/;
 
 /** True when one of `kinds` introduces the token at `index`, with at most one word between them. */
 function followsKeyword({ source, tokens }: Passage, index: number, kinds: readonly TokenKind[]): boolean {
@@ -25,7 +29,8 @@ function listDateTokens(message: Passage, { sentence }: AmountContext): Token[] 
   const periodTokens = sentence.filter((token, index) => {
     const previous = sentence[index - 1];
     return (
-      isKind(previous, ['purpose', 'sender', 'recipient']) && !hasLetters(source.slice(previous?.end, token.start))
+      isKind(previous, ['purpose', 'period', 'sender', 'recipient']) &&
+      !hasLetters(source.slice(previous?.end, token.start))
     );
   });
   const eventTokens = dateTokens.filter((token) => !periodTokens.includes(token));
@@ -55,7 +60,11 @@ export function parseAlert(message: Passage, options: ParseOptions): ParseResult
       dateTokens: listDateTokens(message, context),
       isTransfer:
         hasKind(context.sentence, ['sentByUser', 'fromOwnAccount']) && hasKind(context.sentence, ['toOwnAccount']),
-      guesses: { amount: selection.isGuess, type: direction.isGuess },
+      guesses: {
+        amount: selection.isGuess,
+        type: direction.isGuess || isUnconfirmed(message.source, context),
+        date: !hasKind(message.tokens, ['date']) && DATE_SHAPE.test(getText(message)),
+      },
     },
     options
   );

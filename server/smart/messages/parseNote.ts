@@ -1,6 +1,7 @@
 import type { ParsedDraft, ParseOptions, ParseResult } from '@/core/api/smart';
 
 import { buildDraftResult, buildSkippedResult, mergeResults } from './buildResult';
+import { isTypedNote } from './classifyLines';
 import { hasRole, isDescriptive, isVerb, listNoteWords, type NoteWord } from './noteWords';
 import { countWords, splitAfter } from './spans';
 import { listItemMoney, splitNoteItems } from './splitNoteItems';
@@ -19,6 +20,8 @@ type Item = readonly NoteWord[];
 
 /** A plain integer in a longer text without a verb of payment is probably not a price. */
 const MAX_PLAIN_ITEM_WORDS = 5;
+const MIN_SENTENCE_WORDS = 4;
+const FULL_NAME_AS_SUBJECT = /^ ?\p{Lu}\p{L}+ \p{Lu}[\p{L}.]+ \p{Ll}/u;
 // In "3 x 4.50", the price can be that of one unit.
 const QUANTITY_TIMES_PRICE = /\d ?[x×*@] ?\p{Sc}?\d/u;
 
@@ -54,10 +57,29 @@ function readType(item: Item, money: MoneyToken, previousType: EntryType): Entry
   return hasRole(wordBeforePrice, 'conjunction') ? previousType : 'expense';
 }
 
+function isUnitPrice(item: Item, passage: Passage, money: MoneyToken): boolean {
+  return (
+    money.label !== 'total' &&
+    (item.some(({ role }) => role === 'perUnit') || QUANTITY_TIMES_PRICE.test(getText(passage)))
+  );
+}
+
 function isDoubtfulPrice(item: Item, money: MoneyToken, description: string): boolean {
   if (isFormattedAsMoney(money) || item.some(isVerb)) return false;
   const wordCount = countWords(description);
   return wordCount === 0 || wordCount > MAX_PLAIN_ITEM_WORDS || hasRole(getWordBeforePrice(item), 'filler');
+}
+
+/** True for an item that reads like a notification, in which an unknown verb or another payer can mean income. */
+function isDoubtfulExpense(item: Item, passage: Passage, money: MoneyToken): boolean {
+  if (money.sign) return false;
+  const hasVerb = item.some(isVerb);
+  if (!hasVerb && item.some(({ role }) => role === 'objectPronoun')) return true;
+  if (!money.currency || isTypedNote(passage)) return false;
+  const isSentence = countWords(getText(passage)) >= MIN_SENTENCE_WORDS;
+  if (FULL_NAME_AS_SUBJECT.test(getText(passage))) return hasVerb || isSentence;
+  const wordAfterPrice = item.find(({ start }) => start >= money.end);
+  return isSentence && !hasVerb && isDescriptive(item[0]) && hasRole(wordAfterPrice, 'text', 'sourcePreposition');
 }
 
 function findDay(item: Item | undefined): Token | undefined {
@@ -109,7 +131,8 @@ export function parseNote(note: Passage, options: ParseOptions): ParseResult {
     const day = findDay(item) ?? findSharedDay(items, index) ?? leadingDay;
     const dateTokens = day ? [day, ...passage.tokens] : passage.tokens;
     const guesses = {
-      amount: isDoubtfulPrice(item, money, merchant) || QUANTITY_TIMES_PRICE.test(getText(passage)),
+      amount: isDoubtfulPrice(item, money, merchant) || isUnitPrice(item, passage, money),
+      type: type === 'expense' && isDoubtfulExpense(item, passage, money),
     };
     results.push(buildDraftResult({ passage, money, type, merchant, dateTokens, guesses }, options));
   }

@@ -1,5 +1,4 @@
 import {
-  COMPLETION_KINDS,
   DIRECTION_KINDS,
   hasKind,
   hasLabel,
@@ -69,7 +68,7 @@ function findBalanceChange(tokens: readonly Token[]): MoneyToken | undefined {
 function isRival(money: MoneyToken, other: MoneyToken): boolean {
   if (other.numberText === money.numberText || other.currency?.currency !== money.currency?.currency) return false;
   if (hasLabel(other, [...TOTAL_KINDS, 'creditFlag'])) return false;
-  return (money.label ?? money.sign) === null || hasLabel(other, [...COMPLETION_KINDS, 'amount']);
+  return (money.label ?? money.sign) === null || hasLabel(other, AMOUNT_LABELS);
 }
 
 /** Selects the amount of the transaction among the numbers of one message. */

@@ -1,4 +1,4 @@
-import { classifyLines, isTypedNote } from './classifyLines';
+import { classifyLines, isTypedNote, type Line } from './classifyLines';
 import { areNoteLines, groupBlocks, type Block } from './groupBlocks';
 import {
   COMPLETION_KINDS,
@@ -11,6 +11,7 @@ import {
 } from './tokens';
 
 export interface Message extends Passage {
+  lines: Line[];
   isNote: boolean;
 }
 
@@ -30,7 +31,7 @@ function canStartOrder({ kind, lines, tokens, amountText }: Block, totalBlock: B
   const isOtherAlert =
     kind === 'transaction' &&
     amountText !== totalBlock.amountText &&
-    hasKind(tokens, [...COMPLETION_KINDS, 'card']) &&
+    hasKind(tokens, [...COMPLETION_KINDS, 'card', 'transfer']) &&
     !hasKind(tokens, ['greeting']);
   return !isOtherAlert && kind !== 'order' && lines[0]?.kind !== 'note';
 }
@@ -71,9 +72,10 @@ function joinOrders(blocks: readonly Block[]): Block[] {
   return joinedBlocks;
 }
 
-/** Separate alerts are both complete, start with the same word, or are both notes. */
+/** Separate alerts are both complete, differ in direction, start with the same word, or are both notes. */
 function areSeparateAlerts(a: Block, b: Block): boolean {
   const getFirstWord = (block: Block): string | undefined => /\p{L}+/u.exec(getText(block))?.[0];
+  if (a.type && b.type && a.type !== b.type) return true;
   return (
     (hasDetails(a) && hasDetails(b)) || getFirstWord(a) === getFirstWord(b) || areNoteLines([...a.lines, ...b.lines])
   );
@@ -143,8 +145,8 @@ function groupMessages(blocks: readonly Block[]): Block[][] {
 
 /** Splits a paste into messages. One message can be a line, a paragraph, or the many paragraphs of an e-mail. */
 export function splitMessages(paste: Passage): Message[] {
-  return groupMessages(joinOrders(groupBlocks(classifyLines(paste)))).map((blocks) => ({
-    ...joinPassages(blocks),
-    isNote: areNoteLines(blocks.flatMap(({ lines }) => lines)),
-  }));
+  return groupMessages(joinOrders(groupBlocks(classifyLines(paste)))).map((blocks) => {
+    const lines = blocks.flatMap((block) => block.lines);
+    return { ...joinPassages(blocks), lines, isNote: areNoteLines(lines) };
+  });
 }

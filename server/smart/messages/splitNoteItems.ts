@@ -3,6 +3,7 @@ import { splitAfter } from './spans';
 import { isFormattedAsMoney, listMoney, type MoneyToken } from './tokens';
 
 const MAX_QUANTITY_DIGITS = 2;
+const MAX_TOTAL_DISTANCE = 6;
 
 export function listItemMoney(words: readonly NoteWord[]): MoneyToken[] {
   return listMoney(words.flatMap(({ token }) => token ?? []));
@@ -47,6 +48,15 @@ function markQuantities(clause: readonly NoteWord[]): NoteWord[] {
   });
 }
 
+/** Turns the price of one unit into text when the next price is the total: "8 each, total 24". */
+function markUnitPrices(line: readonly NoteWord[]): NoteWord[] {
+  return line.map((word, index) => {
+    if (word.role !== 'number' || !hasRole(line[index + 1], 'perUnit')) return word;
+    const [nextPrice] = listItemMoney(line.slice(index + 1, index + MAX_TOTAL_DISTANCE));
+    return nextPrice?.label === 'total' ? { role: 'text', start: word.start, end: word.end } : word;
+  });
+}
+
 /** Returns how many of the words between two prices belong to the first one. */
 function countTrailingWords(words: readonly NoteWord[], isPriceFirst: boolean): number {
   const separatorIndex = [
@@ -63,9 +73,10 @@ function countTrailingWords(words: readonly NoteWord[], isPriceFirst: boolean): 
 
 /** Splits the words of one line into items with one price each. A line without a price is one item. */
 export function splitNoteItems(line: readonly NoteWord[]): NoteWord[][] {
-  const words = splitAfter(line, (word, index) => isSeparator(word) && !isLonePrice(line, index + 1)).flatMap(
-    markQuantities
-  );
+  const words = splitAfter(
+    markUnitPrices(line),
+    (word, index) => isSeparator(word) && !isLonePrice(line, index + 1)
+  ).flatMap(markQuantities);
   const priceIndexes = words.flatMap(({ role }, index) => (role === 'number' ? index : []));
   const items: NoteWord[][] = [];
   let startIndex = 0;

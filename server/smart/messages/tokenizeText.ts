@@ -23,6 +23,8 @@ const LIST_NUMBER = /^\d\d?(?=[.)] \p{L})/gmu;
 const CURRENCY_AS_DECIMAL_POINT = /(?<=\d)([€块])(\d\d?)(?![.,]?\d)/g;
 // "7.00,15-10-2026"
 const COMMA_AFTER_DECIMALS = /(?<=\d\.\d\d),(?=\d)/g;
+// "2026:07:10", which would otherwise be read as a time.
+const DATE_WITH_COLONS = /(?<!\d)(20\d\d):(\d\d):(\d\d)/g;
 const MASK_CHARACTER = '~';
 
 const findKeywords = createKeywordFinder(listVocabularies(MESSAGE_KEYWORDS));
@@ -40,6 +42,7 @@ export function tokenizeText(rawText: string, options: ParseOptions): Passage {
   const text = normalizeText(rawText)
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
+    .replace(DATE_WITH_COLONS, '$1-$2-$3')
     .replace(COMMA_AFTER_DECIMALS, ', ')
     .replace(CURRENCY_AS_DECIMAL_POINT, '.$2$1');
   const foldedText = foldWithIndexes(text);

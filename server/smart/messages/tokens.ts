@@ -72,7 +72,7 @@ export const TRANSACTION_KINDS: readonly TokenKind[] = [
 /** Labels of money that is not the amount of the transaction. */
 export const SECONDARY_KINDS: readonly TokenKind[] = ['balance', 'amountDue', 'subtotal', 'adjustment'];
 const RECEIPT_KINDS: readonly TokenKind[] = [...SECONDARY_KINDS, 'grandTotal', 'greeting', 'reference', 'card'];
-export const NOTICE_KINDS = ['declined', 'verificationCode', 'reminder', 'advertisement'] as const;
+export const NOTICE_KINDS = ['declined', 'verificationCode', 'reminder', 'advertisement', 'summary'] as const;
 
 export function isKind(token: Token | undefined, kinds: readonly TokenKind[]): boolean {
   return token !== undefined && kinds.includes(token.kind);

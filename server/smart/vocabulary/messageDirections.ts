@@ -3,7 +3,7 @@ import type { Vocabulary } from '../common/text';
 /** Verbs which state that money has left the account. */
 const debited: Vocabulary = {
   en: `debited, spent, withdrawn, withdrew, deducted, charged, was used, been used, is used, just used, used at, used for,
-    for using, swiped, levied, recharged, cleared from, cleared your, has left your, taken from, took out, you made a, you made an, purchased, bought, you made, recovered from, we collected, received for your,
+    for using, swiped, levied, recharged, cleared from, honoured from, cleared your, has left your, taken from, took out, you made a, you made an, purchased, bought, you made, recovered from, we collected, received for your,
     received your payment, received by beneficiary, thank you for your payment, cashed out,
     thanks for your payment, thank you for paying, drawn, auto paid, renewed, billed, has received your`,
   de: 'abgebucht, belastet, abgehoben, ausgegeben, eingezogen, eingesetzt',
@@ -36,7 +36,7 @@ const debited: Vocabulary = {
 const credited: Vocabulary = {
   en: `credited, received, deposited, sent you, paid you, transferred you, got paid, were paid, ve been paid, paid into,
     you have been paid, paid in to, added to, been added, you added, you got, ve got, you earned, ve earned, has arrived,
-    loaded, cashed in, disbursed, completed your request, recd, rcvd, just landed, has landed, landed in, arrived in, came in from, has come in`,
+    loaded, cashed in, disbursed, completed your request, recd, rcvd, just landed, has landed, landed in, arrived in, came in from, now in your, gone into your, has come in`,
   de: 'erhalten, gutgeschrieben, eingegangen, hat dir, hat ihnen, eingezahlt, bekommen, empfangen',
   es: `recibiste, recibido, recibida, recibió, te envió, te enviaron, te ha enviado, te transfirió, te transfirieron,
     te pagó, abonado, acreditado, acreditó, acreditamos, depositado, depositaron, te ha pagado, te ha transferido, te ha hecho, te han enviado, le envió, le enviaron, te llegó, te llegaron, te mandó, te depositó, te ingresó, ingresado, abonamos`,
@@ -77,10 +77,10 @@ const sent: Vocabulary = {
   pl: 'zapłac*',
   cs: 'zaplac*, zaplatil*',
   ro: 'plătit, trimis',
-  tr: 'ödendi, ödenmiştir, gönderil*',
+  tr: 'ödendi, ödenmiştir, gönderil*, gönderdi*',
   ru: 'оплачен*, отправлен*, переведен*',
   id: 'membayar, dibayar, mengirim, dikirim, terkirim',
-  sw: 'umetuma, umelipa, *metumwa, imelipwa',
+  sw: 'umetuma, umefanikiwa kutuma, umelipa, *metumwa, imelipwa',
   ar: 'تم تحويل, تم دفع',
   am: 'ከፍለዋል, ልከዋል',
 };
@@ -95,13 +95,13 @@ const sentByUser: Vocabulary = {
 
 const toOwnAccount: Vocabulary = {
   en: `to your account, into your, to your a c, to your ac, to your acct, to your acc, to your wallet, to your bank,
-    to your checking, to your savings, to you`,
+    to your checking, to your savings, to you, to current a c, to cheq a c`,
   de: 'auf ihr konto, auf dein konto',
   es: 'a tu cuenta, a su cuenta, a tu favor, a su favor',
   fr: 'en votre faveur, vers votre compte',
   pt: 'para sua conta, para você, a você, pra você',
   it: 'a tuo favore, a suo favore',
-  tr: 'hesabınıza, hesabına',
+  tr: 'hesabınıza, hesabına, sana',
   ar: 'إلى حسابك*, الى حسابك*, لحسابك*',
 };
 
@@ -163,7 +163,7 @@ const deposit: Vocabulary = {
 };
 
 const refund: Vocabulary = {
-  en: 'refund, refunded, reversal, reversed, credited back, chargeback, returned to your, were returned, back to your',
+  en: 'refund, refunded, reversal, reversed, credited back, chargeback, return from, returned to your, were returned, back to your',
   de: '*erstattung, *erstattet',
   es: 'reembolso, reembolsado, devolución, reverso',
   fr: 'remboursement, remboursé',
@@ -184,7 +184,7 @@ const refund: Vocabulary = {
 
 /** Words that suggest an expense when nothing states the direction. */
 const payment: Vocabulary = {
-  en: 'payment, transaction, txn, trx, trxn, tran, charge, pos, atm, authorization, authorisation, recharge, top up',
+  en: 'payment, transaction, txn, trx, trxn, tran, charge, pos, atm, authorization, authorisation, recharge, top up, topup',
   de: 'zahlung, umsatz, transaktion',
   es: 'pago, transacción, operación',
   fr: 'paiement',
@@ -223,7 +223,7 @@ const transfer: Vocabulary = {
 };
 
 const confirmation: Vocabulary = {
-  en: 'successful, successfully, confirmed, approved, completed, processed, posted',
+  en: 'successful, successfully, confirmed, approved, authorized, authorised, accepted, effected, executed, been made, was done, completed, processed, posted',
   de: 'erfolgreich, ausgeführt',
   es: 'aprobada, aprobado, exitosa, exitoso, realizada, realizado',
   fr: 'effectué, accepté, confirmons',

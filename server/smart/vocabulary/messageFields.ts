@@ -81,7 +81,7 @@ const adjustment: Vocabulary = {
 /** Balances, limits and running totals. */
 const balance: Vocabulary = {
   en: `balance, bal, clear bal, baln, avlbal, avbal, availbal, avlbl, avbl, avl, avail, available, available credit, credit available,
-    limit, lmt, credit limit, credit line, credit balance, outstanding, remaining, left to spend, spent today, so far,
+    limit, lmt, credit limit, credit line, credit balance, overdrawn, outstanding, remaining, left to spend, amount you can, spent today, so far,
     total spent, points worth, last payment, total points, reward points, spent this month, threshold, more than, greater than, exceeds, exceeded, exceeding, above, below`,
   de: '*kontostand, *guthaben, verfügbar*, *limit',
   es: 'saldo, disponible, disp, cupo, límite',
@@ -171,7 +171,7 @@ export const FIELD_KEYWORDS = {
   identifier,
   /** Directly precedes the limit of an alert: "withdrawal over $100". */
   threshold: { en: 'over, at least, in excess of', es: 'superior a, mayor a', fr: 'supérieur à', pt: 'acima de' },
-  period: { en: 'this week, this month, this year', es: 'esta semana, este mes' },
+  period: { en: 'period, this week, this month, this year', es: 'esta semana, este mes' },
   /** Names an account without introducing its number. */
   accountName: { en: 'wallet, checking, chequing, savings, bank' },
   /** Opens an e-mail. */
@@ -185,7 +185,7 @@ export const FIELD_KEYWORDS = {
   },
   /** Starts the advice with which a message ends. */
   instruction: {
-    en: `call, dial, sms, tel, contact, click, visit, view, reply, forward, if, not you, in case of, for dispute, to block,
+    en: `call, dial, sms, tel, contact, click, visit, view, reply, forward, fwd, if, not you, in case of, for dispute, to block,
       for help, for queries, for enquiries, helpline, for banking, thank you for banking, powered by, download, never share, do not share`,
     es: 'llama al, llame al, si no, dudas, inquietudes, revisa',
     pt: 'ligue, caso não',
@@ -243,14 +243,34 @@ export const PARTY_KEYWORDS = {
   },
   purpose: { en: 'for, with, as', de: 'für', es: 'por', fr: 'pour' },
   pastTense: { en: 'was, were, been' },
+  /** Precedes the word that states the outcome of a payment. */
+  auxiliary: {
+    en: 'is, has, could',
+    de: 'wurde, wurden',
+    es: 'fue, ha sido',
+    fr: 'a été',
+    pt: 'foi',
+    it: 'stata, stato',
+  },
+  /** Suggests that a payment has not been completed, without stating it. */
+  failureHint: {
+    en: 'not, cannot, wasn t, hasn t, couldn t, didn t, unable, due to, is pending, is returned, on hold, try again, sorry, yes or no',
+    de: 'nicht, leider',
+    es: 'no fue, no ha, debido a, pendiente',
+    fr: 'n a pas, en raison, en attente',
+    pt: 'não, pendente',
+    ru: 'не',
+    ar: 'بسبب, لم',
+    zh: '未能, 正在',
+  },
   functionWord: {
-    en: `a, an, on, in, of, via, using, through, thru, is, has, have, your, you, ur, not, et, gmt, new, date, time, dated, dt, details, updated,
+    en: `a, an, on, in, of, via, using, through, thru, have, your, you, ur, not present, we, we ve, be, just, now, et, gmt, new, date, time, dated, dt, details, updated,
       customer, thank, thanks, please, current, alert, transaction alert, credit union, sent from my,
       on account of, email was sent, as requested, as you requested, you received this, refund policy, no reply`,
-    de: 'am, mit, wurde, wurden, ihr, ihre, ihrem, ihrer, dein, deine, deiner, du hast, sie haben, über',
-    es: 'el, a la, con, desde, tu, su, fue, fecha',
-    fr: 'le, du, avec, votre, vous, sur, a été',
-    pt: 'foi, seu, sua, você',
+    de: 'am, mit, ihr, ihre, ihrem, ihrer, dein, deine, deiner, du hast, sie haben, über',
+    es: 'el, a la, con, desde, tu, su, fecha',
+    fr: 'le, du, avec, votre, vous, sur',
+    pt: 'seu, sua, você',
     tr: 'tarihinde, tutarında, ile biten, hesabınıza bağlı',
     ja: '日時, 利用日',
     zh: '您, 于',

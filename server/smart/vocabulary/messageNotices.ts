@@ -1,10 +1,10 @@
 import type { Vocabulary } from '../common/text';
 
 const declined: Vocabulary = {
-  en: `declined, decline, failed, failure, unsuccessful, not successful, rejected, denied, insufficient, not enough,
+  en: `declined, decline, failed, failure, unsuccessful, not successful, not succeed, rejected, denied, insufficient, not enough,
     could not be, couldn t be, cannot be processed, unable to process, not approved, not completed, not processed,
     not been processed, not go through, didn t go through, cancelled, canceled, not credited, not debited, bounced,
-    dishonoured, dishonored, returned unpaid, incorrect pin, wrong pin, was blocked, was stopped, timed out, attempt of, attempted, not allowed, not permitted, not authorized, not authorised`,
+    dishonoured, dishonored, not honoured, not been honoured, not honored, returned unpaid, incorrect pin, wrong pin, was blocked, was stopped, timed out, attempt of, attempted, not allowed, not permitted, not authorized, not authorised`,
   de: 'abgelehnt, fehlgeschlagen, nicht ausgeführt, nicht erfolgreich, nicht möglich, storniert',
   es: 'rechaz*, denegad*, declinad*, insuficiente*, fallid*, no se pudo, no pudimos, no fue aprobada, no exitosa',
   fr: 'refusé, refusée, rejeté, échoué, échec, insuffisant*, annulé, annulée, pas abouti',
@@ -35,37 +35,37 @@ const verificationCode: Vocabulary = {
     code is, is the pin, is your pin, is the code, tac, to sign in, to log in, to login, to verify your, confirmation code is, to authorize, to authorise, to authenticate`,
   de: 'tan lautet, mtan, smstan, die tan, ihre tan, bestätigungscode, sicherheitscode, einmalpasswort, ihr code, dein code, den code, freigabecode',
   es: 'código de verificación, código de seguridad, clave dinámica, clave temporal, tu código, su código, tu clave, la clave, el código, para confirmar, para autorizar',
-  fr: 'code de vérification, code de sécurité, code de confirmation, code à usage unique, votre code, le code, pour valider, pour confirmer',
+  fr: 'code de vérification, code de sécurité, code de confirmation, code à usage unique, votre code, le code, pour valider, pour authentifier, saisissez, pour confirmer',
   pt: 'código de verificação, código de segurança, seu código, o código',
   it: 'codice di verifica, codice di sicurezza, il codice',
   nl: 'verificatiecode',
   pl: 'kod sms, kod autoryzac*, hasło, ověřovací kód, autorizační kód',
   tr: 'doğrulama kodu*, şifre*, onay kodu*',
-  ru: 'код, пароль, parol',
+  ru: 'код, пароль, parol, никому не',
   id: 'kode verifikasi, kode rahasia',
   vi: 'mã xác thực',
-  ar: 'رمز, كلمة المرور, كلمة مرور, الرقم السري, كود',
+  ar: 'رمز, كلمة المرور, كلمة مرور, الرقم السري, كود, لا تشارك',
   th: 'รหัส',
   ja: '認証コード, 確認コード, ワンタイム, 認証番号',
-  zh: '验证码, 驗證碼, 动态密码, 校验码',
+  zh: '验证码, 驗證碼, 动态密码, 校验码, 请勿泄露',
   ko: '인증번호',
 };
 
 /** Bills, scheduled payments, mandates and requests: money that has not moved yet. */
 const reminder: Vocabulary = {
-  en: `will be, shall be, would be, to be debited, to be paid, to be charged, will be refunded, will be reversed,
+  en: `will be, shall be, would be, to be debited, to be paid, to be charged, to be withdrawn, to be deducted, set to be, will be refunded, will be reversed,
     will be debited, will be credited, will be charged, will be deducted, will renew, will expire, will debit, is due,
     are due, due on, due by, due date, due today, due tomorrow, due in, payment due, was due, past due, overdue, reminder,
     upcoming, scheduled, request, requests, requested, requesting, pay now, pay today, avoid late, to avoid, please pay, kindly pay, pay by, pay before,
     payable, unpaid, statement for, statement is, e statement, stmt, generated, is ready, bill is, for processing,
     mandate created, mandate is, mandate has been, mandate for, mandate with, created a mandate, successfully created,
-    set up, is set for, been registered, available online, ready to view, should arrive, maturing, loan application, registered for, successfully registered, revoked, maintain, if already paid, if paid, you owe, you can, matures, sufficient balance, did you,
+    set up, is set for, been registered, available online, ready to view, should arrive, maturing, loan application, registered for, successfully registered, revoked, paused, under process, being processed, last date, keep enough, keep sufficient, lien, blocked in, maintain, if already paid, if paid, you owe, you can, matures, sufficient balance, did you,
     will take, will collect, will charge, will leave, will go out, will come out, coming up, is coming, converted, limit has been, limit is now, approve`,
   de: 'fällig, *erinnerung, mahnung, wird am, werden am, wird morgen, werden morgen, einziehen, abbuchen, buchen wir, wir buchen, fordert, angefordert, geplant*',
   es: 'vence, vencimiento, vencid*, recordatorio, recuerda pagar, recordamos, será, se cobrará, se cargará, solicit*, programad*, fecha límite, te pide',
   fr: 'sera, seront, échéance, rappel, à régler, à payer avant, demande',
   pt: 'vencimento, lembrete, agendad*, fatura fechou, fatura fechada',
-  it: 'scadenza, scade, sarà, verrà, promemoria',
+  it: 'scadenza, scade, sarà addebitat*, sarà accreditat*, sarà eseguit*, verrà, promemoria',
   nl: 'herinnering, betaalverzoek, wordt op',
   pl: 'przypomin*, termin płatności, zostanie, splatnost*',
   ro: 'scaden*',
@@ -85,7 +85,7 @@ const advertisement: Vocabulary = {
   en: `offer, offers, apply now, apply today, pre approved, preapproved, pre qualified, eligible, up to, upto, win, get,
     enjoy, earn, spend, save on, off on, off your, off with, flat, shop now, shop for, buy now, order now, book now, use code, promo,
     coupon, voucher, limited time, hurry, exclusive, chance to, starting at, starting from, as low as, t c, t cs, tnc,
-    terms apply, make a, refer a, refer friends, redeem, is waiting, withdraw now, invite, claim, upgrade to, unlock, grab, instant loan, when you, for just, for only,
+    terms apply, make a, refer a, refer friends, redeem, is waiting, withdraw now, invite, claim, upgrade to, unlock, grab, instant loan, sanctioned for you, convert your, when you, for just, for only,
     open a, open an, sale ends, flash sale, on sale, your next purchase, your next order, your first, been increased, opt out, recharge now, recharge with`,
   de: '*angebot*, gutschein*, jetzt sichern, sichern sie, sichere dir, gewinne*, sparen sie',
   es: 'oferta*, promoción, aprovecha, gana, obtén, preaprobado, participa, disfruta, de hasta',
@@ -105,5 +105,15 @@ const advertisement: Vocabulary = {
   ko: '광고, 이벤트, 최대',
 };
 
+const summary: Vocabulary = {
+  en: `daily summary, weekly summary, monthly summary, spending summary, weekly recap, monthly recap, weekly report,
+    monthly report, weekly spending, monthly spending, in review, last week you, last month you`,
+  de: 'wochenübersicht, monatsübersicht, *rückblick',
+  es: 'resumen semanal, resumen mensual',
+  fr: 'bilan hebdomadaire, bilan mensuel',
+  pt: 'resumo semanal, resumo mensal',
+  zh: '周报, 月报',
+};
+
 /** Messages that report no transaction, by the reason shown to the user. */
-export const NOTICE_KEYWORDS = { declined, verificationCode, reminder, advertisement };
+export const NOTICE_KEYWORDS = { declined, verificationCode, reminder, advertisement, summary };

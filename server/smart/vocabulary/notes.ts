@@ -36,7 +36,12 @@ export const NOTE_KEYWORDS = {
       pension contribution, payday loan`,
     zh: '贷款利息, 房贷利息',
   },
-  addressee: { en: 'your', de: 'dein, deine, deinem, deiner', fr: 'votre' },
+  addressee: { en: 'your', de: 'dein, deine, deinem, deiner, sie haben', fr: 'votre', sv: 'du har' },
+  /** Suggests that someone else paid the user: "Ana wired me 20". */
+  objectPronoun: { en: 'me', es: 'te, nos', de: 'mir, dir, uns', fr: 'm a, m ont, vous', zh: '给我' },
+  /** Continues a description after its price: "dinner 25 with Ana". */
+  companionPreposition: { en: 'with', es: 'con', de: 'mit', fr: 'avec' },
+  perUnit: { en: 'each, apiece', es: 'cada uno, cada una', de: 'pro stück', fr: 'chacun, chacune' },
   conjunction: { en: 'and, then, plus, also', es: 'y', de: 'und', fr: 'et, puis', ja: 'そして', zh: '然后, 还有' },
   /** Connects a quantity or a description to its price. */
   pricePreposition: { en: 'for', es: 'por, para', de: 'für', fr: 'pour' },

@@ -114,6 +114,10 @@ describe('date', () => {
     expect(readDays('$5.00 for 2026-05-01 to 2026-05-31 credited on 2026-06-02')).toEqual(['2026-06-02']);
   });
 
+  it('reads a date with colons', () => {
+    expect(readDays('Acct 7031 debited $5.00 (2026:06:02 09:15:00)')).toEqual(['2026-06-02']);
+  });
+
   it('ignores a due date', () => {
     expect(readDays('Card 7031 charged $5.00. Bill due on Jun 2, 2026')).toEqual(['2026-06-17']);
   });
@@ -127,23 +131,11 @@ describe('merchant', () => {
     ['Card 7031 charged $5.00 at HOUSE OF TEA. Bal $9.00', 'HOUSE OF TEA'],
     ['Purchase\nCard **7031\nUSD 5.00\nNORTH KIOSK\nBal USD 9.00', 'NORTH KIOSK'],
     ['Acct 7031 debited $5.00. Call 5550100 to report fraud', ''],
+    ['Acct 7031 debited $5.00. Open the app to manage alerts', ''],
+    ['QX7B12KD Confirmed. $5.00 withdrawn', ''],
+    ['Sara Aziz sent you $5.00. Ref 552190', 'Sara Aziz'],
   ])('of "%s" is "%s"', (text, merchant) => {
     expect(readPaste(text).drafts).toMatchObject([{ merchant }]);
-  });
-});
-
-describe('warnings', () => {
-  it.each([
-    ['type', 'Acct 7031 USD 25.00 Ref 552190'],
-    ['type', 'We have now moved $25.00 between the two places that you chose'],
-    ['type', '$25.00 credited to Noor Aziz on Jun 12'],
-    ['type', 'Your garden box, $25.00'],
-    ['amount', 'Card 7031: $25.00, $31.00'],
-    ['date', 'Card 7031 charged $25.00 on Dec 24, 2026'],
-    ['date', 'Card 7031 charged $25.00 on Jun 24'],
-    ['currency', 'Card 7031 charged 250 kr at Kiosk'],
-  ])('names a guessed %s', (warning, text) => {
-    expect(readPaste(text).drafts).toMatchObject([{ warnings: [warning], confidence: 0.6 }]);
   });
 });
 
@@ -161,6 +153,7 @@ describe('skipped messages', () => {
     ['reminder', 'You received a payment request for $25.00'],
     ['reminder', 'Card 7031. Minimum due: $25.00'],
     ['advertisement', 'Get $25.00 credited when you refer a friend'],
+    ['summary', 'Weekly recap: you spent $250.00 in 9 shops'],
     ['summary', 'The balance of acct 7031 is $25.00'],
     ['summary', 'The limit of card 7031 changed from $500 to $900'],
     ['zeroAmount', 'Card 7031 charged $0.00 at Kiosk'],

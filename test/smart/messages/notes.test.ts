@@ -22,12 +22,17 @@ it.each([
   expect(readAmounts(text)).toEqual([-300, -800]);
 });
 
-it.each(['3 bagels 9', '3 bagels for $9', '3 bagels, $9', '2 kg apples 9', 'bus 42 9', '3个面包9'])(
-  'does not take the count in "%s" for a price',
-  (text) => {
-    expect(readAmounts(text)).toEqual([-900]);
-  }
-);
+it.each([
+  '3 bagels 9',
+  '3 bagels for $9',
+  '3 bagels, $9',
+  '2 kg apples 9',
+  'bus 42 9',
+  '3 bagels 3 each total 9',
+  '3个面包9',
+])('does not take the count in "%s" for a price', (text) => {
+  expect(readAmounts(text)).toEqual([-900]);
+});
 
 it.each([
   ['laptop 1.2k', -120_000],

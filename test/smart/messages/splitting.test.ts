@@ -72,6 +72,30 @@ describe('several messages', () => {
   });
 });
 
+describe('messages without a blank line between them', () => {
+  it.each([
+    ['an alert and an order', `${DEPOSIT}\n${ORDER}`, [60000, -2350]],
+    ['two signed amounts', '-$4.00 Kiosk\nBal $96.00\n-$6.00 Bakery\nBal $90.00', [-400, -600]],
+    ['a list with a total and an alert', `Bus 3\nSoup 8\nTotal 11\n${PURCHASE}`, [-300, -800, -1840]],
+  ])('splits %s', (_, text, expectedAmounts) => {
+    expect(readAmounts(text)).toEqual(expectedAmounts);
+  });
+
+  it('lists a second alert on the same line as skipped', () => {
+    expect(readPaste(`${PURCHASE}. ${DEPOSIT}`).skipped).toEqual([
+      { text: 'Acct 7031 was credited with $600.00 from Lumen Ltd.', reason: 'extraAmount' },
+    ]);
+  });
+
+  it('lists a note that is read as part of an alert as skipped', () => {
+    expect(readPaste('$9.00 with Visa *7031\nRent 850').skipped).toEqual([{ text: 'Rent 850', reason: 'extraAmount' }]);
+  });
+
+  it('does not list a conversion, a fee or a balance as skipped', () => {
+    expect(readPaste('Card 7031 charged EUR 10.00 ($11.20). Fee $0.30. Bal $90.00').skipped).toEqual([]);
+  });
+});
+
 describe('one message of several paragraphs', () => {
   it('takes only the total of an order', () => {
     expect(readPaste(ORDER)).toMatchObject({
