@@ -9,6 +9,9 @@ export const SOURCE_APPEARANCES = {
 export const FILE_PARSE_TIMEOUT_MS = 300_000;
 export const TEXT_PARSE_TIMEOUT_MS = 60_000;
 
+/** Up to this many skipped rows get a sheet that fits them. More get a full-height sheet with a virtualized list. */
+export const MAX_COMPACT_SKIPPED_COUNT = 20;
+
 export const INVOICE_MIME_TYPES = ['application/pdf'];
 
 /**

@@ -11,16 +11,18 @@ export interface InputPicker {
   status: PickerStatus;
 }
 
-export function useInputPicker(onPicked: (input: PickedInput) => void): InputPicker {
+/** `onFailed` is called when a pick gives no input for any reason other than the user's cancellation. */
+export function useInputPicker(onPicked: (input: PickedInput) => void, onFailed: () => void): InputPicker {
   const { mutate, data, isPending, isError } = useMutation({ mutationFn: pickInput, gcTime: 0 });
 
   // A callback that is passed to `mutate` does not run after the screen has closed.
   function onSuccess(result: PickResult): void {
     if (result.status === 'picked') onPicked(result.input);
+    else if (result.status !== 'canceled') onFailed();
   }
 
   return {
-    openPicker: (target) => mutate(target, { onSuccess }),
+    openPicker: (target) => mutate(target, { onSuccess, onError: onFailed }),
     isPending,
     status: isError ? 'failed' : (data?.status ?? 'idle'),
   };

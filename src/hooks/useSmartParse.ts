@@ -25,6 +25,8 @@ export interface SmartParse {
   source: SmartSource;
   submitInput: (input: SmartInput) => void;
   cancelRequest: () => void;
+  /** Clears the last input with its error or result. */
+  clearInput: () => void;
   isPending: boolean;
   /** The last submitted input, kept for a retry. */
   input: SmartInput | undefined;
@@ -66,7 +68,7 @@ export function useSmartParse(source: SmartSource): SmartParse {
     return { batchId: await runWrite(writeContext, (writer) => createDraftBatch(writer, batchInput)) };
   }
 
-  const { mutate, variables, data, error, isPending } = useMutation({
+  const { mutate, reset, variables, data, error, isPending } = useMutation({
     mutationFn: parseInput,
     onError: (failure) => {
       if (!(failure instanceof RequestError)) reportError(failure);
@@ -76,5 +78,5 @@ export function useSmartParse(source: SmartSource): SmartParse {
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   const cancelRequest = (): void => controllerRef.current?.abort();
-  return { source, submitInput: mutate, cancelRequest, isPending, input: variables, error, ...data };
+  return { source, submitInput: mutate, cancelRequest, clearInput: reset, isPending, input: variables, error, ...data };
 }

@@ -4,21 +4,32 @@ import { useTranslation } from 'react-i18next';
 
 import type { SkippedRow } from '@/core/api/smart';
 import { Box, Divider, QueryFallback, Text } from '@/src/components/ui';
+import { MAX_COMPACT_SKIPPED_COUNT } from '@/src/constants/smart.config';
 import { useSkippedRows } from '@/src/hooks/useDrafts';
 
-export function SkippedList({ rows }: { rows: SkippedRow[] }): ReactNode {
+function SkippedItem({ row: { reason, text } }: { row: SkippedRow }): ReactNode {
   const { t } = useTranslation();
   return (
-    <FlashList
-      data={rows}
-      ItemSeparatorComponent={Divider}
-      renderItem={({ item }) => (
-        <Box accessible gap="xs" paddingVertical="md">
-          <Text bold>{t(`drafts.skipped.reasons.${item.reason}`)}</Text>
-          <Text color="muted">{item.text}</Text>
-        </Box>
-      )}
-    />
+    <>
+      <Divider />
+      <Box accessible gap="xs" paddingVertical="md">
+        <Text bold>{t(`drafts.skipped.reasons.${reason}`)}</Text>
+        <Text color="muted">{text}</Text>
+      </Box>
+    </>
+  );
+}
+
+export function SkippedList({ rows }: { rows: SkippedRow[] }): ReactNode {
+  if (rows.length > MAX_COMPACT_SKIPPED_COUNT) {
+    return <FlashList data={rows} renderItem={({ item }) => <SkippedItem row={item} />} />;
+  }
+  return (
+    <Box>
+      {rows.map((row, index) => (
+        <SkippedItem key={index} row={row} />
+      ))}
+    </Box>
   );
 }
 

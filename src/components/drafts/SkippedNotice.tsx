@@ -2,6 +2,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box, Icon, Sheet, Text, Touchable } from '@/src/components/ui';
+import { MAX_COMPACT_SKIPPED_COUNT } from '@/src/constants/smart.config';
 
 /** Counts the skipped rows, and opens a sheet with `children`, their list. Renders nothing for a count of 0. */
 export function SkippedNotice({ count, children }: PropsWithChildren<{ count: number }>): ReactNode {
@@ -23,7 +24,12 @@ export function SkippedNotice({ count, children }: PropsWithChildren<{ count: nu
           </Box>
         </Box>
       </Touchable>
-      <Sheet title={title} visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} scrollable={false}>
+      <Sheet
+        title={title}
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        scrollable={count <= MAX_COMPACT_SKIPPED_COUNT}
+      >
         {children}
       </Sheet>
     </>

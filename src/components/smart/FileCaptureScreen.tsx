@@ -24,7 +24,7 @@ interface FileCaptureScreenProps {
 /** A source whose input comes from the camera, the gallery or the file picker. */
 export function FileCaptureScreen({ source, mainOption, otherOptions }: FileCaptureScreenProps): ReactNode {
   const parse = useSmartParse(source);
-  const { openPicker, isPending, status } = useInputPicker(parse.submitInput);
+  const { openPicker, isPending, status } = useInputPicker(parse.submitInput, parse.clearInput);
   const isBusy = isPending || parse.isPending;
   const footer = (
     <Button

@@ -18,11 +18,14 @@ function EmptyResult({ result: { transcript, skipped } }: { result: ParseResult 
   const { t } = useTranslation();
   return (
     <Box gap="md">
-      <Notice color="warning" message={t('smart.noDrafts')} />
-      {transcript ? <TranscriptCard transcript={transcript} /> : null}
-      <SkippedNotice count={skipped.length}>
-        <SkippedList rows={skipped} />
-      </SkippedNotice>
+      <Notice color="warning" message={t(transcript ? 'smart.voice.noDrafts' : 'smart.noDrafts')} />
+      {transcript ? (
+        <TranscriptCard transcript={transcript} />
+      ) : (
+        <SkippedNotice count={skipped.length}>
+          <SkippedList rows={skipped} />
+        </SkippedNotice>
+      )}
     </Box>
   );
 }

@@ -48,6 +48,7 @@ export const smart: Catalog['smart'] = {
     idleHint: 'Zum Aufnehmen halten oder tippen',
     holdingHint: 'Zum Beenden loslassen',
     tappedHint: 'Zum Beenden tippen',
+    noDrafts: 'Wir haben keine Zahlung gehört. Nenne den Betrag und wofür er war.',
     level: 'Mikrofonpegel',
     ready: 'Das Mikrofon ist bereit. Halte die Taste erneut und sprich.',
     failed: 'Die Aufnahme hat nicht geklappt. Prüfe, ob ein Anruf oder eine andere App das Mikrofon nutzt.',
@@ -69,7 +70,8 @@ export const smart: Catalog['smart'] = {
     image_too_large: 'Das Bild hat mehr als {{maxMegapixels}} Megapixel. Nimm ein kleineres.',
     audio_too_long: 'Die Aufnahme ist länger als {{maxAudioSeconds}} Sekunden. Nimm eine kürzere auf.',
     empty_input: 'Das ist leer, es gibt nichts zu lesen.',
-    unsupported_file: 'Dieser Dateityp ist hier nicht lesbar. Nimm PDF, JPG oder PNG, für Auszüge auch CSV.',
+    unsupported_file:
+      'Dieser Dateityp ist nicht lesbar. Nimm PDF, JPG oder PNG. Speichere einen Excel-Auszug zuerst als CSV.',
     corrupt_file: 'Die Datei ist beschädigt. Lade oder exportiere sie erneut.',
     password_required: 'Das PDF ist geschützt. Gib das Passwort ein.',
     password_incorrect: 'Das Passwort passt nicht. Prüfe es und versuche es erneut.',

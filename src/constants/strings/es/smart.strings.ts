@@ -48,6 +48,7 @@ export const smart: Catalog['smart'] = {
     idleHint: 'Mantén pulsado para grabar, o toca para empezar y parar',
     holdingHint: 'Suelta para terminar',
     tappedHint: 'Toca para terminar',
+    noDrafts: 'No oímos ningún pago. Di el importe y en qué fue.',
     level: 'Nivel del micrófono',
     ready: 'El micrófono está listo. Vuelve a mantener el botón y habla.',
     failed: 'No se pudo grabar. Comprueba que ninguna llamada u otra app use el micrófono.',
@@ -68,7 +69,8 @@ export const smart: Catalog['smart'] = {
     image_too_large: 'La imagen supera los {{maxMegapixels}} megapíxeles. Usa una más pequeña.',
     audio_too_long: 'La grabación dura más de {{maxAudioSeconds}} segundos. Graba una más corta.',
     empty_input: 'Está vacío, no hay nada que leer.',
-    unsupported_file: 'Este tipo de archivo no se puede leer. Usa PDF, JPG o PNG, o CSV para un extracto.',
+    unsupported_file:
+      'Este tipo de archivo no se puede leer. Usa PDF, JPG o PNG. Guarda antes un extracto de Excel como CSV.',
     corrupt_file: 'El archivo está dañado. Descárgalo o expórtalo de nuevo.',
     password_required: 'El PDF está protegido. Escribe su contraseña para leerlo.',
     password_incorrect: 'Esa contraseña no abre el PDF. Revísala y reinténtalo.',

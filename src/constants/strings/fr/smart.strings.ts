@@ -48,6 +48,7 @@ export const smart: Catalog['smart'] = {
     idleHint: 'Maintenez pour enregistrer, ou touchez pour lancer et arrêter',
     holdingHint: 'Relâchez pour terminer',
     tappedHint: 'Touchez pour terminer',
+    noDrafts: 'Aucun paiement entendu. Dites le montant et son objet.',
     level: 'Niveau du micro',
     ready: 'Le micro est prêt. Maintenez à nouveau le bouton et parlez.',
     failed: 'L’enregistrement a échoué. Vérifiez qu’aucun appel ni aucune appli n’utilise le micro.',
@@ -68,7 +69,8 @@ export const smart: Catalog['smart'] = {
     image_too_large: 'Cette image dépasse {{maxMegapixels}} mégapixels. Utilisez-en une plus petite.',
     audio_too_long: 'Cet enregistrement dépasse {{maxAudioSeconds}} secondes. Faites plus court.',
     empty_input: 'C’est vide : il n’y a rien à lire.',
-    unsupported_file: 'Ce type de fichier n’est pas lisible. Utilisez un PDF, JPG ou PNG, ou un CSV pour un relevé.',
+    unsupported_file:
+      'Ce type de fichier n’est pas lisible. Utilisez un PDF, JPG ou PNG. Enregistrez d’abord un relevé Excel en CSV.',
     corrupt_file: 'Ce fichier est endommagé. Téléchargez-le ou exportez-le à nouveau.',
     password_required: 'Ce PDF est protégé. Saisissez son mot de passe.',
     password_incorrect: 'Ce mot de passe n’ouvre pas le PDF. Vérifiez-le et réessayez.',
