@@ -36,7 +36,7 @@ export function BatchReview({ review, categoryList }: { review: DraftReview; cat
       title={t('drafts.title')}
       subtitle={[ledgerName, batch.fileName].filter(Boolean).join(' · ')}
       scrollable={false}
-      footer={<ReviewFooter batchId={batch.id} rows={rowsByFilter.all} onSelect={selectDrafts} />}
+      footer={<ReviewFooter batchId={batch.id} rows={rowsByFilter.all} />}
     >
       <SelectionToolbar batchId={batch.id} rows={rowsByFilter[filter]} onSelect={selectDrafts} />
       <DraftList

@@ -6,13 +6,12 @@ import { listSelectedDrafts, type ReviewRow } from '@/core/drafts/review';
 import { getSignedAmount } from '@/core/entries';
 import { sumAmounts } from '@/core/money/amount';
 import { ENTRY_TYPES, type EntryType } from '@/core/records/fields';
-import { Box, Button, Text, Touchable } from '@/src/components/ui';
+import { Box, Text, Touchable } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
-import { useSaveDrafts } from '@/src/hooks/useDraftActions';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 import { DiscardDraftsSheet } from './DiscardDraftsSheet';
-import { DoubleCountWarning } from './DoubleCountWarning';
+import { SaveDraftsButton } from './SaveDraftsButton';
 
 function TypeTotal({ type, drafts }: { type: EntryType; drafts: Draft[] }): ReactNode {
   const { formatSignedMoney } = useMoneyFormat();
@@ -25,23 +24,15 @@ function TypeTotal({ type, drafts }: { type: EntryType; drafts: Draft[] }): Reac
   );
 }
 
-interface ReviewFooterProps {
-  batchId: string;
-  rows: ReviewRow[];
-  onSelect: (draftIds: string[], isSelected: boolean) => void;
-}
-
-export function ReviewFooter({ batchId, rows, onSelect }: ReviewFooterProps): ReactNode {
+export function ReviewFooter({ batchId, rows }: { batchId: string; rows: ReviewRow[] }): ReactNode {
   const { t } = useTranslation();
   const isReadOnly = useIsLedgerReadOnly();
-  const saveDrafts = useSaveDrafts();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const selectedDrafts = listSelectedDrafts(rows);
   const hasSelection = selectedDrafts.length > 0;
 
   return (
     <>
-      {!isReadOnly && <DoubleCountWarning rows={rows} onSelect={onSelect} />}
       <Box row wrap justify="space-between" gap="sm" aria-live="polite">
         <Text color="muted">
           {t('drafts.selectedCount', { selectedCount: selectedDrafts.length, totalCount: rows.length })}
@@ -59,11 +50,7 @@ export function ReviewFooter({ batchId, rows, onSelect }: ReviewFooterProps): Re
           )}
         </Box>
       </Box>
-      <Button
-        label={t('drafts.save')}
-        disabled={isReadOnly || !hasSelection}
-        onPress={() => saveDrafts({ batchId, draftIds: selectedDrafts.map(({ id }) => id) })}
-      />
+      <SaveDraftsButton batchId={batchId} rows={rows} />
       {isDiscarding && (
         <DiscardDraftsSheet
           batchId={batchId}

@@ -30,9 +30,11 @@ export const drafts: Catalog['drafts'] = {
   transfer: 'Wohl eine Umbuchung oder Kartenabrechnung',
   transferDetail: 'Gespeichert könnte dasselbe Geld doppelt zählen.',
   doubleCount: {
-    message_one: '{{count, number}} Entwurf könnte doppelt zählen.',
-    message_other: '{{count, number}} Entwürfe könnten doppelt zählen.',
-    deselect: 'Abwählen',
+    title: 'Geld könnte doppelt zählen',
+    message_one: '{{count, number}} ausgewählter Entwurf ist wohl ein Duplikat oder eine Umbuchung.',
+    message_other: '{{count, number}} ausgewählte Entwürfe sind wohl Duplikate oder Umbuchungen.',
+    saveOthers: 'Nur die anderen speichern',
+    saveAll: 'Trotzdem alle speichern',
   },
   warnings: {
     amount: 'Prüfe den Betrag.',

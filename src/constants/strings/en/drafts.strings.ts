@@ -28,9 +28,11 @@ export const drafts = {
   transfer: 'Looks like a transfer or a card payment',
   transferDetail: 'Saving it could count the same money twice.',
   doubleCount: {
-    message_one: '{{count, number}} selected draft may count money twice.',
-    message_other: '{{count, number}} selected drafts may count money twice.',
-    deselect: 'Uncheck',
+    title: 'This could count money twice',
+    message_one: '{{count, number}} selected draft looks like a duplicate or a transfer.',
+    message_other: '{{count, number}} selected drafts look like duplicates or transfers.',
+    saveOthers: 'Save only the others',
+    saveAll: 'Save all anyway',
   },
   warnings: {
     amount: 'Check the amount.',

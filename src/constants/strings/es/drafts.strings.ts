@@ -30,9 +30,11 @@ export const drafts: Catalog['drafts'] = {
   transfer: 'Parece un traspaso o un pago de tarjeta',
   transferDetail: 'Guardarlo podría contar dos veces el mismo dinero.',
   doubleCount: {
-    message_one: '{{count, number}} borrador marcado podría contar doble.',
-    message_other: '{{count, number}} borradores marcados podrían contar doble.',
-    deselect: 'Desmarcar',
+    title: 'Podría contarse dinero dos veces',
+    message_one: '{{count, number}} borrador marcado parece un duplicado o un traspaso.',
+    message_other: '{{count, number}} borradores marcados parecen duplicados o traspasos.',
+    saveOthers: 'Guardar solo los demás',
+    saveAll: 'Guardar todos igualmente',
   },
   warnings: {
     amount: 'Revisa el importe.',

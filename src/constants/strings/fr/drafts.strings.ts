@@ -30,9 +30,11 @@ export const drafts: Catalog['drafts'] = {
   transfer: 'Sans doute un virement interne ou un règlement de carte',
   transferDetail: 'L’enregistrer pourrait compter deux fois le même argent.',
   doubleCount: {
-    message_one: '{{count, number}} brouillon coché pourrait compter double.',
-    message_other: '{{count, number}} brouillons cochés pourraient compter double.',
-    deselect: 'Décocher',
+    title: 'Risque de double comptage',
+    message_one: '{{count, number}} brouillon coché ressemble à un doublon ou à un virement interne.',
+    message_other: '{{count, number}} brouillons cochés ressemblent à des doublons ou à des virements internes.',
+    saveOthers: 'Enregistrer seulement les autres',
+    saveAll: 'Tout enregistrer quand même',
   },
   warnings: {
     amount: 'Vérifiez le montant.',

@@ -27,8 +27,10 @@ export const drafts: CatalogWithoutSingular['drafts'] = {
   transfer: '振替かカード引き落としの可能性',
   transferDetail: '保存すると二重に計上されるおそれがあります。',
   doubleCount: {
-    message_other: '選択中の{{count, number}}件は二重計上のおそれがあります。',
-    deselect: '選択解除',
+    title: '二重計上のおそれがあります',
+    message_other: '選択中の{{count, number}}件は重複または振替の可能性があります。',
+    saveOthers: 'それ以外を保存',
+    saveAll: 'すべて保存',
   },
   warnings: {
     amount: '金額を確認してください。',

@@ -27,8 +27,10 @@ export const drafts: CatalogWithoutSingular['drafts'] = {
   transfer: '像是转账或信用卡还款',
   transferDetail: '保存后同一笔钱可能被重复计算。',
   doubleCount: {
-    message_other: '已选的 {{count, number}} 条草稿可能重复计算。',
-    deselect: '取消勾选',
+    title: '可能会重复计算',
+    message_other: '已选的 {{count, number}} 条草稿像是重复记录或转账。',
+    saveOthers: '只保存其余草稿',
+    saveAll: '仍然全部保存',
   },
   warnings: {
     amount: '请核对金额。',
