@@ -1,9 +1,6 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { Database } from '@/db/database';
 import { NewerDatabaseError } from '@/db/migrate';
@@ -11,6 +8,7 @@ import { listLedgers } from '@/db/queries/ledgers';
 import { attachments } from '@/db/schema/attachments';
 import { entries } from '@/db/schema/records';
 import { openNodeDatabase, openNodeDriver, readMigrationScripts } from '@/test/support/nodeDriver';
+import { createTemporaryPath } from '@/test/support/temporaryFiles';
 import { buildEntry, createOnboardedDevice } from '@/test/support/testDevice';
 
 function startFailingWrite(device) {
@@ -24,9 +22,7 @@ function startFailingWrite(device) {
 }
 
 async function createDatabaseFile() {
-  const directory = mkdtempSync(path.join(tmpdir(), 'dreamward-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  const filePath = path.join(directory, 'device.db');
+  const filePath = createTemporaryPath('device.db');
   const device = await createOnboardedDevice('USD', filePath);
   await device.database.close();
   return filePath;

@@ -91,16 +91,14 @@ describe('mergeLedger', () => {
     const { db, runMerge, sourceLedgerId, targetLedgerId, targetFoodId } = await createTwoLedgers();
     const entry = buildEntry(sourceLedgerId);
     const amounts = { currency: 'USD', originalAmountMinor: entry.amountMinor, originalCurrency: 'USD' };
-    await db
-      .insert(draftBatches)
-      .values({
-        id: 'batch',
-        ledgerId: sourceLedgerId,
-        source: 'paste',
-        createdAt: entry.occurredAt,
-        skippedCount: 0,
-        skippedRows: [],
-      });
+    await db.insert(draftBatches).values({
+      id: 'batch',
+      ledgerId: sourceLedgerId,
+      source: 'paste',
+      createdAt: entry.occurredAt,
+      skippedCount: 0,
+      skippedRows: [],
+    });
     await db
       .insert(drafts)
       .values({ ...entry, ...amounts, batchId: 'batch', rowIndex: 0, warnings: [], isTransfer: false });

@@ -44,3 +44,29 @@ BEGIN
     entry_count = entry_count + excluded.entry_count,
     logged_count = logged_count + excluded.logged_count;
 END;
+--> statement-breakpoint
+-- Keeps month_category_totals equal to the sums of undeleted entries.
+CREATE TRIGGER add_inserted_entry_to_month AFTER INSERT ON entries WHEN new.deleted_at IS NULL
+BEGIN
+  INSERT INTO month_category_totals (ledger_id, month, category_id, type, total_minor)
+  VALUES (new.ledger_id, substr(new.occurred_at, 1, 7), new.category_id, new.type, new.amount_minor)
+  ON CONFLICT DO UPDATE SET total_minor = total_minor + excluded.total_minor;
+END;
+--> statement-breakpoint
+CREATE TRIGGER subtract_deleted_entry_from_month AFTER DELETE ON entries WHEN old.deleted_at IS NULL
+BEGIN
+  UPDATE month_category_totals SET total_minor = total_minor - old.amount_minor
+  WHERE ledger_id = old.ledger_id AND month = substr(old.occurred_at, 1, 7)
+    AND category_id = old.category_id AND type = old.type;
+END;
+--> statement-breakpoint
+CREATE TRIGGER replace_updated_entry_in_month AFTER UPDATE ON entries
+BEGIN
+  INSERT INTO month_category_totals (ledger_id, month, category_id, type, total_minor)
+  SELECT old.ledger_id, substr(old.occurred_at, 1, 7), old.category_id, old.type, -old.amount_minor
+  WHERE old.deleted_at IS NULL
+  UNION ALL
+  SELECT new.ledger_id, substr(new.occurred_at, 1, 7), new.category_id, new.type, new.amount_minor
+  WHERE new.deleted_at IS NULL
+  ON CONFLICT DO UPDATE SET total_minor = total_minor + excluded.total_minor;
+END;

@@ -1,1 +1,0 @@
-CREATE INDEX `entries_by_category` ON `entries` (`category_id`,`occurred_at`) WHERE deleted_at is null;
