@@ -6,6 +6,8 @@ const MAX_CACHED_STATEMENTS = 200;
 
 export async function openExpoDriver(fileName: string): Promise<SqlDriver> {
   const connection = await openDatabaseAsync(fileName);
+  // Without shared memory, which the browser build lacks, SQLite uses a write-ahead log only in this mode.
+  if (process.env.EXPO_OS === 'web') await connection.execAsync('pragma locking_mode = exclusive');
   const statementCache = new Map<string, SQLiteStatement>();
 
   async function clearStatementCache(): Promise<void> {
