@@ -5,7 +5,7 @@ export const SIGN_IN_CODE = { length: 6, lifetimeMinutes: 10, maxAttemptCount: 5
 /** Addresses are compared without regard to letter case. */
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .trim()
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE.length}}$`), `must be ${SIGN_IN_CODE.length} digits`);

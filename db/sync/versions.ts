@@ -10,7 +10,7 @@ import { findRecords, storeRecords } from '../queries/records';
 import { ledgers, RECORD_TABLES } from '../schema/records';
 import { rawRecords } from '../schema/sync';
 
-export function isRecordKind(kind: string): kind is RecordKind {
+function isRecordKind(kind: string): kind is RecordKind {
   return RECORD_KINDS.some((knownKind) => knownKind === kind);
 }
 

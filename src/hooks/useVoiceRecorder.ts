@@ -32,7 +32,7 @@ interface RecordingSession {
   isStopping: boolean;
 }
 
-async function abandonSession(session: RecordingSession, recorder: AudioRecorder): Promise<void> {
+async function cancelSession(session: RecordingSession, recorder: AudioRecorder): Promise<void> {
   if (session.isStopping) return;
   if (session.hasStarted || (await session.startPromise) === 'started') await discardRecording(recorder);
 }
@@ -100,7 +100,7 @@ export function useVoiceRecorder(onRecorded: (audio: Uint8Array) => void): Voice
   useLayoutEffect(
     () => () => {
       // It rejects if the native recorder was released while starting, which has also stopped it.
-      if (sessionRef.current) abandonSession(sessionRef.current, recorder).catch(() => undefined);
+      if (sessionRef.current) cancelSession(sessionRef.current, recorder).catch(() => undefined);
     },
     [recorder]
   );

@@ -33,19 +33,19 @@ it('keeps every acknowledged record and no partial push when the server is kille
 
 it('keeps every acknowledged record and recovers without a restart when PostgreSQL crashes', async () => {
   const cluster = await startPostgresCluster();
-  onTestFinished(cluster.remove);
+  onTestFinished(cluster.removeCluster);
   const server = await startTestServer({ environment: { DATABASE_URL: cluster.url } });
   onTestFinished(server.close);
   const user = await server.createUser();
 
   await user.push(acknowledgedRecords);
   const push = await startBlockedPush(cluster.url, user, interruptedRecords);
-  await cluster.crash();
+  await cluster.killPostmaster();
 
   expect(await push.status).toBe(500);
   expect(await readResponse(user.send('GET', '/health'))).toMatchObject({ status: 503, code: 'database_unavailable' });
 
-  await cluster.start();
+  await cluster.startPostmaster();
   const { records, cursor } = await user.pull();
   expect(records).toEqual(acknowledgedRecords);
   await user.push(interruptedRecords);

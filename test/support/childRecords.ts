@@ -11,7 +11,7 @@ export type ChildKind = Exclude<RecordKind, 'ledger'>;
 export const CHILD_KINDS: ChildKind[] = ['category', 'entry', 'budget', 'categoryLimit', 'goal', 'repeatRule'];
 
 /** Returns one record of every kind that belongs to a ledger. Each amount in them is `amountMinor`. */
-export function buildChildRecords(ledgerId: string, amountMinor = 120_000): { [Kind in ChildKind]: RecordInput<Kind> } {
+function buildChildRecords(ledgerId: string, amountMinor = 120_000): { [Kind in ChildKind]: RecordInput<Kind> } {
   const categoryId = randomUUID();
   const budgetId = deriveBudgetId(ledgerId, '2026-03');
   return {

@@ -12,9 +12,9 @@ type ImportOptions = Partial<
   Pick<DraftBatchInput, 'source' | 'photo'> & Pick<DraftBatchInput['result'], 'skipped' | 'assumedDateOrder'>
 >;
 
-export const USD_RATES = { base: 'USD', rates: { EUR: 0.8 } };
+const USD_RATES = { base: 'USD', rates: { EUR: 0.8 } };
 
-export function buildParsedDraft(overrides: Partial<ParsedDraft> = {}): ParsedDraft {
+function buildParsedDraft(overrides: Partial<ParsedDraft> = {}): ParsedDraft {
   return {
     type: 'expense',
     amountMinor: 350,

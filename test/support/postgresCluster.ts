@@ -35,23 +35,23 @@ export async function startPostgresCluster() {
   let postmaster: ChildProcess;
   let exit: Promise<unknown>;
 
-  async function start() {
+  async function startPostmaster() {
     postmaster = spawn('postgres', ['-h', '127.0.0.1', '-p', String(port), '-k', ''], { ...options, stdio: 'ignore' });
     exit = once(postmaster, 'exit');
     await vi.waitFor(() => runStatement(url, 'select 1'), { timeout: 30_000 });
   }
 
   /** SIGQUIT ends every process of the cluster without a checkpoint, so the next start runs crash recovery. */
-  async function crash() {
+  async function killPostmaster() {
     postmaster.kill('SIGQUIT');
     await exit;
   }
 
-  async function remove() {
-    await crash();
+  async function removeCluster() {
+    await killPostmaster();
     rmSync(dataDirectory, { recursive: true });
   }
 
-  await start();
-  return { url, start, crash, remove };
+  await startPostmaster();
+  return { url, startPostmaster, killPostmaster, removeCluster };
 }

@@ -1,5 +1,3 @@
-export type ServerClock = ReturnType<typeof createServerClock>;
-
 /** Follows the system clock until `set` or `advance` is called. After that, only those calls change it. */
 export function createServerClock() {
   let fixedMs: number | undefined;

@@ -29,7 +29,7 @@ interface TestServerOptions {
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-export function readLatestCode(mailbox: Mailbox, email: string) {
+function readLatestCode(mailbox: Mailbox, email: string) {
   const code = mailbox.listMessages(email.trim())[0]?.text.match(/\d{6}/)?.[0];
   if (!code) throw new Error(`the mailbox has no code for ${email}`);
   return code;

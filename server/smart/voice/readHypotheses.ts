@@ -25,7 +25,7 @@ function isUnclear({ text, logProbability }: Hypothesis): boolean {
   return hasAmbiguousAmount(text) || logProbability < MIN_LOG_PROBABILITY_PER_WORD * (countWords(text) + 1);
 }
 
-/** Returns the drafts that change when one segment is heard in another likely way. */
+/** Returns the drafts that change under another likely hypothesis for one segment. */
 function findDoubtfulDrafts(
   drafts: readonly ParsedDraft[],
   hypotheses: readonly Hypothesis[],
@@ -33,7 +33,7 @@ function findDoubtfulDrafts(
 ): ParsedDraft[] {
   const [best] = hypotheses;
   if (!best) return [];
-  // An unclear segment supports no draft, which is the same as having heard nothing in it.
+  // A low-confidence segment supports no draft, which is the same as an empty transcript.
   const alternatives = (isUnclear(best) ? [{ ...best, text: '' }] : hypotheses).map(({ text, score }) => ({
     weight: Math.exp(score - best.score),
     draftKeys: parseAlternative(text).drafts.map(getDraftKey),

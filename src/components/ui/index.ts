@@ -6,7 +6,7 @@ export { Chip } from './chip';
 export { ConfirmSheet } from './confirm-sheet';
 export { DateTimeField } from './date-time-field';
 export { EmptyState } from './empty-state';
-export { Field, InputFrame } from './field';
+export { Field } from './field';
 export { GradientHeader, StatusBarBackdrop } from './gradient-header';
 export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';

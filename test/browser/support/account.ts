@@ -16,7 +16,7 @@ export async function readSignInCode(email: string) {
   return String(message.text.match(/\d{6}/));
 }
 
-export function getCodeCells(page: Page) {
+function getCodeCells(page: Page) {
   return getTextField(page, '6-digit code');
 }
 

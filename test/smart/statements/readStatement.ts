@@ -4,7 +4,7 @@ import { parseStatement } from '@/server/smart/statements/parseStatement';
 
 import { createPdf, drawText } from '../common/createPdf';
 
-export const OPTIONS: ParseOptions = {
+const OPTIONS: ParseOptions = {
   source: 'statement',
   locale: 'en-US',
   currency: 'USD',

@@ -32,7 +32,7 @@ it('warns when the best hypothesis is itself unlikely', () => {
   expect(readWarnings({ 'Taxi thirty dollars.': 0.001 })).toEqual([['transcript']]);
 });
 
-it('warns only about the entry that is in doubt', () => {
+it('warns only about the entry whose hypotheses differ', () => {
   expect(
     readWarnings({ 'Tea two dollars.': 0.9 }, { 'Taxi thirty dollars.': 0.5, 'Taxi thirteen dollars.': 0.3 })
   ).toEqual([[], ['transcript']]);

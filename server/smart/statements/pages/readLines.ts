@@ -55,7 +55,7 @@ function repairAmountText(text: string): string {
     .replace(/[OolIB]/g, (letter) => OCR_DIGIT_CONFUSIONS[letter] ?? letter);
 }
 
-/** Takes OCR text in a column of amounts as a doubtful amount, so that a misread character does not lose its row. */
+/** Takes OCR text in a column of amounts as a low-confidence amount, so that a misread character does not lose its row. */
 function recoverAlignedAmounts(lines: readonly PageLine[], parser: CellParser): PageLine[] {
   const getBin = ({ right }: PageCell): number => Math.round(right * ALIGNMENT_BIN_COUNT);
   const amountBins = new Set(
