@@ -54,7 +54,10 @@ async function* readChunks(file: Uint8Array, format: AudioFormat): AsyncGenerato
   const statedSeconds = format === 'm4a' ? readMp4Duration(file) : 0;
   assertDuration(statedSeconds);
   const chunkBytes = statedSeconds > 0 ? file.length : CHUNK_BYTES;
-  for (let offset = 0; offset < file.length; offset += chunkBytes) yield file.subarray(offset, offset + chunkBytes);
+  for (let offset = 0; offset < file.length; offset += chunkBytes) {
+    // The WAV decoder aligns samples with `slice`, which copies a Uint8Array but not a Buffer.
+    yield new Uint8Array(file.subarray(offset, offset + chunkBytes));
+  }
 }
 
 /** Stops at the duration limit. The samples are counted because a browser's WebM states no duration. */

@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs';
+
 import { describe, expect, it } from 'vitest';
 
-import { SAMPLE_RATE } from '@/server/smart/voice/decodeClip';
+import { decodeClip, SAMPLE_RATE } from '@/server/smart/voice/decodeClip';
 import { findSpeechSegments } from '@/server/smart/voice/findSpeechSegments';
 import { resampleAudio } from '@/server/smart/voice/resampleAudio';
 
@@ -40,4 +42,11 @@ describe('resampleAudio', () => {
   it('removes a frequency that the output rate cannot hold', () => {
     expect(measureResampledPeak(12_000)).toBeLessThan(0.01);
   });
+});
+
+it('decodes a WAV file from a Buffer at an odd byte offset, as a worker can receive it', async () => {
+  const file = readFileSync('test/fixtures/voice/lunch.wav');
+  const unalignedFile = Buffer.concat([Buffer.alloc(1), file]).subarray(1);
+
+  expect(await decodeClip(unalignedFile)).toEqual(await decodeClip(file));
 });
