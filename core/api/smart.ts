@@ -19,8 +19,8 @@ export const SMART_LIMITS = {
   maxAudioSeconds: 60,
 } as const;
 
-/** The fields of a draft that were guessed. A draft has one or more exactly when it is below the threshold. */
-export const DRAFT_WARNINGS = ['amount', 'type', 'date', 'currency', 'transcript'] as const;
+/** What a parser guessed; `payment` is whether money moved. A draft has one or more exactly when it is below the threshold. */
+export const DRAFT_WARNINGS = ['amount', 'type', 'payment', 'date', 'currency', 'transcript'] as const;
 
 export const SKIP_REASONS = [
   'missingAmount',

@@ -16,6 +16,7 @@ import { buildOccurredAt } from '../common/dates';
 import { getLocaleDecimalSeparator, inferDecimalSeparator, isAmbiguousNumber, toMinorUnits } from '../common/numbers';
 import { collapseWhitespace } from '../common/text';
 
+import { MONTH_FIRST_CURRENCIES } from './findCalendarDays';
 import { getText, isDayToken, listMoney, type MoneyToken, type Passage, type Token } from './tokens';
 
 /** What the alert reader or the note reader has found in a passage. */
@@ -76,10 +77,11 @@ export function buildDraftResult(transaction: Transaction, options: ParseOptions
   const dayToken = days.find(({ kind }) => kind === 'date') ?? days[0];
   const time = dateTokens.find((token) => token.kind === 'time')?.time ?? null;
   const occurredAt = buildOccurredAt(dayToken?.day ?? getDay(options.now), time, options.now);
+  const canBeDayFirst = dayToken?.assumesMonthFirst && !MONTH_FIRST_CURRENCIES.includes(currency);
   const allGuesses = {
     ...guesses,
     amount: guesses.amount || isAmountGuess,
-    date: guesses.date || dayToken?.isGuess,
+    date: guesses.date || dayToken?.isGuess || canBeDayFirst,
     currency: money.currency?.isGuess,
   };
   const warnings = DRAFT_WARNINGS.filter((warning) => allGuesses[warning]);

@@ -17,7 +17,7 @@ import { findSpans } from './spans';
 import type { Token } from './tokens';
 
 /** The currencies of the countries whose banks write the month before the day. */
-const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP', 'JPY', 'CNY', 'KRW', 'TWD', 'HUF'];
+export const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP', 'JPY', 'CNY', 'KRW', 'TWD', 'HUF'];
 /** An older date without a year is as likely to be a few weeks in the future. */
 const MAX_AGE_DAYS_WITHOUT_YEAR = 330;
 
@@ -64,6 +64,7 @@ export function findCalendarDays(text: string, options: ParseOptions): Token[] {
       day === undefined ||
       (!hasYear && day < addDays(today, -MAX_AGE_DAYS_WITHOUT_YEAR)) ||
       (overridesLocale && isAmbiguousDate(date));
-    return { kind: 'date', start: date.start, end: date.end, day: day ?? today, isGuess };
+    const assumesMonthFirst = orders[0] === 'monthFirst' && isAmbiguousDate(date);
+    return { kind: 'date', start: date.start, end: date.end, day: day ?? today, isGuess, assumesMonthFirst };
   });
 }

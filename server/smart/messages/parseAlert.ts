@@ -62,7 +62,8 @@ export function parseAlert(message: Passage, options: ParseOptions): ParseResult
         hasKind(context.sentence, ['sentByUser', 'fromOwnAccount']) && hasKind(context.sentence, ['toOwnAccount']),
       guesses: {
         amount: selection.isGuess,
-        type: direction.isGuess || isUnconfirmed(message.source, context),
+        type: direction.isGuess,
+        payment: !direction.isGuess && isUnconfirmed(message.source, context),
         date: !hasKind(message.tokens, ['date']) && DATE_SHAPE.test(getText(message)),
       },
     },

@@ -64,14 +64,14 @@ function isUnitPrice(item: Item, passage: Passage, money: MoneyToken): boolean {
   );
 }
 
-function isDoubtfulPrice(item: Item, money: MoneyToken, description: string): boolean {
+function isUncertainPrice(item: Item, money: MoneyToken, description: string): boolean {
   if (isFormattedAsMoney(money) || item.some(isVerb)) return false;
   const wordCount = countWords(description);
   return wordCount === 0 || wordCount > MAX_PLAIN_ITEM_WORDS || hasRole(getWordBeforePrice(item), 'filler');
 }
 
 /** True for an item that reads like a notification, in which an unknown verb or another payer can mean income. */
-function isDoubtfulExpense(item: Item, passage: Passage, money: MoneyToken): boolean {
+function isUncertainExpense(item: Item, passage: Passage, money: MoneyToken): boolean {
   if (money.sign) return false;
   const hasVerb = item.some(isVerb);
   if (!hasVerb && item.some(({ role }) => role === 'objectPronoun')) return true;
@@ -131,8 +131,8 @@ export function parseNote(note: Passage, options: ParseOptions): ParseResult {
     const day = findDay(item) ?? findSharedDay(items, index) ?? leadingDay;
     const dateTokens = day ? [day, ...passage.tokens] : passage.tokens;
     const guesses = {
-      amount: isDoubtfulPrice(item, money, merchant) || isUnitPrice(item, passage, money),
-      type: type === 'expense' && isDoubtfulExpense(item, passage, money),
+      amount: isUncertainPrice(item, money, merchant) || isUnitPrice(item, passage, money),
+      type: type === 'expense' && isUncertainExpense(item, passage, money),
     };
     results.push(buildDraftResult({ passage, money, type, merchant, dateTokens, guesses }, options));
   }

@@ -28,6 +28,8 @@ export interface DayToken extends Span {
   kind: 'date' | 'relativeDay';
   day: LocalDay;
   isGuess: boolean;
+  /** True for a date such as 03/04 that was read with the month first. */
+  assumesMonthFirst?: boolean;
 }
 
 export type Token =

@@ -26,7 +26,7 @@ function isUnclear({ text, logProbability }: Hypothesis): boolean {
 }
 
 /** Returns the drafts that change under another likely hypothesis for one segment. */
-function findDoubtfulDrafts(
+function findUncertainDrafts(
   drafts: readonly ParsedDraft[],
   hypotheses: readonly Hypothesis[],
   parseAlternative: (segmentText: string) => ParseResult
@@ -55,12 +55,12 @@ export function readHypotheses(hypothesesBySegment: readonly Hypothesis[][], opt
   const segmentTexts = hypothesesBySegment.map(([best]) => best?.text ?? '');
   const transcript = segmentTexts.join(' ').trim();
   const { drafts, skipped } = parseTranscript(segmentTexts, options);
-  const doubtfulDrafts = hypothesesBySegment.flatMap((hypotheses, segmentIndex) =>
-    findDoubtfulDrafts(drafts, hypotheses, (text) => parseTranscript(segmentTexts.with(segmentIndex, text), options))
+  const uncertainDrafts = hypothesesBySegment.flatMap((hypotheses, segmentIndex) =>
+    findUncertainDrafts(drafts, hypotheses, (text) => parseTranscript(segmentTexts.with(segmentIndex, text), options))
   );
 
   return {
-    drafts: drafts.map((draft) => (doubtfulDrafts.includes(draft) ? addTranscriptWarning(draft) : draft)),
+    drafts: drafts.map((draft) => (uncertainDrafts.includes(draft) ? addTranscriptWarning(draft) : draft)),
     skipped,
     transcript,
   };

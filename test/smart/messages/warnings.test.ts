@@ -11,6 +11,7 @@ it.each([
   ['date', 'Card 7031 charged $25.00 on Dec 24, 2026'],
   ['date', 'Card 7031 charged $25.00 on Jun 24'],
   ['date', 'Card 7031 charged $25.00 on 1405/03/20'],
+  ['date', 'Card 7031 charged EUR 25.00 on 03/04/2026'],
   ['amount', 'tickets 8 each'],
   ['currency', 'Card 7031 charged 250 kr at Kiosk'],
 ])('names a guessed %s', (warning, text) => {

@@ -15,7 +15,7 @@ import type { AmountColumns } from '../columns/numberColumn';
 export interface NumberFormat {
   toMinor: (amount: AmountCell, currency: string) => number;
   /** True for a number such as "1.234" whose reading conflicts with the currency or, without evidence, the locale. */
-  isDoubtful: (amount: AmountCell, currency: string) => boolean;
+  isUncertain: (amount: AmountCell, currency: string) => boolean;
 }
 
 const hasMinorUnitWord = createKeywordMatcher(MINOR_UNIT_HEADERS);
@@ -35,7 +35,7 @@ export function inferNumberFormat(
   return {
     toMinor: ({ numberText }, currency) =>
       isInMinorUnits ? Number(numberText.replace(/\D/g, '')) : (toMinorUnits(numberText, currency, separator) ?? 0),
-    isDoubtful: ({ numberText }, currency) =>
+    isUncertain: ({ numberText }, currency) =>
       isAmbiguousNumber(numberText) && getFractionDigits(currency) === 2 && numberText.includes(expectedSeparator),
   };
 }

@@ -43,7 +43,7 @@ function readTransaction(
   if (amountMinor > MAX_AMOUNT_MINOR) return 'amountTooLarge';
 
   const warnings: DraftWarning[] = mapping.amounts.warning ? [mapping.amounts.warning] : [];
-  if (row.isUncertain || numberFormat.isDoubtful(amount, currency)) warnings.push('amount');
+  if (row.isUncertain || numberFormat.isUncertain(amount, currency)) warnings.push('amount');
   if (isCurrencyGuess) warnings.push('currency');
 
   const fee = parser.parseAmount(getCell(row, mapping.fee));

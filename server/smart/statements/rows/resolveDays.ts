@@ -54,14 +54,14 @@ function chooseOrder(
   tokens: readonly DateToken[],
   contextTokens: readonly DateToken[],
   options: ParseOptions
-): { order: DateFieldOrder; assumedDateOrder?: DateOrder; isDoubtful?: boolean } {
+): { order: DateFieldOrder; assumedDateOrder?: DateOrder; isUncertain?: boolean } {
   const today = getDay(options.now);
   const provenOrder = inferDateOrder(tokens);
   const indicatedOrder = options.dateOrder ?? inferDateOrder(contextTokens);
   const order = provenOrder ?? indicatedOrder ?? getLocaleDateOrder(options.locale);
   if (isYearFirst(tokens, order, options.locale, today)) return { order: 'yearFirst' };
   // A file whose rows prove both orders was probably edited in a spreadsheet with another locale.
-  if (provenOrder) return { order, isDoubtful: tokens.some(({ readings }) => !readings[order]) };
+  if (provenOrder) return { order, isUncertain: tokens.some(({ readings }) => !readings[order]) };
   if (!tokens.some(isAmbiguousDate)) return { order };
   if (indicatedOrder) return { order, assumedDateOrder: order };
 
@@ -69,7 +69,7 @@ function chooseOrder(
   const range = measureRange(tokens, order, today);
   const otherRange = measureRange(tokens, otherOrder, today);
   if (range.hasFutureDay && !otherRange.hasFutureDay) return { order: otherOrder, assumedDateOrder: otherOrder };
-  return { order, assumedDateOrder: order, isDoubtful: otherRange.dayCount * 2 < range.dayCount };
+  return { order, assumedDateOrder: order, isUncertain: otherRange.dayCount * 2 < range.dayCount };
 }
 
 /** Determines the date order and the missing years of a file from all of its date cells and its other text. */
@@ -80,7 +80,7 @@ export function createDayResolver(
 ): DayResolver {
   const today = getDay(options.now);
   const contextTokens = findDates(contextText);
-  const { order, assumedDateOrder, isDoubtful = false } = chooseOrder(tokens, contextTokens, options);
+  const { order, assumedDateOrder, isUncertain = false } = chooseOrder(tokens, contextTokens, options);
   const referenceDay = findReferenceDay(contextText, contextTokens, order, today);
   const latestDay = addDays(today, 1);
   const earliestYearlessDay = referenceDay ? '' : addDays(today, -MAX_YEARLESS_AGE_DAYS);
@@ -92,7 +92,7 @@ export function createDayResolver(
       assumedDateOrder && isAmbiguousDate(token)
         ? resolveDate(token, OPPOSITE_DATE_ORDERS[assumedDateOrder], referenceDay ?? today)
         : day;
-    return { day, alternativeDay, isGuess: day > latestDay || isYearGuess || (isDoubtful && isAmbiguousDate(token)) };
+    return { day, alternativeDay, isGuess: day > latestDay || isYearGuess || (isUncertain && isAmbiguousDate(token)) };
   };
   return { resolveDay, assumedDateOrder };
 }

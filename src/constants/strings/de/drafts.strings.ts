@@ -39,6 +39,7 @@ export const drafts: Catalog['drafts'] = {
   warnings: {
     amount: 'Prüfe den Betrag.',
     type: 'Prüfe, ob es Ausgabe oder Einnahme ist.',
+    payment: 'Prüfe, ob diese Zahlung wirklich erfolgt ist.',
     date: 'Prüfe das Datum.',
     currency: 'Prüfe die Währung.',
     transcript: 'Prüfe, ob wir dich richtig verstanden haben.',

@@ -37,6 +37,7 @@ export const drafts = {
   warnings: {
     amount: 'Check the amount.',
     type: 'Check whether this is an expense or income.',
+    payment: 'Check that this payment really took place.',
     date: 'Check the date.',
     currency: 'Check the currency.',
     transcript: 'Check that we heard you right.',

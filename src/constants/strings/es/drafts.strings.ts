@@ -39,6 +39,7 @@ export const drafts: Catalog['drafts'] = {
   warnings: {
     amount: 'Revisa el importe.',
     type: 'Revisa si es un gasto o un ingreso.',
+    payment: 'Comprueba que este pago se haya realizado.',
     date: 'Revisa la fecha.',
     currency: 'Revisa la moneda.',
     transcript: 'Revisa si te oímos bien.',

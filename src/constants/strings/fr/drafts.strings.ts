@@ -39,6 +39,7 @@ export const drafts: Catalog['drafts'] = {
   warnings: {
     amount: 'Vérifiez le montant.',
     type: 'Vérifiez s’il s’agit d’une dépense ou d’un revenu.',
+    payment: 'Vérifiez que ce paiement a bien eu lieu.',
     date: 'Vérifiez la date.',
     currency: 'Vérifiez la devise.',
     transcript: 'Vérifiez que nous vous avons bien compris.',

@@ -35,6 +35,7 @@ export const drafts: CatalogWithoutSingular['drafts'] = {
   warnings: {
     amount: '金額を確認してください。',
     type: '支出か収入かを確認してください。',
+    payment: 'この支払いが実際に行われたか確認してください。',
     date: '日付を確認してください。',
     currency: '通貨を確認してください。',
     transcript: '正しく聞き取れているか確認してください。',

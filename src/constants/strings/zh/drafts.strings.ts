@@ -35,6 +35,7 @@ export const drafts: CatalogWithoutSingular['drafts'] = {
   warnings: {
     amount: '请核对金额。',
     type: '请核对是支出还是收入。',
+    payment: '请确认这笔交易确实已发生。',
     date: '请核对日期。',
     currency: '请核对货币。',
     transcript: '请核对识别是否正确。',
