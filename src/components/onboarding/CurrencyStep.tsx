@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 
 import { formatMoney } from '@/core/money/formatMoney';
 import { CurrencyField } from '@/src/components/currencies/CurrencyField';
@@ -12,11 +13,25 @@ import { StepPage } from './StepPage';
 
 const PREVIEW_AMOUNT_MINOR = 123_450;
 
-export function CurrencyStep({ onContinue }: { onContinue: () => void }): ReactNode {
+interface CurrencyStepProps {
+  onBack: () => void;
+  onContinue: () => void;
+}
+
+export function CurrencyStep({ onBack, onContinue }: CurrencyStepProps): ReactNode {
   const { t } = useTranslation();
   const { numberLocale } = useLocale();
   const createLedger = useCreateLedger();
   const [currency, setCurrency] = useState(getDeviceCurrency);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
 
   async function createPersonalLedger(): Promise<void> {
     await createLedger.mutateAsync({ name: t('onboarding.ledgerName'), currency });
@@ -28,7 +43,12 @@ export function CurrencyStep({ onContinue }: { onContinue: () => void }): ReactN
       step={2}
       title={t('onboarding.currency.title')}
       description={t('onboarding.currency.description')}
-      footer={<Button label={t('common.continue')} onPress={createPersonalLedger} />}
+      footer={
+        <>
+          <Button label={t('common.continue')} onPress={createPersonalLedger} />
+          <Button label={t('common.back')} variant="plain" onPress={onBack} />
+        </>
+      }
     >
       <CurrencyField value={currency} onChange={setCurrency} />
       <Card align="center" gap="xs">

@@ -19,7 +19,7 @@ export function OnboardingFlow(): ReactNode {
       if (hasLedger) return <Redirect href="/" />;
       return isFirstSyncPending ? <FirstSyncScreen /> : <WelcomeStep onContinue={() => setStep('currency')} />;
     case 'currency':
-      return <CurrencyStep onContinue={() => setStep('goal')} />;
+      return <CurrencyStep onBack={() => setStep('welcome')} onContinue={() => setStep('goal')} />;
     case 'goal':
       return <GoalStep />;
   }
