@@ -26,7 +26,7 @@ it.each([
   ['a number like a code', 'Type 550912 for the purchase of $25.00'],
   ['an offer without details', '$25.00 credited in minutes. Apply now'],
 ])('warns of %s, because the payment may not have been made', (_, text) => {
-  expect(readPaste(text).drafts).toMatchObject([{ warnings: ['type'] }]);
+  expect(readPaste(text).drafts).toMatchObject([{ warnings: ['payment'] }]);
 });
 
 it.each([
