@@ -12,6 +12,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 module.exports = {
+  // The default is one worker on two cores.
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './test/browser/support/chromium';
+import { getLaunchOptions } from './test/browser/support/chromium';
 import { API_URL, APP_URL } from './test/browser/support/urls';
 
 const SERVER_START_TIMEOUT_MS = 600_000;
@@ -21,7 +21,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
   },
   // With APP_URL set, the tests run against servers that are already running, such as those of `npm run dev`.
   webServer: process.env.APP_URL

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { expectAccessible, pressButton } from './support/app';
-import { findChromium } from './support/chromium';
+import { getLaunchOptions } from './support/chromium';
 import { expect, test } from './support/fixtures';
 import { getDraftCheckboxes, openSmartSource, startAsVip } from './support/smart';
 
@@ -31,10 +31,10 @@ test.afterAll(() => rmSync(PADDED_CLIP_PATH));
 
 test.use({
   permissions: ['microphone'],
-  launchOptions: {
-    executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-audio-capture=${PADDED_CLIP_PATH}%noloop`],
-  },
+  launchOptions: getLaunchOptions([
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-audio-capture=${PADDED_CLIP_PATH}%noloop`,
+  ]),
 });
 
 test('an entry spoken while the button is held becomes a draft', async ({ page }) => {
