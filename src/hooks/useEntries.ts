@@ -8,6 +8,7 @@ import { createEntry, findEntry, updateEntry, type EntryChanges, type EntryInput
 import { listNoteSuggestions } from '@/db/queries/noteSuggestions';
 import { runWrite } from '@/db/write/writer';
 import { MAX_SEARCH_LENGTH } from '@/src/constants/history.config';
+import { waitForPendingReads } from '@/src/services/queryClient';
 
 import { useCurrentLedger } from './useCurrentLedger';
 import { useDatabaseContext, useDatabaseQuery, useDatabaseWrite } from './useDatabase';
@@ -40,7 +41,11 @@ export function useNoteSuggestions(type: EntryType, text: string): NoteSuggestio
 /** Returns a plain function, because a mutation's state changes would render the editor twice while it saves. */
 export function useCreateEntry(): (input: EntryInput) => Promise<void> {
   const context = useDatabaseContext();
-  return (input) => runWrite(context, (writer) => createEntry(writer, input));
+  return async (input) => {
+    await runWrite(context, (writer) => createEntry(writer, input));
+    // The screen below then appears with the new entry, instead of being painted once without it.
+    await waitForPendingReads();
+  };
 }
 
 export function useUpdateEntry(): UseMutationResult<void, Error, EntryChanges> {

@@ -15,6 +15,10 @@ notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
 const pendingReads = new Set<Promise<unknown>>();
 
+export async function waitForPendingReads(): Promise<void> {
+  await Promise.allSettled([...pendingReads]);
+}
+
 /** Settles once `read` and the reads that overlap it have finished, so that a screen renders their results at once. */
 export async function waitForConcurrentReads<Data>(read: PromiseLike<Data>): Promise<Data> {
   // A Drizzle query runs again for each call of its `then`.
@@ -24,7 +28,7 @@ export async function waitForConcurrentReads<Data>(read: PromiseLike<Data>): Pro
     return await readPromise;
   } finally {
     pendingReads.delete(readPromise);
-    await Promise.allSettled([...pendingReads]);
+    await waitForPendingReads();
   }
 }
 

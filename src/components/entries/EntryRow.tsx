@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { getDay, getTime } from '@/core/calendar/dateTime';
 import { getSignedAmount, type EntrySummary } from '@/core/entries';
+import { Box, Divider } from '@/src/components/ui';
+import { RADII } from '@/src/constants/theme';
 import { useDayLabel } from '@/src/hooks/useDayLabel';
 import { useLocale } from '@/src/hooks/useLocale';
 import type { CategoryAppearance } from '@/src/utils/categoryList';
@@ -17,19 +20,30 @@ interface EntryRowProps {
   category: CategoryAppearance;
   /** Shows the time instead of the day, for a list that is grouped by day. */
   showsTime?: boolean;
+  /** Consecutive rows form one card, which is rounded at its first and last row. */
+  isFirst: boolean;
+  isLast: boolean;
 }
 
 // A refetch returns new objects for rows that have only moved, so props are compared by value.
 function arePropsEqual(previous: EntryRowProps, next: EntryRowProps): boolean {
   return (
     previous.showsTime === next.showsTime &&
+    previous.isFirst === next.isFirst &&
+    previous.isLast === next.isLast &&
     shallow(previous.entry, next.entry) &&
     shallow(previous.category, next.category)
   );
 }
 
 /** Opens the Entry Editor when pressed. */
-export const EntryRow = memo(function EntryRow({ entry, category, showsTime }: EntryRowProps): ReactNode {
+export const EntryRow = memo(function EntryRow({
+  entry,
+  category,
+  showsTime,
+  isFirst,
+  isLast,
+}: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useLocale();
   const dayLabel = useDayLabel(getDay(entry.occurredAt), 'short');
@@ -39,13 +53,21 @@ export const EntryRow = memo(function EntryRow({ entry, category, showsTime }: E
   if (entry.attachmentKey !== null) marks.push({ icon: 'image-outline', label: t('entry.marks.photo') });
 
   return (
-    <PaymentRow
-      category={category}
-      note={entry.note}
-      detail={showsTime ? formatTime(getTime(entry.occurredAt)) : dayLabel}
-      signedAmountMinor={getSignedAmount(entry)}
-      marks={marks}
-      onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id: entry.id } })}
-    />
+    <Box background="card" style={[isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      {!isFirst && <Divider />}
+      <PaymentRow
+        category={category}
+        note={entry.note}
+        detail={showsTime ? formatTime(getTime(entry.occurredAt)) : dayLabel}
+        signedAmountMinor={getSignedAmount(entry)}
+        marks={marks}
+        onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id: entry.id } })}
+      />
+    </Box>
   );
 }, arePropsEqual);
+
+const styles = StyleSheet.create({
+  firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+});

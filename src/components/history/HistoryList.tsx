@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EntryRow } from '@/src/components/entries/EntryRow';
-import { Box, Divider } from '@/src/components/ui';
-import { RADII, SPACE } from '@/src/constants/theme';
+import { SPACE } from '@/src/constants/theme';
 import type { CategoryList } from '@/src/utils/categoryList';
 import type { HistoryItem } from '@/src/utils/historyItems';
 
@@ -27,10 +26,13 @@ export function HistoryList({ items, categoryList, onEndReached }: HistoryListPr
   function renderItem({ item }: { item: HistoryItem }): ReactElement {
     if (item.kind === 'day') return <DayHeader day={item.day} netMinor={item.netMinor} />;
     return (
-      <Box background="card" style={[item.isFirstOfDay && styles.firstRow, item.isLastOfDay && styles.lastRow]}>
-        <EntryRow showsTime entry={item.entry} category={categoryList.getAppearance(item.entry.categoryId)} />
-        {!item.isLastOfDay && <Divider />}
-      </Box>
+      <EntryRow
+        showsTime
+        entry={item.entry}
+        category={categoryList.getAppearance(item.entry.categoryId)}
+        isFirst={item.isFirstOfDay}
+        isLast={item.isLastOfDay}
+      />
     );
   }
 
@@ -50,8 +52,3 @@ export function HistoryList({ items, categoryList, onEndReached }: HistoryListPr
     />
   );
 }
-
-const styles = StyleSheet.create({
-  firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-});

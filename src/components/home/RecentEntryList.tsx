@@ -5,13 +5,16 @@ import { StyleSheet } from 'react-native';
 
 import type { EntrySummary } from '@/core/entries';
 import { EntryRow } from '@/src/components/entries/EntryRow';
-import { Box, Button, Divider, EmptyState, QueryFallback } from '@/src/components/ui';
-import { RADII, SPACE } from '@/src/constants/theme';
+import { Box, Button, EmptyState, QueryFallback } from '@/src/components/ui';
+import { SPACE } from '@/src/constants/theme';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useRecentEntries } from '@/src/hooks/useRecentEntries';
 import { openHistory } from '@/src/utils/navigation';
 
 import { ADD_BUTTON_CLEARANCE } from './AddEntryButton';
+
+/** Each save moves every rendered row, so few rows are rendered beyond the screen. */
+const DRAW_DISTANCE = 150;
 
 type RecentEntryListProps = Pick<FlashListProps<EntrySummary>, 'ListHeaderComponent' | 'onScroll'>;
 
@@ -35,12 +38,15 @@ export function RecentEntryList(listProps: RecentEntryListProps): ReactNode {
   // FlashList renders every row again when this function's identity changes.
   const renderEntry = useCallback(
     ({ item: entry, index }: ListRenderItemInfo<EntrySummary>): ReactElement => (
-      <Box
-        background="card"
-        style={[styles.row, index === 0 && styles.firstRow, index === lastIndex && styles.lastRow]}
-      >
-        {index > 0 && <Divider />}
-        {categories && <EntryRow entry={entry} category={categories.getAppearance(entry.categoryId)} />}
+      <Box paddingHorizontal="gutter">
+        {categories && (
+          <EntryRow
+            entry={entry}
+            category={categories.getAppearance(entry.categoryId)}
+            isFirst={index === 0}
+            isLast={index === lastIndex}
+          />
+        )}
       </Box>
     ),
     [categories, lastIndex]
@@ -64,6 +70,7 @@ export function RecentEntryList(listProps: RecentEntryListProps): ReactNode {
       maintainVisibleContentPosition={{ disabled: true }}
       // Overscroll would reveal the page above the gradient header.
       bounces={false}
+      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={styles.content}
     />
   );
@@ -72,7 +79,4 @@ export function RecentEntryList(listProps: RecentEntryListProps): ReactNode {
 const styles = StyleSheet.create({
   content: { paddingBottom: ADD_BUTTON_CLEARANCE },
   footer: { paddingTop: SPACE.sm },
-  row: { marginHorizontal: SPACE.gutter },
-  firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
 });
