@@ -11,7 +11,7 @@ import { startCrashReports } from './services/crashReports';
 
 /** Every entry point calls this once, with the services of its environment. */
 export function startApp(services: AppServices): void {
-  startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+  startCrashReports();
   // In a browser's sign-in popup, this passes the provider's response to the first tab, which then closes the popup.
   maybeCompleteAuthSession();
   preventAutoHideAsync();

@@ -1,8 +1,11 @@
 let errorReporter: Promise<(error: unknown) => void> | undefined;
 
-/** Loads and starts Sentry when `dsn` is set. Without a DSN the library is not loaded and nothing is sent. */
-export function startCrashReports(dsn: string | undefined): void {
-  if (dsn) errorReporter = import('./sentry').then(({ startSentry }) => startSentry(dsn));
+/** Starts Sentry if the build has a DSN. Without one, the branch and the library are left out of a release bundle. */
+export function startCrashReports(): void {
+  if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
+    const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+    errorReporter = import('./sentry').then(({ startSentry }) => startSentry(dsn));
+  }
 }
 
 export function reportError(error: unknown): void {
