@@ -1,9 +1,8 @@
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './test/browser/support/chromium';
-import { API_URL, APP_URL } from './test/browser/support/urls';
-
-const SERVER_START_TIMEOUT_MS = 600_000;
+import { APP_URL } from './test/browser/support/urls';
+import { listWebServers } from './test/browser/support/webServers';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -23,23 +22,6 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: getLaunchOptions(),
   },
-  // With APP_URL set, the tests run against servers that are already running, such as those of `npm run dev`.
-  webServer: process.env.APP_URL
-    ? []
-    : [
-        {
-          command: 'tsx test/browser/support/startBackend.ts',
-          url: `${API_URL}/health`,
-          timeout: SERVER_START_TIMEOUT_MS,
-          cwd: __dirname,
-          gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
-        },
-        {
-          command: `expo export --platform web --output-dir dist dev && sirv dev/dist --single --quiet --port ${new URL(APP_URL).port}`,
-          url: APP_URL,
-          timeout: SERVER_START_TIMEOUT_MS,
-          cwd: __dirname,
-          env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-        },
-      ],
+  // Minifying would double the build time.
+  webServer: listWebServers({ isMinified: false }),
 });
