@@ -57,6 +57,8 @@ export class Database {
       await driver.executeScript('pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -64000;');
       // Otherwise each multi-row statement copies the pages that it changes to a temporary file.
       await driver.executeScript('pragma temp_store = memory');
+      // A checkpoint every 32 MB, not 4 MB, copies a page once for several sync pages. The log then shrinks to 4 MB.
+      await driver.executeScript('pragma wal_autocheckpoint = 8000; pragma journal_size_limit = 4000000;');
       await applyMigrations(driver, migrationScripts);
     } catch (error) {
       await driver.close();

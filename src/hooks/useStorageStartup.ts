@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 
 import type { Clock } from '@/core/clock';
+import { createTimeOrderedId } from '@/core/records/timeOrderedIds';
 import { NewerDatabaseError } from '@/db/migrate';
 import type { WriteContext } from '@/db/write/writer';
 import type { AccountManager } from '@/src/services/auth/accountManager';
@@ -31,7 +32,12 @@ let previousClose: Promise<void> = Promise.resolve();
 
 function createReadyState(accountManager: AccountManager, clock: Clock): StorageState {
   const { database } = accountManager.store.getState();
-  const context = { database, clock, createId: randomUUID, getEntitlement: useEntitlementStore.getState };
+  const context: WriteContext = {
+    database,
+    clock,
+    createId: () => createTimeOrderedId(randomUUID()),
+    getEntitlement: useEntitlementStore.getState,
+  };
   return {
     status: 'ready',
     accountManager,

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { toOffsetDateTime } from '@/core/calendar/dateTime';
 import { FREE_ENTITLEMENT, type Entitlement } from '@/core/plans';
 import { deriveCategoryId } from '@/core/records/derivedIds';
+import { createTimeOrderedId } from '@/core/records/timeOrderedIds';
 import { createLedger } from '@/db/queries/ledgers';
 import { runWrite, type RecordInput, type WriteContext, type Writer } from '@/db/write/writer';
 
@@ -21,7 +22,7 @@ export async function createTestDevice(filePath?: string) {
   const context: WriteContext = {
     database,
     clock: { now: () => state.nowMs },
-    createId: randomUUID,
+    createId: () => createTimeOrderedId(randomUUID()),
     getEntitlement: () => state.entitlement,
   };
   return {
