@@ -1,4 +1,4 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { QueryBuilder } from './database';
@@ -6,8 +6,12 @@ import type { QueryBuilder } from './database';
 // Lists are bound as one JSON parameter. The SQL text is then the same for every list length, so the prepared
 // statement is reused, and SQLite's limit on the number of parameters does not apply.
 
+export function isInJsonList(column: SQLiteColumn, valuesJson: string | Placeholder): SQL {
+  return sql`${column} in (select value from json_each(${valuesJson}))`;
+}
+
 export function isInList(column: SQLiteColumn, values: readonly (string | number)[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+  return isInJsonList(column, JSON.stringify(values));
 }
 
 /** Inserts complete rows, overwriting those whose primary key exists. `table` must have no blob column. */

@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { RECORD_KINDS } from '@/core/records/kinds';
@@ -6,7 +6,7 @@ import { RECORD_KINDS } from '@/core/records/kinds';
 import { runInTransaction, type SqlDriver } from './driver';
 import { applyMigrations } from './migrate';
 
-/** Drizzle's own `transaction` is omitted because it would bypass the mutex. */
+/** Drizzle's own `transaction` is omitted because it would bypass the lock. */
 export type QueryBuilder = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
 export const DATA_TOPICS = [...RECORD_KINDS, 'attachment', 'draft', 'tip', 'syncQueue', 'syncState'] as const;
@@ -30,22 +30,25 @@ function createQueryBuilder(executeStatement: SqlDriver['executeStatement']): Qu
   });
 }
 
+/** A read takes one permit of the lock, and a transaction takes all of them. */
+const LOCK_PERMIT_COUNT = 16;
+
 /**
- * Serializes statements and whole transactions on one connection. Without the mutex, a statement issued during
- * another caller's transaction would become part of it and be rolled back with it.
+ * Puts a read-write lock around one connection. Without it, a statement issued during another caller's transaction
+ * would become part of it and be rolled back with it. Reads overlap, so that a screen's queries share their latency.
  */
 export class Database {
   /** For reads. Inside a transaction use `Transaction.db`: this builder would wait for that transaction to end. */
   readonly db: QueryBuilder;
 
   private readonly transactionDb: QueryBuilder;
-  private readonly mutex = new Mutex();
+  private readonly lock = new Semaphore(LOCK_PERMIT_COUNT);
   private readonly listeners = new Set<ChangeListener>();
 
   private constructor(private readonly driver: SqlDriver) {
     this.transactionDb = createQueryBuilder((sql, parameters) => driver.executeStatement(sql, parameters));
     this.db = createQueryBuilder((sql, parameters) =>
-      this.mutex.runExclusive(() => driver.executeStatement(sql, parameters))
+      this.lock.runExclusive(() => driver.executeStatement(sql, parameters))
     );
   }
 
@@ -71,7 +74,7 @@ export class Database {
   async runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     const changedTopics = new Set<DataTopic>();
     const transaction: Transaction = { db: this.transactionDb, markChanged: (topic) => changedTopics.add(topic) };
-    const result = await this.mutex.runExclusive(() => runInTransaction(this.driver, () => work(transaction)));
+    const result = await this.runWithWriteLock(() => runInTransaction(this.driver, () => work(transaction)));
     this.notifyListeners(changedTopics);
     return result;
   }
@@ -87,7 +90,16 @@ export class Database {
     return () => this.listeners.delete(listener);
   }
 
+  /** Rewrites the file and empties the write-ahead log, so that neither keeps the content of deleted rows. */
+  vacuum(): Promise<void> {
+    return this.runWithWriteLock(() => this.driver.executeScript('vacuum; pragma wal_checkpoint(truncate);'));
+  }
+
   close(): Promise<void> {
-    return this.mutex.runExclusive(() => this.driver.close());
+    return this.runWithWriteLock(() => this.driver.close());
+  }
+
+  private runWithWriteLock<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.lock.runExclusive(work, LOCK_PERMIT_COUNT);
   }
 }

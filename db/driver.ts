@@ -1,6 +1,6 @@
 export type SqlValue = string | number | Uint8Array | null;
 
-/** One SQLite connection. `Database` serializes calls, so an implementation never receives concurrent ones. */
+/** One SQLite connection. Calls of `executeStatement` can overlap, also with the same `sql`. */
 export interface SqlDriver {
   /** Runs one or more statements that have no parameters. */
   executeScript(script: string): Promise<void>;

@@ -2,40 +2,45 @@ import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 import type { SqlDriver, SqlValue } from './driver';
 
-const MAX_CACHED_STATEMENTS = 200;
+const MAX_CACHED_SQL_COUNT = 200;
+
+async function finalizeStatement(statement: SQLiteStatement): Promise<void> {
+  // SQLite reports a failed statement's error again when it is finalized; the caller has already received it.
+  await statement.finalizeAsync().catch(() => undefined);
+}
 
 export async function openExpoDriver(fileName: string): Promise<SqlDriver> {
   const connection = await openDatabaseAsync(fileName);
   // Without shared memory, which the browser build lacks, SQLite uses a write-ahead log only in this mode.
   if (process.env.EXPO_OS === 'web') await connection.execAsync('pragma locking_mode = exclusive');
-  const statementCache = new Map<string, SQLiteStatement>();
+  // A statement has one cursor, so it is removed from this cache while it runs.
+  const idleStatementsBySql = new Map<string, SQLiteStatement[]>();
 
-  async function clearStatementCache(): Promise<void> {
-    for (const statement of statementCache.values()) {
-      // SQLite reports a failed statement's error again when it is finalized; the caller has already received it.
-      await statement.finalizeAsync().catch(() => undefined);
-    }
-    statementCache.clear();
+  async function finalizeIdleStatements(): Promise<void> {
+    const statements = [...idleStatementsBySql.values()].flat();
+    idleStatementsBySql.clear();
+    await Promise.all(statements.map(finalizeStatement));
   }
 
   return {
     executeScript: (script) => connection.execAsync(script),
 
     async executeStatement(sql, parameters) {
-      if (statementCache.size >= MAX_CACHED_STATEMENTS) await clearStatementCache();
-      const statement = statementCache.get(sql) ?? (await connection.prepareAsync(sql));
-      statementCache.set(sql, statement);
+      if (idleStatementsBySql.size >= MAX_CACHED_SQL_COUNT) await finalizeIdleStatements();
+      const statement = idleStatementsBySql.get(sql)?.pop() ?? (await connection.prepareAsync(sql));
       try {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-        return await result.getAllAsync();
+        const rows = await result.getAllAsync();
+        idleStatementsBySql.set(sql, [...(idleStatementsBySql.get(sql) ?? []), statement]);
+        return rows;
       } catch (error) {
-        await clearStatementCache();
+        await finalizeStatement(statement);
         throw error;
       }
     },
 
     async close() {
-      await clearStatementCache();
+      await finalizeIdleStatements();
       await connection.closeAsync();
     },
   };

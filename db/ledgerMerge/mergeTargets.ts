@@ -5,6 +5,7 @@ import { deriveCategoryId, getOriginalLedgerId } from '@/core/records/derivedIds
 import type { Ledger } from '@/core/records/kinds';
 
 import type { QueryBuilder } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { listLedgers } from '../queries/ledgers';
 import { findRecords } from '../queries/records';
 import { ledgers } from '../schema/records';
@@ -20,9 +21,13 @@ interface MergeTarget {
   decimalShift: number;
 }
 
+const getMergedLedgersQuery = definePreparedQuery((db) =>
+  db.select().from(ledgers).where(isNotNull(ledgers.deletedAt))
+);
+
 /** Maps the id of each merged ledger to the ledger that holds its records. Only a merge deletes a ledger. */
 export async function findMergeTargets(db: QueryBuilder): Promise<Map<string, MergeTarget>> {
-  const mergedLedgers = await db.select().from(ledgers).where(isNotNull(ledgers.deletedAt));
+  const mergedLedgers = await getMergedLedgersQuery(db).all();
   const liveLedgers = mergedLedgers.length > 0 ? await listLedgers(db) : [];
   const targets = new Map<string, MergeTarget>();
   for (const source of mergedLedgers) {

@@ -3,13 +3,13 @@ import { and, desc, eq, isNull, lte, sql } from 'drizzle-orm';
 import { findCrossedLimits, groupDeltasByMonth, type BudgetAlert, type EntryChanges } from '@/core/budgets/alerts';
 import { findNextClosedMonth, type LimitChange, type MonthLimits } from '@/core/budgets/limits';
 import { computeMonthBudget, type CategoryRepeat, type MonthBudget } from '@/core/budgets/monthBudget';
-import type { CategorySpending } from '@/core/budgets/pace';
 import { getDay } from '@/core/calendar/dateTime';
 import { addDays, getMonth, getMonthRange, toLocalDay, type LocalDay, type LocalMonth } from '@/core/calendar/day';
 import { deriveBudgetId, deriveCategoryLimitId } from '@/core/records/derivedIds';
 import { buildOccurrence, listOccurrenceDays } from '@/core/repeats';
 
 import type { QueryBuilder } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { budgets, categories, categoryLimits, entries } from '../schema/records';
 import type { Writer } from '../write/writer';
 
@@ -18,26 +18,45 @@ import { findRecords } from './records';
 import { listRepeatRules } from './repeats';
 import { listCategoryTotals } from './totals';
 
+const getLatestBudgetQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(budgets)
+    .where(
+      and(
+        eq(budgets.ledgerId, sql.placeholder('ledgerId')),
+        lte(budgets.month, sql.placeholder('month')),
+        isNull(budgets.deletedAt)
+      )
+    )
+    .orderBy(desc(budgets.month))
+    .limit(1)
+);
+
+const getCategoryLimitsQuery = definePreparedQuery((db) =>
+  db
+    .select({ categoryId: categoryLimits.categoryId, limitMinor: categoryLimits.limitMinor })
+    .from(categoryLimits)
+    .leftJoin(categories, eq(categories.id, categoryLimits.categoryId))
+    .where(
+      and(
+        eq(categoryLimits.budgetId, sql.placeholder('budgetId')),
+        isNull(categoryLimits.deletedAt),
+        isNull(categories.deletedAt)
+      )
+    )
+);
+
 /** Returns the limits of `month`, or those of the latest earlier month that has a budget. */
 export async function findMonthLimits(
   db: QueryBuilder,
   ledgerId: string,
   month: LocalMonth
 ): Promise<MonthLimits | null> {
-  const budget = await db
-    .select()
-    .from(budgets)
-    .where(and(eq(budgets.ledgerId, ledgerId), lte(budgets.month, month), isNull(budgets.deletedAt)))
-    .orderBy(desc(budgets.month))
-    .limit(1)
-    .get();
+  const budget = await getLatestBudgetQuery(db).get({ ledgerId, month });
   if (!budget) return null;
 
-  const limits = await db
-    .select({ categoryId: categoryLimits.categoryId, limitMinor: categoryLimits.limitMinor })
-    .from(categoryLimits)
-    .leftJoin(categories, eq(categories.id, categoryLimits.categoryId))
-    .where(and(eq(categoryLimits.budgetId, budget.id), isNull(categoryLimits.deletedAt), isNull(categories.deletedAt)));
+  const limits = await getCategoryLimitsQuery(db).all({ budgetId: budget.id });
   return { sourceMonth: budget.month, totalLimitMinor: budget.totalLimitMinor, categoryLimits: limits };
 }
 
@@ -84,14 +103,10 @@ export async function saveLimit(
   }
 }
 
-function listCategorySpending(
-  db: QueryBuilder,
-  ledgerId: string,
-  month: LocalMonth,
-  today: LocalDay
-): Promise<CategorySpending[]> {
+const getCategorySpendingQuery = definePreparedQuery((db) => {
   const { amountMinor, repeatRuleId } = entries;
-  const isToday = isEntryInRange({ startDay: today, endDay: today });
+  const isInMonth = isEntryInRange({ startDay: sql.placeholder('startDay'), endDay: sql.placeholder('endDay') });
+  const isToday = isEntryInRange({ startDay: sql.placeholder('today'), endDay: sql.placeholder('today') });
   return db
     .select({
       categoryId: entries.categoryId,
@@ -101,9 +116,9 @@ function listCategorySpending(
       variableSpentTodayMinor: sql<number>`sum(iif(${repeatRuleId} is null and ${isToday}, ${amountMinor}, 0))`,
     })
     .from(entries)
-    .where(and(isEntryInLedger(ledgerId), isEntryInRange(getMonthRange(month)), eq(entries.type, 'expense')))
+    .where(and(isEntryInLedger(sql.placeholder('ledgerId')), isInMonth, eq(entries.type, 'expense')))
     .groupBy(entries.categoryId);
-}
+});
 
 /** Returns the repeating expenses that are due after `today` in its month and do not exist as entries yet. */
 async function listUpcomingRepeats(db: QueryBuilder, ledgerId: string, today: LocalDay): Promise<CategoryRepeat[]> {
@@ -132,7 +147,7 @@ export async function loadMonthBudget(
 ): Promise<MonthBudget> {
   const [limits, spending] = await Promise.all([
     findMonthLimits(db, ledgerId, month),
-    listCategorySpending(db, ledgerId, month, today),
+    getCategorySpendingQuery(db).all({ ledgerId, ...getMonthRange(month), today }),
   ]);
   const upcomingRepeats = limits && month === getMonth(today) ? await listUpcomingRepeats(db, ledgerId, today) : [];
   return computeMonthBudget({ month, today, limits, spending, upcomingRepeats });

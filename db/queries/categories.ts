@@ -1,10 +1,11 @@
-import { and, count, desc, eq, exists, isNull, or } from 'drizzle-orm';
+import { and, count, desc, eq, exists, isNull, or, sql } from 'drizzle-orm';
 
 import { toLocalDay, type LocalDay } from '@/core/calendar/day';
 import type { Category } from '@/core/records/kinds';
 import { getNextOccurrenceDay } from '@/core/repeats';
 
 import type { QueryBuilder } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { categories, entries } from '../schema/records';
 import type { Writer } from '../write/writer';
 
@@ -26,16 +27,21 @@ export class CategoryInUseError extends Error {
   }
 }
 
-/** A category that one device deleted while another added entries to it is returned as archived. */
-export async function listCategories(db: QueryBuilder, ledgerId: string): Promise<Category[]> {
+const getCategoriesQuery = definePreparedQuery((db) => {
   const entriesOfCategory = db
     .select({ id: entries.id })
     .from(entries)
     .where(and(eq(entries.categoryId, categories.id), isNull(entries.deletedAt)));
-  const rows = await db
+  const isListed = or(isNull(categories.deletedAt), exists(entriesOfCategory));
+  return db
     .select()
     .from(categories)
-    .where(and(eq(categories.ledgerId, ledgerId), or(isNull(categories.deletedAt), exists(entriesOfCategory))));
+    .where(and(eq(categories.ledgerId, sql.placeholder('ledgerId')), isListed));
+});
+
+/** A category that one device deleted while another added entries to it is returned as archived. */
+export async function listCategories(db: QueryBuilder, ledgerId: string): Promise<Category[]> {
+  const rows = await getCategoriesQuery(db).all({ ledgerId });
   return rows.map((category) => ({ ...category, archived: category.archived || category.deletedAt !== null }));
 }
 

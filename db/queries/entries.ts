@@ -1,10 +1,11 @@
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 
 import type { EntryFields, EntrySummary } from '@/core/entries';
 import type { Entry } from '@/core/records/kinds';
 import type { RepeatSchedule } from '@/core/repeats';
 
 import type { QueryBuilder } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { entries } from '../schema/records';
 import type { Writer } from '../write/writer';
 
@@ -29,33 +30,37 @@ export interface EntryInput extends EntryChanges {
   fields: EntryFields;
 }
 
-/** Returns the newest entries that match `condition`, in the order of the `entries_by_time` index. */
-export function listEntrySummaries(
-  db: QueryBuilder,
-  condition: SQL | undefined,
-  limit: number
-): Promise<EntrySummary[]> {
-  const { id, type, amountMinor, categoryId, occurredAt, note, attachmentKey, repeatRuleId } = entries;
-  return db
-    .select({ id, type, amountMinor, categoryId, occurredAt, note, attachmentKey, repeatRuleId })
+export const ENTRY_SUMMARY_COLUMNS = {
+  id: entries.id,
+  type: entries.type,
+  amountMinor: entries.amountMinor,
+  categoryId: entries.categoryId,
+  occurredAt: entries.occurredAt,
+  note: entries.note,
+  attachmentKey: entries.attachmentKey,
+  repeatRuleId: entries.repeatRuleId,
+};
+
+/** The order of the `entries_by_time` index, reversed. */
+export const NEWEST_FIRST = [desc(entries.occurredAt), desc(entries.id)];
+
+const getRecentEntriesQuery = definePreparedQuery((db) =>
+  db
+    .select(ENTRY_SUMMARY_COLUMNS)
     .from(entries)
-    .where(condition)
-    .orderBy(desc(occurredAt), desc(id))
-    .limit(limit);
-}
+    .where(isEntryInLedger(sql.placeholder('ledgerId')))
+    .orderBy(...NEWEST_FIRST)
+    .limit(RECENT_ENTRY_COUNT)
+);
 
 export function listRecentEntries(db: QueryBuilder, ledgerId: string): Promise<EntrySummary[]> {
-  return listEntrySummaries(db, isEntryInLedger(ledgerId), RECENT_ENTRY_COUNT);
+  return getRecentEntriesQuery(db).all({ ledgerId });
 }
 
 /** Returns null for an entry that is deleted or belongs to another ledger. */
 export async function findEntry(db: QueryBuilder, ledgerId: string, id: string): Promise<Entry | null> {
-  const entry = await db
-    .select()
-    .from(entries)
-    .where(and(eq(entries.id, id), isEntryInLedger(ledgerId)))
-    .get();
-  return entry ?? null;
+  const entry = (await findRecords(db, 'entry', [id])).get(id);
+  return entry?.ledgerId === ledgerId && entry.deletedAt === null ? entry : null;
 }
 
 async function getStoredEntry(db: QueryBuilder, id: string): Promise<Entry> {
@@ -88,7 +93,10 @@ export async function createEntry(
   if (photo) await storeAttachment(writer, photo);
 }
 
-/** Changes only the given fields, and marks an occurrence as confirmed. It restores an entry that sync has deleted since the editor opened. */
+/**
+ * Changes only the given fields, and marks an occurrence as confirmed. It restores an entry that sync has deleted since
+ * the editor opened.
+ */
 export async function updateEntry(
   writer: Writer,
   { id, fields, photo, schedule }: EntryChanges,

@@ -1,4 +1,4 @@
-import { and, asc, eq, isNull } from 'drizzle-orm';
+import { and, asc, eq, isNull, sql } from 'drizzle-orm';
 
 import { toLocalDay, type LocalDay } from '@/core/calendar/day';
 import { getActionChanges, getEditedTerms, type GoalAction, type GoalFields } from '@/core/goals/changes';
@@ -8,6 +8,7 @@ import { getGoalProgress, type GoalState, type GoalWithProgress } from '@/core/g
 import type { Goal } from '@/core/records/kinds';
 
 import type { QueryBuilder } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { goals } from '../schema/records';
 import type { Writer } from '../write/writer';
 
@@ -22,17 +23,21 @@ export interface GoalDetail extends GoalWithProgress {
 // Active and paused goals share a rank, so that resuming a goal does not move its card.
 const STATE_RANKS: Record<GoalState, number> = { active: 0, paused: 0, expired: 1, achieved: 2, archived: 3 };
 
+const getLedgerGoalsQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(goals)
+    .where(and(eq(goals.ledgerId, sql.placeholder('ledgerId')), isNull(goals.deletedAt)))
+    .orderBy(asc(goals.deadline), asc(goals.id))
+);
+
 /** Returns the ledger's goals, running ones first and the nearest deadline first among those. */
 export async function listGoalsWithProgress(
   db: QueryBuilder,
   ledgerId: string,
   today: LocalDay
 ): Promise<GoalWithProgress[]> {
-  const ledgerGoals = await db
-    .select()
-    .from(goals)
-    .where(and(eq(goals.ledgerId, ledgerId), isNull(goals.deletedAt)))
-    .orderBy(asc(goals.deadline), asc(goals.id));
+  const ledgerGoals = await getLedgerGoalsQuery(db).all({ ledgerId });
   const [startDay] = ledgerGoals.map(({ startDate }) => startDate).sort();
   if (startDay === undefined) return [];
 

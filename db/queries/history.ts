@@ -8,7 +8,7 @@ import { isInList } from '../bulk';
 import type { QueryBuilder } from '../database';
 import { entries } from '../schema/records';
 
-import { listEntrySummaries } from './entries';
+import { ENTRY_SUMMARY_COLUMNS, NEWEST_FIRST } from './entries';
 import { isEntryInLedger } from './entryConditions';
 import { containsText } from './textSearch';
 
@@ -60,11 +60,12 @@ export async function listHistoryPage(
   query: HistoryQuery,
   cursor?: HistoryCursor
 ): Promise<HistoryPage> {
-  const pageEntries = await listEntrySummaries(
-    db,
-    and(cursor && isOlderThan(cursor), matchesQuery(query)),
-    HISTORY_PAGE_SIZE
-  );
+  const pageEntries = await db
+    .select(ENTRY_SUMMARY_COLUMNS)
+    .from(entries)
+    .where(and(cursor && isOlderThan(cursor), matchesQuery(query)))
+    .orderBy(...NEWEST_FIRST)
+    .limit(HISTORY_PAGE_SIZE);
   const nextCursor = pageEntries[HISTORY_PAGE_SIZE - 1];
   const remainingNetMinor = nextCursor ? await sumRestOfDay(db, query, nextCursor) : 0;
   return { entries: pageEntries, remainingNetMinor, hasMore: nextCursor !== undefined };

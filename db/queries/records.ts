@@ -1,12 +1,30 @@
 import { sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { RecordKind, RecordMetadata, StoredRecord } from '@/core/records/kinds';
+import { RECORD_KINDS, type RecordKind, type RecordMetadata, type StoredRecord } from '@/core/records/kinds';
 
-import { isInList, upsertRows } from '../bulk';
+import { isInJsonList, upsertRows } from '../bulk';
 import type { QueryBuilder, Transaction } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { RECORD_TABLES } from '../schema/records';
 import { syncQueue } from '../schema/sync';
+
+type RecordQueryGetter = (db: QueryBuilder) => { all(values: { idsJson: string }): Promise<RecordMetadata[]> };
+
+function defineRecordQuery(kind: RecordKind): RecordQueryGetter {
+  const table = RECORD_TABLES[kind];
+  return definePreparedQuery((db) =>
+    db
+      .select()
+      .from(table)
+      .where(isInJsonList(table.id, sql.placeholder('idsJson')))
+  );
+}
+
+const RECORD_QUERY_GETTERS = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, defineRecordQuery(kind)])) as Record<
+  RecordKind,
+  RecordQueryGetter
+>;
 
 /** Returns the stored records by id, including deleted ones. */
 export async function findRecords<Kind extends RecordKind>(
@@ -14,8 +32,7 @@ export async function findRecords<Kind extends RecordKind>(
   kind: Kind,
   ids: readonly string[]
 ): Promise<Map<string, StoredRecord<Kind>>> {
-  const table: (typeof RECORD_TABLES)[RecordKind] = RECORD_TABLES[kind];
-  const rows: RecordMetadata[] = await db.select().from(table).where(isInList(table.id, ids));
+  const rows = await RECORD_QUERY_GETTERS[kind](db).all({ idsJson: JSON.stringify(ids) });
   // TypeScript cannot relate a generic `kind` to the row type of its table.
   return new Map(rows.map((row) => [row.id, row as StoredRecord<Kind>]));
 }

@@ -16,18 +16,23 @@ import {
 
 import { isInList } from '../bulk';
 import type { QueryBuilder } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { entries, repeatRules } from '../schema/records';
 import { findVersions } from '../sync/versions';
 import type { Writer } from '../write/writer';
 
 import { listLedgers } from './ledgers';
 
-/** Includes rules that have ended. `listOccurrenceDays` returns no days after a rule's end. */
-export function listRepeatRules(db: QueryBuilder, ledgerId: string): Promise<RepeatRule[]> {
-  return db
+const getRepeatRulesQuery = definePreparedQuery((db) =>
+  db
     .select()
     .from(repeatRules)
-    .where(and(eq(repeatRules.ledgerId, ledgerId), isNull(repeatRules.deletedAt)));
+    .where(and(eq(repeatRules.ledgerId, sql.placeholder('ledgerId')), isNull(repeatRules.deletedAt)))
+);
+
+/** Includes rules that have ended. `listOccurrenceDays` returns no days after a rule's end. */
+export function listRepeatRules(db: QueryBuilder, ledgerId: string): Promise<RepeatRule[]> {
+  return getRepeatRulesQuery(db).all({ ledgerId });
 }
 
 /** Ends the rule today. It is not deleted, because a device that was offline needs to learn its last day. */

@@ -34,7 +34,7 @@ export async function releaseDatabase(transaction: Transaction): Promise<void> {
   transaction.markChanged('syncState');
 }
 
-/** Empties every table, and rewrites the file so that the content is not recoverable from free pages. */
+/** Empties every table. The content is not recoverable from the file afterwards. */
 export async function eraseDatabase(database: Database): Promise<void> {
   await database.runTransaction(async ({ db, markChanged }) => {
     const tableRows = await db.values<[string]>(
@@ -43,8 +43,7 @@ export async function eraseDatabase(database: Database): Promise<void> {
     for (const [tableName] of tableRows) await db.run(sql`delete from ${sql.identifier(tableName)}`);
     DATA_TOPICS.forEach(markChanged);
   });
-  await database.db.run(sql`vacuum`);
-  await database.db.run(sql`pragma wal_checkpoint(truncate)`);
+  await database.vacuum();
 }
 
 async function copyRecords(source: Database, target: Database, afterSequence = 0): Promise<void> {

@@ -1,6 +1,7 @@
 import { eq, isNotNull } from 'drizzle-orm';
 
 import type { QueryBuilder, Transaction } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { attachments } from '../schema/attachments';
 import { syncQueue, syncState } from '../schema/sync';
 
@@ -12,9 +13,11 @@ export interface PendingCounts {
   rejectedCount: number;
 }
 
+const getSyncStateQuery = definePreparedQuery((db) => db.select().from(syncState));
+
 /** Returns null if the database belongs to no account. */
 export async function findSyncState(db: QueryBuilder): Promise<SyncState | null> {
-  return (await db.select().from(syncState).get()) ?? null;
+  return (await getSyncStateQuery(db).get()) ?? null;
 }
 
 export async function getSyncState(db: QueryBuilder): Promise<SyncState> {

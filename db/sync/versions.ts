@@ -1,11 +1,12 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { SyncVersion } from '@/core/api/sync';
 import { RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type StoredRecord } from '@/core/records/kinds';
 import { compareVersions, type RecordVersion } from '@/core/records/versions';
 
-import { isInList, upsertRows } from '../bulk';
+import { isInJsonList, isInList, upsertRows } from '../bulk';
 import type { QueryBuilder, Transaction } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { findRecords, storeRecords } from '../queries/records';
 import { ledgers, RECORD_TABLES } from '../schema/records';
 import { rawRecords } from '../schema/sync';
@@ -30,15 +31,19 @@ export function toVersion(
   return { kind, id, updatedAt, deletedAt, data };
 }
 
+const getRawVersionsQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(rawRecords)
+    .where(and(eq(rawRecords.kind, sql.placeholder('kind')), isInJsonList(rawRecords.id, sql.placeholder('idsJson'))))
+);
+
 export async function findRawVersions(
   db: QueryBuilder,
   kind: string,
   ids: readonly string[]
 ): Promise<Map<string, SyncVersion>> {
-  const rows = await db
-    .select()
-    .from(rawRecords)
-    .where(and(eq(rawRecords.kind, kind), isInList(rawRecords.id, ids)));
+  const rows = await getRawVersionsQuery(db).all({ kind, idsJson: JSON.stringify(ids) });
   return new Map(rows.map((row) => [row.id, row]));
 }
 

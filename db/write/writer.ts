@@ -6,8 +6,8 @@ import { getNextStamp, SEED_STAMP } from '@/core/records/stamps';
 import type { Database, DataTopic, QueryBuilder, Transaction } from '../database';
 import { redirectMergedReferences } from '../ledgerMerge/mergeTargets';
 import { enqueueRecords, findRecords, storeRecords } from '../queries/records';
-import { syncState } from '../schema/sync';
 import { trackEdits } from '../sync/editStamps';
+import { findSyncState } from '../sync/state';
 import { findRawVersions, findVersions, getIds } from '../sync/versions';
 
 import { assertLedgerCapacity, assertLedgersWritable } from './planRules';
@@ -111,11 +111,8 @@ export class Writer implements Transaction {
   ): Promise<void> {
     await trackEdits(this.db, { kind, ids: getIds(records), replacedRecords, editedAt: this.serverNowMs });
     if (!REDIRECTED_KINDS.includes(kind)) return this.writeRecords(kind, records, replacedRecords);
-    return this.writeRecords(
-      kind,
-      await redirectMergedReferences(this.db, records),
-      await redirectMergedReferences(this.db, replacedRecords)
-    );
+    const redirectedRecords = await redirectMergedReferences(this.db, [...records, ...replacedRecords]);
+    return this.writeRecords(kind, redirectedRecords.slice(0, records.length), redirectedRecords.slice(records.length));
   }
 
   private async writeRecords<Kind extends RecordKind>(
@@ -145,7 +142,7 @@ function getLedgerId(record: { id: string; ledgerId?: string }): string {
 /** Runs `work` in one transaction: its records and their sync queue rows commit together or not at all. */
 export function runWrite<Result>(context: WriteContext, work: (writer: Writer) => Promise<Result>): Promise<Result> {
   return context.database.runTransaction(async (transaction) => {
-    const state = await transaction.db.select({ clockOffsetMs: syncState.clockOffsetMs }).from(syncState).get();
+    const state = await findSyncState(transaction.db);
     return work(new Writer(context, transaction, state?.clockOffsetMs ?? 0));
   });
 }

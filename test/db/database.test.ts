@@ -49,6 +49,26 @@ describe('transactions', () => {
     await failingWrite;
   });
 
+  test('a transaction starts only after an earlier read has finished', async () => {
+    const driver = openNodeDriver();
+    const events = [];
+    const slowDriver = {
+      ...driver,
+      async executeStatement(sql, parameters) {
+        await setImmediate();
+        events.push('read');
+        return driver.executeStatement(sql, parameters);
+      },
+    };
+    const database = await Database.open(slowDriver, readMigrationScripts());
+    events.length = 0;
+
+    const read = listLedgers(database.db).then();
+    await Promise.all([read, database.runTransaction(async () => events.push('transaction'))]);
+
+    expect(events).toEqual(['read', 'transaction']);
+  });
+
   test('listeners receive the changed topics after a commit', async () => {
     const device = await createOnboardedDevice();
     const listener = vi.fn();
