@@ -20,6 +20,13 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/phone'],
     setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+    // The preset's own transform omits React Compiler, which the bundles apply to the project's own files.
+    transform: {
+      '^(?!.*node_modules).+\\.tsx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      ],
+    },
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

@@ -1,11 +1,9 @@
 // i18next requires Intl.PluralRules, which Hermes does not implement.
 import 'intl-pluralrules';
 
-import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { createInstance, type TFunction } from 'i18next';
 
-import { resolveLanguage, type Language } from '@/core/languages';
+import type { Language } from '@/core/languages';
 import { de } from '@/src/constants/strings/de/catalog';
 import { en } from '@/src/constants/strings/en/catalog';
 import { es } from '@/src/constants/strings/es/catalog';
@@ -20,23 +18,30 @@ declare module 'i18next' {
   }
 }
 
-const resources: Record<Language, { translation: object }> = {
-  en: { translation: en },
-  es: { translation: es },
-  de: { translation: de },
-  fr: { translation: fr },
-  ja: { translation: ja },
-  zh: { translation: zh },
+// Metro evaluates an import at its first use, so these functions keep the unused catalogs out of the start-up.
+const CATALOG_GETTERS: Record<Language, () => object> = {
+  en: () => en,
+  es: () => es,
+  de: () => de,
+  fr: () => fr,
+  ja: () => ja,
+  zh: () => zh,
 };
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
-  resources,
-  lng: resolveLanguage(getLocales().map(({ languageTag }) => languageTag)),
+i18n.init({
+  resources: { en: { translation: en } },
   fallbackLng: 'en',
   initAsync: false,
   showSupportNotice: false,
   // React Native renders strings as text, so HTML escaping would show entities to the user.
   interpolation: { escapeValue: false },
 });
+
+export function createTranslator(language: Language): TFunction {
+  if (!i18n.hasResourceBundle(language, 'translation')) {
+    i18n.addResourceBundle(language, 'translation', CATALOG_GETTERS[language]());
+  }
+  return i18n.getFixedT(language);
+}

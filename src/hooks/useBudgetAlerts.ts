@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import type { EntryChanges } from '@/core/budgets/alerts';
 import { getMonth, toLocalDay } from '@/core/calendar/day';
 import { listBudgetAlerts } from '@/db/queries/budgets';
@@ -18,8 +16,8 @@ import { useLocale } from './useLocale';
  * the first. The promise never rejects.
  */
 export function useBudgetAlerts(): (changes: EntryChanges, confirmation?: string) => Promise<void> {
-  const { t } = useTranslation();
   const locale = useLocale();
+  const { t } = locale;
   const { database, clock } = useDatabaseContext();
 
   async function loadAlertSentences(changes: EntryChanges): Promise<string[]> {

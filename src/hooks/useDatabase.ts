@@ -11,7 +11,7 @@ import { createContext } from 'react';
 import type { DataTopic, QueryBuilder } from '@/db/database';
 import { runWrite, type WriteContext, type Writer } from '@/db/write/writer';
 import { showActionError } from '@/src/services/actionErrors';
-import { waitForConcurrentReads } from '@/src/services/queryClient';
+import { addToReadBatch } from '@/src/services/readBatches';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -47,7 +47,7 @@ export function useDatabaseQuery<Data>({
   const { database } = useDatabaseContext();
   return useQuery({
     queryKey,
-    queryFn: () => waitForConcurrentReads(query(database.db)),
+    queryFn: () => addToReadBatch(query(database.db)),
     meta: { topics },
     enabled,
     subscribed,

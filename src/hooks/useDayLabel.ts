@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { addDays, type LocalDay } from '@/core/calendar/day';
 
 import { useToday } from './useClock';
@@ -12,8 +10,7 @@ const DAY_STYLES = {
 
 /** "Today", "Yesterday" or a date, with the year only if it is not the current year. */
 export function useDayLabel(day: LocalDay, length: keyof typeof DAY_STYLES): string {
-  const { t } = useTranslation();
-  const { formatDay } = useLocale();
+  const { t, formatDay } = useLocale();
   const today = useToday();
 
   if (day === today) return t('common.today');

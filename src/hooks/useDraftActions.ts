@@ -1,5 +1,4 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import {
   convertDrafts,
@@ -17,6 +16,7 @@ import { showSnackbar } from '@/src/services/snackbar';
 
 import { useBudgetAlerts } from './useBudgetAlerts';
 import { useDatabaseWrite } from './useDatabase';
+import { useLocale } from './useLocale';
 import { useMoneyFormat } from './useMoneyFormat';
 import { useServices } from './useServices';
 
@@ -38,7 +38,7 @@ export function useSwapDateOrder(): UseMutationResult<void, Error, string> {
 
 /** Returns a function that saves drafts as entries, and confirms it together with any budget alert. */
 export function useSaveDrafts(): (selection: DraftSelection) => Promise<void> {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { locale } = useMoneyFormat();
   const { mutateAsync } = useDatabaseWrite(saveDrafts);
   const showBudgetAlerts = useBudgetAlerts();
@@ -53,7 +53,7 @@ export function useSaveDrafts(): (selection: DraftSelection) => Promise<void> {
 
 /** Returns a function that fetches the rates again and converts the batch's foreign drafts. */
 export function useRetryConversion(batchId: string): () => Promise<void> {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { api } = useServices();
   const { currency } = useMoneyFormat();
   const { mutateAsync } = useDatabaseWrite(convertDrafts);

@@ -6,9 +6,9 @@ import type { EntryType } from '@/core/records/fields';
 import type { Entry } from '@/core/records/kinds';
 import { createEntry, findEntry, updateEntry, type EntryChanges, type EntryInput } from '@/db/queries/entries';
 import { listNoteSuggestions } from '@/db/queries/noteSuggestions';
-import { runWrite } from '@/db/write/writer';
+import { runWrite, type Writer } from '@/db/write/writer';
 import { MAX_SEARCH_LENGTH } from '@/src/constants/history.config';
-import { waitForPendingReads } from '@/src/services/queryClient';
+import { waitForReadBatch } from '@/src/services/readBatches';
 
 import { useCurrentLedger } from './useCurrentLedger';
 import { useDatabaseContext, useDatabaseQuery, useDatabaseWrite } from './useDatabase';
@@ -38,19 +38,27 @@ export function useNoteSuggestions(type: EntryType, text: string): NoteSuggestio
   return enabled && data ? data : [];
 }
 
-/** Returns a plain function, because a mutation's state changes would render the editor twice while it saves. */
-export function useCreateEntry(): (input: EntryInput) => Promise<void> {
+/**
+ * For a write that closes the Entry Editor. It has no mutation state, which would render the editor twice, and it
+ * resolves once the queries have run again, so that the screen below is first painted with the saved entry.
+ */
+function useEditorWrite<Input>(
+  write: (writer: Writer, input: Input) => Promise<void>
+): (input: Input) => Promise<void> {
   const context = useDatabaseContext();
   return async (input) => {
-    await runWrite(context, (writer) => createEntry(writer, input));
-    // The screen below then appears with the new entry, instead of being painted once without it.
-    await waitForPendingReads();
+    await runWrite(context, (writer) => write(writer, input));
+    await waitForReadBatch();
   };
 }
 
-export function useUpdateEntry(): UseMutationResult<void, Error, EntryChanges> {
+export function useCreateEntry(): (input: EntryInput) => Promise<void> {
+  return useEditorWrite(createEntry);
+}
+
+export function useUpdateEntry(): (changes: EntryChanges) => Promise<void> {
   const { currency } = useCurrentLedger();
-  return useDatabaseWrite((writer, changes) => updateEntry(writer, changes, currency));
+  return useEditorWrite((writer, changes) => updateEntry(writer, changes, currency));
 }
 
 export function useDeleteEntry(): UseMutationResult<void, Error, string> {

@@ -1,5 +1,4 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import type { GoalAction, GoalFields } from '@/core/goals/changes';
 import { applyGoalAction, createGoal, editGoal } from '@/db/queries/goals';
@@ -7,6 +6,7 @@ import { showSnackbar } from '@/src/services/snackbar';
 
 import { useCurrentLedger } from './useCurrentLedger';
 import { useDatabaseWrite } from './useDatabase';
+import { useLocale } from './useLocale';
 
 /** Creates a goal in the current ledger when `goalId` is undefined. */
 export function useSaveGoal(goalId: string | undefined): UseMutationResult<void, Error, GoalFields> {
@@ -23,7 +23,7 @@ export function useSetGoalBackground(): UseMutationResult<void, Error, { goalId:
 
 /** Archiving hides the goal from Home, so it offers Undo. */
 export function useApplyGoalAction(goalId: string): (action: GoalAction) => Promise<void> {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { mutate, mutateAsync } = useDatabaseWrite((writer, action: GoalAction) =>
     applyGoalAction(writer, goalId, action)
   );
@@ -40,7 +40,7 @@ export function useApplyGoalAction(goalId: string): (action: GoalAction) => Prom
 
 /** Deletes the goal and offers Undo. */
 export function useDeleteGoal(goalId: string): () => Promise<void> {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const deletion = useDatabaseWrite((writer) => writer.deleteRecord('goal', goalId));
   const restoration = useDatabaseWrite((writer) => writer.restoreRecord('goal', goalId));
 

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { GoalFields } from '@/core/goals/changes';
 import { getDeadlineForLength } from '@/core/goals/plan';
@@ -10,13 +9,14 @@ import { usePreferencesStore } from '@/src/store/preferencesStore';
 import { createGoalFormSchema, type GoalFormValues } from '@/src/validation/goalForm';
 
 import { useToday } from './useClock';
+import { useLocale } from './useLocale';
 import { useMoneyFormat } from './useMoneyFormat';
 
 export type GoalFormControl = Control<GoalFormValues, unknown, GoalFields>;
 
 /** `goal` is undefined for a new goal. */
 export function useGoalForm(goal: Goal | undefined): UseFormReturn<GoalFormValues, unknown, GoalFields> {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const format = useMoneyFormat();
   const today = useToday();
   const initialBackgroundId = usePreferencesStore((preferences) => preferences.goalBackgroundId);

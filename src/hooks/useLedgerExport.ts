@@ -1,5 +1,4 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { toLocalDay } from '@/core/calendar/day';
 import type { CsvFormat } from '@/core/entriesCsv';
@@ -25,10 +24,9 @@ export function useHasEntries(ledgerId: string): UseQueryResult<boolean> {
 
 /** Exports a ledger as CSV. It only reads, so it works on every plan. */
 export function useLedgerExport(): UseMutationResult<void, Error, Ledger> {
-  const { t } = useTranslation();
+  const { t, deviceLocale } = useLocale();
   const { database, clock } = useDatabaseContext();
   // A spreadsheet parses numbers by the device's region, whatever language the app is set to.
-  const { deviceLocale } = useLocale();
 
   async function exportLedger({ id, name, currency }: Ledger): Promise<void> {
     const categoryList = createCategoryList(await listCategories(database.db, id), t);

@@ -1,6 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { listReminderTimes } from '@/core/reminderTimes';
@@ -11,12 +10,13 @@ import { updateReminderSettings, useReminderStore } from '@/src/store/reminderSt
 
 import { useClockValue, useToday } from './useClock';
 import { useDatabaseQuery } from './useDatabase';
+import { useLocale } from './useLocale';
 import { useServices } from './useServices';
 
 const PERMISSION_QUERY_KEY = ['reminderPermission'];
 
 function useReminderText(): ReminderText {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return useMemo(
     () => ({
       title: t('reminder.notification.title'),

@@ -1,5 +1,4 @@
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import type { CodeSignInRequest } from '@/core/api/auth';
 import type { ApiClient } from '@/src/services/api/apiClient';
@@ -8,6 +7,7 @@ import { loadSignInProviders, promptForIdToken, type SignInProvider } from '@/sr
 
 import { useAccountManager } from './useAccount';
 import { useIsOnline } from './useIsOnline';
+import { useLocale } from './useLocale';
 import { useServices } from './useServices';
 
 function useRequiredApi(): ApiClient {
@@ -19,8 +19,8 @@ function useRequiredApi(): ApiClient {
 /** The variable is the e-mail address. */
 export function useCodeRequest(): UseMutationResult<void, Error, string> {
   const api = useRequiredApi();
-  const { i18n } = useTranslation();
-  return useMutation({ mutationFn: (email) => requestSignInCode(api, { email, language: i18n.language }) });
+  const { language } = useLocale();
+  return useMutation({ mutationFn: (email) => requestSignInCode(api, { email, language }) });
 }
 
 export function useCodeSignIn(): UseMutationResult<void, Error, CodeSignInRequest> {

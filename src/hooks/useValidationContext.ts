@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { FormContext } from '@/src/validation/entryForm';
 
@@ -9,9 +8,8 @@ import { useServices } from './useServices';
 
 /** The values that form schemas need to parse amounts, check dates and word their messages. */
 export function useValidationContext(): FormContext {
-  const { t } = useTranslation();
+  const { t, formatDay } = useLocale();
   const format = useMoneyFormat();
   const { clock } = useServices();
-  const { formatDay } = useLocale();
   return useMemo(() => ({ t, format, clock, formatDay }), [t, format, clock, formatDay]);
 }

@@ -13,25 +13,6 @@ declare module '@tanstack/react-query' {
 // With the default scheduler, a timer per query, results that arrive together would be rendered one after another.
 notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
-const pendingReads = new Set<Promise<unknown>>();
-
-export async function waitForPendingReads(): Promise<void> {
-  await Promise.allSettled([...pendingReads]);
-}
-
-/** Settles once `read` and the reads that overlap it have finished, so that a screen renders their results at once. */
-export async function waitForConcurrentReads<Data>(read: PromiseLike<Data>): Promise<Data> {
-  // A Drizzle query runs again for each call of its `then`.
-  const readPromise = Promise.resolve(read);
-  pendingReads.add(readPromise);
-  try {
-    return await readPromise;
-  } finally {
-    pendingReads.delete(readPromise);
-    await waitForPendingReads();
-  }
-}
-
 /** Creates a client that refetches a query after each commit that changed one of the query's `meta.topics`. */
 export function createQueryClient(database: Database): QueryClient {
   const queryClient = new QueryClient({

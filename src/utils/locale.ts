@@ -1,4 +1,5 @@
 import type { Calendar, Locale } from 'expo-localization';
+import type { TFunction } from 'i18next';
 import { Platform } from 'react-native';
 import { getWeekStartByLocale } from 'weekstart';
 
@@ -7,9 +8,12 @@ import type { LocalDay } from '@/core/calendar/day';
 import { formatDay, formatTime, type DayStyle } from '@/core/calendar/formatDate';
 import { resolveLanguage, type Language } from '@/core/languages';
 import { getNumberFormatter } from '@/core/money/formatMoney';
+import { createTranslator } from '@/src/config/i18n';
 
 export interface AppLocale {
   language: Language;
+  /** Translates a catalog key into `language`. */
+  t: TFunction;
   /** The device's own BCP 47 tag, independent of the language setting. */
   deviceLocale: string;
   numberLocale: string;
@@ -44,6 +48,7 @@ export function createAppLocale(
 
   return {
     language,
+    t: createTranslator(language),
     deviceLocale,
     numberLocale,
     dateLocale,

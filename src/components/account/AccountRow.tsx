@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/src/components/ui';
 import { SYNC_STATUS_ICONS } from '@/src/constants/sync.config';
 import { useSession } from '@/src/hooks/useAccount';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useServices } from '@/src/hooks/useServices';
 import { useSyncStatus } from '@/src/hooks/useSyncStatus';
 
@@ -13,14 +13,14 @@ function openAccount(): void {
 }
 
 function SignedInRow({ email }: { email: string | null }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { status } = useSyncStatus();
   const caption = [t(`account.status.${status}`), email].filter(Boolean).join(' · ');
   return <ListRow {...SYNC_STATUS_ICONS[status]} label={t('account.title')} caption={caption} onPress={openAccount} />;
 }
 
 export function AccountRow(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { api } = useServices();
   const session = useSession();
   if (session) return <SignedInRow email={session.email} />;

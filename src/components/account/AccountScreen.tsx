@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, RowGroup, Screen } from '@/src/components/ui';
 import { useSession } from '@/src/hooks/useAccount';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useServices } from '@/src/hooks/useServices';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -14,7 +14,7 @@ import { SyncSection } from './SyncSection';
 import { SyncUnavailableScreen } from './SyncUnavailableScreen';
 
 function SignedInSections({ email, onDelete }: { email: string | null; onDelete: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <>
       <RowGroup>
@@ -31,7 +31,7 @@ function SignedInSections({ email, onDelete }: { email: string | null; onDelete:
 }
 
 export function AccountScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { api } = useServices();
   const session = useSession();
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);

@@ -1,10 +1,10 @@
 import { useSegments } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Ledger } from '@/core/records/kinds';
 import { Box, ListRow, Sheet, Text } from '@/src/components/ui';
 import { useSetDefaultLedger } from '@/src/hooks/useLedgerActions';
+import { useLocale } from '@/src/hooks/useLocale';
 import { updatePreferences } from '@/src/store/preferencesStore';
 
 /** The choice switches the ledger, so the sheet waits while an editor is open. */
@@ -12,7 +12,7 @@ const HOST_ROUTE_GROUPS = ['(tabs)', 'settings'];
 
 /** If the user closes it without choosing, all of `ledgers` stay editable and it returns at the next start. */
 export function DefaultLedgerSheet({ ledgers }: { ledgers: Ledger[] }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const setDefaultLedger = useSetDefaultLedger();
   const [routeGroup] = useSegments();
   const [isPostponed, setIsPostponed] = useState(false);

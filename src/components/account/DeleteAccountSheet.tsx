@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, TextField } from '@/src/components/ui';
 import { useAccountManager, useSession } from '@/src/hooks/useAccount';
+import { useLocale } from '@/src/hooks/useLocale';
 
 /** The same in every language. */
 const CONFIRMATION_WORD = 'DELETE';
 
 /** Both steps render one sheet, because iOS cannot present a second one while the first is closing. */
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const accountManager = useAccountManager();
   const isSignedIn = useSession() !== null;
   const [typedText, setTypedText] = useState('');

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet } from '@/src/components/ui';
 import { useAccountManager, useSession } from '@/src/hooks/useAccount';
+import { useLocale } from '@/src/hooks/useLocale';
 
 /** The earlier account may have been deleted on purpose, so its data is uploaded only if the user agrees. */
 export function EarlierDataSheet(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const accountManager = useAccountManager();
   const email = useSession()?.email;
   const [step, setStep] = useState<'offer' | 'confirmErase' | 'postponed'>('offer');

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box, Button, RowGroup, Screen } from '@/src/components/ui';
 import { useAccountManager } from '@/src/hooks/useAccount';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useSyncStatus } from '@/src/hooks/useSyncStatus';
 
 import { AccountIntro } from './AccountIntro';
@@ -10,7 +10,7 @@ import { SyncStatusRow } from './SyncStatusRow';
 
 /** Replaces onboarding until the first sync shows whether the account has a ledger. */
 export function FirstSyncScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const accountManager = useAccountManager();
   const { status } = useSyncStatus();
   return (

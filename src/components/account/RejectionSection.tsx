@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, Section } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useRejections } from '@/src/hooks/useSyncStatus';
 
 export function RejectionSection(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const rejections = useRejections();
   if (rejections.length === 0) return null;
 

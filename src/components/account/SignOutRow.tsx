@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, ListRow, Notice } from '@/src/components/ui';
 import { useAccountManager } from '@/src/hooks/useAccount';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useSyncStatus } from '@/src/hooks/useSyncStatus';
 
 export function SignOutRow(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const accountManager = useAccountManager();
   const { pendingCount } = useSyncStatus();
   const [isSheetVisible, setIsSheetVisible] = useState(false);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, Notice, RowGroup } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useSyncState, useSyncStatus } from '@/src/hooks/useSyncStatus';
 
 import { AccountIntro } from './AccountIntro';
@@ -13,7 +13,7 @@ const BENEFITS = [
 ] as const;
 
 export function SignedOutSections(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const ownerEmail = useSyncState().data?.email;
   const { pendingCount } = useSyncStatus();
   return (

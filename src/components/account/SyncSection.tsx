@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getDay, getTime, toOffsetDateTime } from '@/core/calendar/dateTime';
 import { Button, ListRow, RowGroup, Section } from '@/src/components/ui';
@@ -11,8 +10,7 @@ import { useSyncState, useSyncStatus } from '@/src/hooks/useSyncStatus';
 import { SyncStatusRow } from './SyncStatusRow';
 
 function useLastSyncText(): string {
-  const { t } = useTranslation();
-  const { formatTime } = useLocale();
+  const { t, formatTime } = useLocale();
   const lastSyncAt = useSyncState().data?.lastSyncAt;
   const dateTime = toOffsetDateTime(lastSyncAt ?? 0);
   const day = useDayLabel(getDay(dateTime), 'short');
@@ -22,7 +20,7 @@ function useLastSyncText(): string {
 }
 
 export function SyncSection(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const accountManager = useAccountManager();
   const { status, pendingCount } = useSyncStatus();
   const lastSyncText = useLastSyncText();

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Box, ListRow } from '@/src/components/ui';
 import { SYNC_STATUS_ICONS } from '@/src/constants/sync.config';
 import { useAccountState } from '@/src/hooks/useAccount';
 import { useAppTheme } from '@/src/hooks/useAppTheme';
+import { useLocale } from '@/src/hooks/useLocale';
 import type { SyncStatus } from '@/src/services/sync/syncStatus';
 
 export function SyncStatusRow({ status }: { status: SyncStatus }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useAppTheme();
   const total = useAccountState((state) => state.pulledRecordCount);
   return (

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 export function SyncUnavailableScreen({ title }: { title: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Screen title={title}>
       <EmptyState

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { BackupPreview } from '@/core/backup';
 import { getDay, getTime, toOffsetDateTime } from '@/core/calendar/dateTime';
@@ -7,8 +6,7 @@ import { ListRow, RowGroup, Section } from '@/src/components/ui';
 import { useLocale } from '@/src/hooks/useLocale';
 
 export function BackupContents({ preview }: { preview: BackupPreview }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDay, formatTime } = useLocale();
+  const { t, formatDay, formatTime } = useLocale();
   const { ledgers, goalCount, photoCount } = preview;
   const createdAt = toOffsetDateTime(preview.createdAt);
 

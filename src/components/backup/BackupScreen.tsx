@@ -1,14 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box, Button, Card, IconTile, Notice, Screen, Text, type IconName } from '@/src/components/ui';
 import { useCreateBackup, useSelectBackup } from '@/src/hooks/useBackup';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { RestoreScreen } from './RestoreScreen';
 import { TaskStatus } from './TaskStatus';
 
 export function BackupScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const createBackup = useCreateBackup();
   const selectBackup = useSelectBackup();
   const isBusy = createBackup.isPending || selectBackup.isPending;
@@ -51,7 +51,7 @@ function TaskCard({ icon, title, text, children }: TaskCardProps): ReactNode {
 }
 
 function CreatedNotice({ missingPhotoCount }: { missingPhotoCount: number }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <>
       <Notice color="positive" message={t('backup.create.done')} />

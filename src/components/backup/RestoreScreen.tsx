@@ -1,17 +1,17 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, RowGroup, Screen, SwitchRow, Text } from '@/src/components/ui';
 import { useRestoreBackup, type SelectedBackup } from '@/src/hooks/useBackup';
+import { useLocale } from '@/src/hooks/useLocale';
 import { playSaveHaptic } from '@/src/services/haptics';
 
 import { BackupContents } from './BackupContents';
 import { TaskStatus } from './TaskStatus';
 
 export function RestoreScreen({ backup, onCancel }: { backup: SelectedBackup; onCancel: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const restoreBackup = useRestoreBackup(backup.file);
   const [shouldRecoverDeleted, setShouldRecoverDeleted] = useState(false);
   const { deletedSinceCount } = backup.preview;

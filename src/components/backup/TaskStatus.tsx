@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BackupFileError } from '@/core/backup';
 import { Box, Notice, ProgressBar, Text } from '@/src/components/ui';
@@ -18,8 +17,7 @@ interface TaskStatusProps {
 
 /** The progress of a running task, or the reason why it failed. */
 export function TaskStatus({ label, task: { isPending, progress, error } }: TaskStatusProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatPercent } = useLocale();
+  const { t, formatPercent } = useLocale();
 
   if (error) return <Notice color="danger" message={getErrorText(error, t)} detail={t('backup.errors.unchanged')} />;
   if (!isPending) return null;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { LimitProgress } from '@/core/budgets/monthBudget';
 import { Box, Icon, Text, type IconName } from '@/src/components/ui';
 import type { ColorToken } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 interface BudgetNoteProps {
   icon: IconName;
@@ -30,7 +30,7 @@ interface RunOutNoteProps {
 
 /** Renders nothing unless the limit is forecast to run out before the month ends. */
 export function RunOutNote({ progress: { pace }, categoryName }: RunOutNoteProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   if (!pace?.runOutDay) return null;
 
   const day = t('budgets.dayOfMonth', { count: Number(pace.runOutDay.slice(-2)), ordinal: true });

@@ -1,5 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 
 import type { LimitChange } from '@/core/budgets/limits';
 import type { MonthBudget } from '@/core/budgets/monthBudget';
@@ -17,8 +16,8 @@ import { TotalBudgetCard } from './TotalBudgetCard';
 import { UnlimitedCategoryList } from './UnlimitedCategoryList';
 
 function BudgetFootnotes({ budget: { total, combinedCategories, inheritedFrom } }: { budget: MonthBudget }): ReactNode {
-  const { t } = useTranslation();
   const locale = useLocale();
+  const { t } = locale;
   const { formatMoney } = useMoneyFormat();
   const hasPaceMarks = Boolean((total ?? combinedCategories)?.pace);
   const limitsExceedTotal = total && combinedCategories && combinedCategories.limitMinor > total.limitMinor;
@@ -49,9 +48,8 @@ interface BudgetSectionsProps {
   categoryList: CategoryList;
 }
 
-/** Memoized, because the screen renders once with the previous month's data while the next month loads. */
-export const BudgetSections = memo(function BudgetSections({ budget, categoryList }: BudgetSectionsProps): ReactNode {
-  const { t } = useTranslation();
+export function BudgetSections({ budget, categoryList }: BudgetSectionsProps): ReactNode {
+  const { t } = useLocale();
   const ledgerId = useCurrentLedger().id;
   const isReadOnly = useIsLedgerReadOnly();
   const [editedLimit, setEditedLimit] = useState<LimitChange | null>(null);
@@ -83,4 +81,4 @@ export const BudgetSections = memo(function BudgetSections({ budget, categoryLis
       )}
     </>
   );
-});
+}

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { addMonths, getMonth, type LocalMonth } from '@/core/calendar/day';
 import { LockNotice } from '@/src/components/common/LockNotice';
@@ -8,6 +7,7 @@ import { PeriodScreen } from '@/src/components/common/PeriodScreen';
 import { QueryFallback } from '@/src/components/ui';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useToday } from '@/src/hooks/useClock';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMonthBudget } from '@/src/hooks/useMonthBudget';
 import { useSelectedPeriod } from '@/src/hooks/useSelectedPeriod';
 
@@ -25,7 +25,7 @@ function BudgetContent({ month }: { month: LocalMonth }): ReactNode {
 }
 
 export function BudgetsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const selection = useSelectedPeriod('month');
   const isFocused = useIsFocused();
   // Home's card and the tips describe the current month, so the tab always opens on it.

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { CategoryProgress, MonthBudget } from '@/core/budgets/monthBudget';
 import { Box, Icon, IconTile, RowGroup, Section, Text, Touchable } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import type { CategoryAppearance, CategoryList } from '@/src/utils/categoryList';
 
 import { RunOutNote } from './BudgetNote';
@@ -46,7 +46,7 @@ export interface CategorySectionProps {
 
 /** Lists the categories that have a limit, the most used first. */
 export function CategoryLimitList({ budget, categoryList, onEdit }: CategorySectionProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   if (budget.categories.length === 0) return null;
 
   const rows = budget.categories

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { LimitStatus } from '@/core/budgets/limits';
@@ -25,7 +24,7 @@ interface LimitBarProps {
 
 /** The spacers divide the free width at `fraction`, so the text is above the mark and never leaves the row. */
 function PaceLegend({ fraction }: { fraction: number }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Box row aria-hidden style={styles.legend}>
       <Box style={{ flexGrow: fraction }} />
@@ -39,8 +38,7 @@ function PaceLegend({ fraction }: { fraction: number }): ReactNode {
 
 /** A progress bar with today's pace mark, above its status and the remaining or excess amount. */
 export function LimitBar({ label, progress, showsLegend }: LimitBarProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatPercent } = useLocale();
+  const { t, formatPercent } = useLocale();
   const { formatMoney } = useMoneyFormat();
   const { limitMinor, spentMinor, usedPercent, status, pace } = progress;
   const colors = STATUS_COLORS[status];

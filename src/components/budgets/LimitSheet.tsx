@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { findNextClosedMonth, type LimitChange } from '@/core/budgets/limits';
 import { formatAmountInput } from '@/core/money/formatMoney';
@@ -26,8 +25,8 @@ interface LimitSheetProps {
 
 /** Sets, changes or removes one limit. Mount it to open it. */
 export function LimitSheet({ title, limit, onClose }: LimitSheetProps): ReactNode {
-  const { t } = useTranslation();
   const locale = useLocale();
+  const { t } = locale;
   const format = useMoneyFormat();
   const isSingleMonthEdit = findNextClosedMonth(limit.month, useToday()) !== null;
   const { mutate: saveLimit, isPending, isError } = useSaveLimit();

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findMostUrgentCategory, type CategoryProgress, type MonthBudget } from '@/core/budgets/monthBudget';
 import { getMonth } from '@/core/calendar/day';
 import { Box, Card, ListRow, QueryFallback, RowGroup, Text, Touchable } from '@/src/components/ui';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useToday } from '@/src/hooks/useClock';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 import { useMonthBudget } from '@/src/hooks/useMonthBudget';
 
@@ -20,7 +20,7 @@ function openBudgets(): void {
 }
 
 function CategoryWarning({ progress }: { progress: CategoryProgress }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const name = useCategoryList().list?.getAppearance(progress.categoryId).label;
   if (name === undefined) return null;
 
@@ -37,7 +37,7 @@ function MostUrgentWarning({ budget: { total, categories } }: { budget: MonthBud
 
 /** Home's summary of the current month. Without a monthly total, it shows the category limits combined. */
 export function MonthBudgetCard(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatMoney } = useMoneyFormat();
   const query = useMonthBudget(getMonth(useToday()));
   const budget = query.data;

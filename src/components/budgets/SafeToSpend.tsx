@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Pace } from '@/core/budgets/pace';
 import { Box, Divider, Text } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 export function SafeToSpend({ pace }: { pace: Pace }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatMoney } = useMoneyFormat();
   return (
     <>

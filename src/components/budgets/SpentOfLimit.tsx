@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { LimitProgress } from '@/core/budgets/monthBudget';
 import { Text } from '@/src/components/ui';
 import { TEXT_STYLES } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 /** Renders "$170.00 of $200.00" with the spent amount emphasized. */
 export function SpentOfLimit({ progress, large }: { progress: LimitProgress; large?: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatMoney } = useMoneyFormat();
   const variant = large ? 'headline' : 'body';
   return (

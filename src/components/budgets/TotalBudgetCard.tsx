@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { MonthBudget } from '@/core/budgets/monthBudget';
 import { Box, Button, Card, IconButton, Text } from '@/src/components/ui';
 import { SPACE } from '@/src/constants/theme';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 import { BudgetNote, RunOutNote } from './BudgetNote';
@@ -19,7 +19,7 @@ interface TotalBudgetCardProps {
 }
 
 export function TotalBudgetCard({ budget: { total, spentMinor }, onEdit }: TotalBudgetCardProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatMoney } = useMoneyFormat();
   const isReadOnly = useIsLedgerReadOnly();
 

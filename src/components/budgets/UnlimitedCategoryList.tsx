@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon, ListRow, RowGroup, Section } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 import type { CategorySectionProps } from './CategoryLimitList';
 
 /** Lists the expense categories that can be given a limit, the highest spending first. */
 export function UnlimitedCategoryList({ budget, categoryList, onEdit }: CategorySectionProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatMoney } = useMoneyFormat();
   const isReadOnly = useIsLedgerReadOnly();
 

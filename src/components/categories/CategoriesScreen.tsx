@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { EntryType } from '@/core/records/fields';
 import { LockNotice } from '@/src/components/common/LockNotice';
@@ -7,6 +6,7 @@ import { EntryTypeControl } from '@/src/components/entries/EntryTypeControl';
 import { Button, EmptyState, ListRow, QueryFallback, RowGroup, Screen, Section } from '@/src/components/ui';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useCurrentLedger, useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import type { DisplayCategory } from '@/src/utils/categoryList';
 
 import { CategorySheet } from './CategorySheet';
@@ -24,7 +24,7 @@ interface CategoryGroupsProps {
 }
 
 function CategoryGroups({ categories, onSelect }: CategoryGroupsProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   if (categories.length === 0) return <EmptyState icon="pricetags-outline" message={t('categories.empty')} />;
 
   return GROUPS.map((group) => {
@@ -49,7 +49,7 @@ function CategoryGroups({ categories, onSelect }: CategoryGroupsProps): ReactNod
 }
 
 export function CategoriesScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const ledger = useCurrentLedger();
   const isReadOnly = useIsLedgerReadOnly();
   const { list, query } = useCategoryList();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box, Button, Text } from '@/src/components/ui';
 import { useDeleteCategory, useUpdateCategory } from '@/src/hooks/useCategoryActions';
 import { useIsCategoryInUse } from '@/src/hooks/useCategoryUsage';
+import { useLocale } from '@/src/hooks/useLocale';
 import { showSnackbar } from '@/src/services/snackbar';
 import type { DisplayCategory } from '@/src/utils/categoryList';
 
@@ -14,7 +14,7 @@ interface CategoryActionsProps {
 
 /** Archives, restores or deletes a category. */
 export function CategoryActions({ category, onDone }: CategoryActionsProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isInUse = useIsCategoryInUse(category).data;
   const updateMutation = useUpdateCategory();
   const deleteMutation = useDeleteCategory();

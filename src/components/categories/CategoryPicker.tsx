@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { EntryType } from '@/core/records/fields';
 import { Box, Chip, Field, QueryFallback } from '@/src/components/ui';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useCategoryUsageCounts } from '@/src/hooks/useCategoryUsage';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { CategorySheet } from './CategorySheet';
 
@@ -21,7 +21,7 @@ interface CategoryPickerProps {
 
 /** The categories of one type, most used first, and a button that adds one. */
 export function CategoryPicker({ type, value, onChange, error, disabled }: CategoryPickerProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { list, query: listQuery } = useCategoryList();
   const usageQuery = useCategoryUsageCounts();
   const [isExpanded, setIsExpanded] = useState(false);

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { EntryType } from '@/core/records/fields';
 import { FormSheet } from '@/src/components/common/FormSheet';
@@ -9,6 +8,7 @@ import { FormTextField } from '@/src/components/common/FormTextField';
 import { Button } from '@/src/components/ui';
 import { CATEGORY_ICONS } from '@/src/constants/categories.config';
 import { useCreateCategory, useUpdateCategory } from '@/src/hooks/useCategoryActions';
+import { useLocale } from '@/src/hooks/useLocale';
 import { playSaveHaptic } from '@/src/services/haptics';
 import type { CategoryList, DisplayCategory } from '@/src/utils/categoryList';
 import { createCategoryFormSchema, type CategoryFormValues } from '@/src/validation/categoryForm';
@@ -28,7 +28,7 @@ interface CategorySheetProps {
 
 /** Adds or edits a category. Mount it to open it. */
 export function CategorySheet({ list, type, category, onCreated, onClose }: CategorySheetProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const createMutation = useCreateCategory();
   const updateMutation = useUpdateCategory();
   const [createdCategoryId, setCreatedCategoryId] = useState<string | null>(null);

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Box, Field, Icon, Touchable } from '@/src/components/ui';
 import { CATEGORY_ICONS } from '@/src/constants/categories.config';
 import { SIZES } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 const COLUMN_COUNT = 6;
 
@@ -14,7 +14,7 @@ interface IconPickerProps {
 }
 
 export function IconPicker({ value, onChange }: IconPickerProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Field label={t('categories.icon')}>
       <Box row wrap role="radiogroup" aria-label={t('categories.icon')} background="inset" radius="card" padding="xs">

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LineChart as GiftedLineChart, type lineDataItem } from 'react-native-gifted-charts';
 
 import { toMajorUnits } from '@/core/money/amount';
@@ -72,10 +71,10 @@ function toDataItems({ valuesMinor, isDashed }: LineSeries, currency: string): l
 }
 
 export function LinePlot({ xLabels, series, width }: LinePlotProps): ReactNode {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
   const { colors } = useAppTheme();
   const { currency } = useCurrentLedger();
-  const locale = useLocale();
 
   const ticks = listAxisTicks(toMajorUnits(Math.max(0, ...series.flatMap(({ valuesMinor }) => valuesMinor)), currency));
   const tickLabels = ticks.map((tick) => formatAxisTick(tick, locale, t));

@@ -1,12 +1,12 @@
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { formatAmountInput } from '@/core/money/formatMoney';
 import { parseAmount } from '@/core/money/parseAmount';
 import { IconButton, Text, TextField } from '@/src/components/ui';
 import { TEXT_STYLES } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 import type { FormTextFieldProps } from './FormTextField';
@@ -21,7 +21,7 @@ export function AmountField<Values extends FieldValues, Output>({
   hint,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const format = useMoneyFormat();
   const { field, fieldState } = useController({ control, name });
   const inputRef = useRef<TextInput>(null);

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button, Notice, Sheet, type SheetProps } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 interface FormSheetProps extends SheetProps {
   isDirty: boolean;
@@ -13,7 +13,7 @@ interface FormSheetProps extends SheetProps {
  * The question replaces the footer, so the input stays in view and no second modal is stacked on this one.
  */
 export function FormSheet({ isDirty, onClose, footer, ...sheetProps }: FormSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function requestClose(): void {

@@ -1,10 +1,10 @@
 import { Fragment, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { LocalDay } from '@/core/calendar/day';
 import { Box, IconButton, Screen } from '@/src/components/ui';
 import { SPACE } from '@/src/constants/theme';
 import { useCurrentLedger, useLedgerList } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import type { PeriodSelection } from '@/src/hooks/useSelectedPeriod';
 
 import { PeriodStepper } from './PeriodStepper';
@@ -20,7 +20,7 @@ interface PeriodScreenProps extends PropsWithChildren {
 
 /** A tab that shows one period of the current ledger, with a stepper in its header. */
 export function PeriodScreen({ title, selection, maxDay, unitControl, children }: PeriodScreenProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const ledger = useCurrentLedger();
   const hasSeveralLedgers = useLedgerList().length > 1;
   const { period, isCurrent, selectPeriod, selectCurrentPeriod } = selection;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { LocalDay } from '@/core/calendar/day';
 import { shiftPeriod, type Period } from '@/core/calendar/period';
@@ -18,8 +17,8 @@ interface PeriodStepperProps {
 }
 
 export function PeriodStepper({ period, onChange, minDay, maxDay, isOnGradient }: PeriodStepperProps): ReactNode {
-  const { t } = useTranslation();
   const locale = useLocale();
+  const { t } = locale;
   const today = useToday();
   const color = isOnGradient ? 'onGradient' : undefined;
 

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PickerField, Sheet } from '@/src/components/ui';
 import { useLocale } from '@/src/hooks/useLocale';
@@ -14,8 +13,7 @@ interface CurrencyFieldProps {
 }
 
 export function CurrencyField({ value, onChange, disabled }: CurrencyFieldProps): ReactNode {
-  const { t } = useTranslation();
-  const { language } = useLocale();
+  const { t, language } = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function selectCurrency(currency: string): void {

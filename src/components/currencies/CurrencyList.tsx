@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { normalizeSearchText } from '@/core/searchText';
 import { Box, EmptyState, Icon, OptionRow, TextField } from '@/src/components/ui';
@@ -14,8 +13,7 @@ interface CurrencyListProps {
 
 /** A searchable list of currencies with the selected one first. */
 export function CurrencyList({ value, onChange }: CurrencyListProps): ReactNode {
-  const { t } = useTranslation();
-  const { language } = useLocale();
+  const { t, language } = useLocale();
   const [searchText, setSearchText] = useState('');
   const options = useMemo(() => listCurrencyOptions(language), [language]);
   const matchingOptions = options

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LockNotice } from '@/src/components/common/LockNotice';
 import { Button, QueryFallback, Screen, Text } from '@/src/components/ui';
 import { useCurrentLedger, useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
 import { useChangeLedgerCurrency, useHasAmounts, useRelabelPreview } from '@/src/hooks/useLedgerActions';
+import { useLocale } from '@/src/hooks/useLocale';
 import { playSaveHaptic } from '@/src/services/haptics';
 import { showSnackbar } from '@/src/services/snackbar';
 import { navigateBack } from '@/src/utils/navigation';
@@ -13,7 +13,7 @@ import { CurrencyField } from './CurrencyField';
 import { RelabelPreviewSection } from './RelabelPreviewSection';
 
 export function CurrencyScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const ledger = useCurrentLedger();
   const isReadOnly = useIsLedgerReadOnly();
   const changeCurrency = useChangeLedgerCurrency();

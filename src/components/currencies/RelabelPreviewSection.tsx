@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatMoney } from '@/core/money/formatMoney';
 import { getDecimalShift, shiftAmount, type RelabelPreview } from '@/core/money/relabel';
 import { Box, Card, Divider, Notice, Section, Text } from '@/src/components/ui';
 import type { ColorToken } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 interface RelabelPreviewSectionProps {
@@ -14,7 +14,7 @@ interface RelabelPreviewSectionProps {
 }
 
 export function RelabelPreviewSection({ preview, currency }: RelabelPreviewSectionProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const currentFormat = useMoneyFormat();
   const { amounts, blockedAmounts } = preview;
   const decimalShift = getDecimalShift(currentFormat.currency, currency);

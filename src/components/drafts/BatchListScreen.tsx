@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DraftBatchSummary } from '@/core/drafts/draft';
 import { ListRow, QueryFallback, RowGroup, Screen } from '@/src/components/ui';
@@ -8,12 +7,13 @@ import { SOURCE_APPEARANCES } from '@/src/constants/smart.config';
 import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
 import { useDateTimeLabel } from '@/src/hooks/useDateTimeLabel';
 import { useDraftBatches } from '@/src/hooks/useDrafts';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { getReviewHref } from './draftNavigation';
 import { NoDraftsState } from './NoDraftsState';
 
 function BatchRow({ batch }: { batch: DraftBatchSummary }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const createdLabel = useDateTimeLabel(batch.createdAt);
   const { icon, color } = SOURCE_APPEARANCES[batch.source];
   return (
@@ -28,7 +28,7 @@ function BatchRow({ batch }: { batch: DraftBatchSummary }): ReactNode {
 }
 
 export function BatchListScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const ledger = useCurrentLedger();
   const query = useDraftBatches();
   const batches = query.data;

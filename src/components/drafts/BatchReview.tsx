@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { groupRowsByFilter, reviewDrafts, type DraftReview, type ReviewFilter } from '@/core/drafts/review';
 import { Screen } from '@/src/components/ui';
 import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
 import { useDraftSelection } from '@/src/hooks/useDrafts';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useServices } from '@/src/hooks/useServices';
 import type { CategoryList } from '@/src/utils/categoryList';
 
@@ -17,7 +17,7 @@ import { ReviewHeader } from './ReviewHeader';
 import { SelectionToolbar } from './SelectionToolbar';
 
 export function BatchReview({ review, categoryList }: { review: DraftReview; categoryList: CategoryList }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { clock } = useServices();
   const { name: ledgerName, currency } = useCurrentLedger();
   const { batch, drafts, matchingEntries } = review;

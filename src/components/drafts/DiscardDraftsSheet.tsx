@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/src/components/ui';
 import { useDiscardDrafts } from '@/src/hooks/useDraftActions';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import type { DraftSheetProps } from './draftSheet.types';
 
 export function DiscardDraftsSheet({ batchId, drafts, onClose }: DraftSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { mutateAsync } = useDiscardDrafts();
 
   async function discardDrafts(): Promise<void> {

@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { EditableDraft } from '@/core/drafts/edits';
-import { DiscardChangesGuard } from '@/src/components/common/DiscardChangesGuard';
+import { DiscardChangesSheet } from '@/src/components/common/DiscardChangesSheet';
 import { LockNotice } from '@/src/components/common/LockNotice';
 import { DeleteButton } from '@/src/components/entries/DeleteButton';
 import { EntryAmountFields } from '@/src/components/entries/EntryAmountFields';
@@ -12,7 +11,9 @@ import { EntryDateTimeFields } from '@/src/components/entries/EntryDateTimeField
 import { EntryNoteField } from '@/src/components/entries/EntryNoteField';
 import { Button, Notice, RowGroup, Screen, SwitchRow } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import { useDiscardDrafts, useUpdateDraft } from '@/src/hooks/useDraftActions';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useValidationContext } from '@/src/hooks/useValidationContext';
 import { createEntryFormSchema, createEntryFormValues, type EntryFormOutput } from '@/src/validation/entryForm';
 
@@ -21,12 +22,11 @@ import { ReceiptPhoto } from './ReceiptPhoto';
 import { TranscriptCard } from './TranscriptCard';
 
 export function DraftEditor({ batch, draft, sameMerchantIds }: EditableDraft): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
   const validationContext = useValidationContext();
   const updateMutation = useUpdateDraft();
   const discardMutation = useDiscardDrafts();
-  const [isFinished, setIsFinished] = useState(false);
   const [isCurrencyCorrected, setIsCurrencyCorrected] = useState(false);
   const [isCategoryShared, setIsCategoryShared] = useState(false);
 
@@ -44,6 +44,7 @@ export function DraftEditor({ batch, draft, sameMerchantIds }: EditableDraft): R
   };
   const form = useForm({ resolver, defaultValues: createEntryFormValues(initialEntry, format) });
   const { isDirty, dirtyFields } = form.formState;
+  const discardGuard = useDiscardGuard(isDirty);
   const canShareCategory = sameMerchantIds.length > 0 && dirtyFields.categoryId && !dirtyFields.type;
 
   async function confirmDraft({ fields }: EntryFormOutput): Promise<void> {
@@ -52,12 +53,12 @@ export function DraftEditor({ batch, draft, sameMerchantIds }: EditableDraft): R
       edit: { ...fields, currency: format.currency, isCurrencyCorrected },
       recategorizedIds: canShareCategory && isCategoryShared ? sameMerchantIds : undefined,
     });
-    setIsFinished(true);
+    discardGuard.closeScreen();
   }
 
   async function discardDraft(): Promise<void> {
     await discardMutation.mutateAsync({ batchId: batch.id, draftIds: [draft.id] });
-    setIsFinished(true);
+    discardGuard.closeScreen();
   }
 
   function correctCurrency(amountText: string): void {
@@ -99,7 +100,7 @@ export function DraftEditor({ batch, draft, sameMerchantIds }: EditableDraft): R
       )}
       <EntryDateTimeFields form={form} disabled={isReadOnly} />
       <EntryNoteField form={form} disabled={isReadOnly} />
-      <DiscardChangesGuard isDirty={isDirty} isFinished={isFinished} />
+      <DiscardChangesSheet guard={discardGuard} />
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getTime } from '@/core/calendar/dateTime';
@@ -48,8 +47,7 @@ interface DuplicateFlagProps {
 }
 
 function DuplicateFlag({ entry, categoryList, isAdditionalMatch }: DuplicateFlagProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatTime } = useLocale();
+  const { t, formatTime } = useLocale();
   const parts = [entry.note, categoryList.getAppearance(entry.categoryId).label, formatTime(getTime(entry.occurredAt))];
   const detail = t('drafts.duplicateOf', { description: parts.filter(Boolean).join(' · ') });
   const message = t(isAdditionalMatch ? 'drafts.duplicateOrNew' : 'drafts.duplicate');
@@ -57,7 +55,7 @@ function DuplicateFlag({ entry, categoryList, isAdditionalMatch }: DuplicateFlag
 }
 
 function RateActions({ draft }: { draft: Draft }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
   const retryConversion = useRetryConversion(draft.batchId);
   return (
@@ -79,8 +77,7 @@ function RateActions({ draft }: { draft: Draft }): ReactNode {
 
 /** What the user should know about a draft before saving it. */
 export function DraftFlags({ row, categoryList }: { row: ReviewRow; categoryList: CategoryList }): ReactNode {
-  const { t } = useTranslation();
-  const { numberLocale: locale } = useLocale();
+  const { t, numberLocale: locale } = useLocale();
   const { draft, blocker, duplicateOf, isSelectedByDefault } = row;
   const { originalAmountMinor, originalCurrency: currency } = draft;
   // The blocker's message already asks for another date.

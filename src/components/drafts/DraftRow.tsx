@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ReviewRow } from '@/core/drafts/review';
@@ -27,8 +26,7 @@ export const DraftRow = memo(function DraftRow({
   onSelect,
   ...row
 }: DraftRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { numberLocale: locale } = useLocale();
+  const { t, numberLocale: locale } = useLocale();
   const { draft, blocker, isSelected } = row;
   const dateTimeLabel = useDateTimeLabel(draft.occurredAt);
 

@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { QueryFallback, Screen } from '@/src/components/ui';
 import { useEditableDraft } from '@/src/hooks/useDrafts';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { DraftEditor } from './DraftEditor';
 
 export function EditDraftScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useEditableDraft(id);
 

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ReviewRow } from '@/core/drafts/review';
 import { Notice } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { BulkCategorySheet } from './BulkCategorySheet';
 
 /** Drafts without a usable category cannot be selected, so this notice is the way to categorize them together. */
 export function MissingCategoryNotice({ batchId, rows }: { batchId: string; rows: ReviewRow[] }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const drafts = rows.filter(({ blocker }) => blocker === 'missingCategory').map(({ draft }) => draft);

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Draft } from '@/core/drafts/draft';
 import { formatAmountInput, formatMoney } from '@/core/money/formatMoney';
 import { getDecimalShift, shiftAmount } from '@/core/money/relabel';
 import { Notice } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 interface OriginalAmountNoticeProps {
@@ -16,7 +16,7 @@ interface OriginalAmountNoticeProps {
 
 /** Renders nothing for a draft whose document is in the ledger's currency. */
 export function OriginalAmountNotice({ draft, onCorrectCurrency }: OriginalAmountNoticeProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { locale, currency } = useMoneyFormat();
   const isReadOnly = useIsLedgerReadOnly();
   const { originalAmountMinor, originalCurrency } = draft;

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box, ListRow } from '@/src/components/ui';
 import { useDraftBatches } from '@/src/hooks/useDrafts';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { getReviewHref } from './draftNavigation';
 
@@ -15,7 +15,7 @@ interface PendingDraftsLinkProps {
 
 /** Leads back to the current ledger's drafts, on any plan. Renders nothing if there are none. */
 export function PendingDraftsLink({ fullWidth, onOpen }: PendingDraftsLinkProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const batches = useDraftBatches().data ?? [];
   const [newestBatch] = batches;
   if (!newestBatch) return null;

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
 import { PhotoThumbnail } from '@/src/components/photos/PhotoThumbnail';
 import { PhotoViewer } from '@/src/components/photos/PhotoViewer';
 import { Card, QueryFallback, Text, Touchable } from '@/src/components/ui';
 import { useBatchPhotoUri } from '@/src/hooks/useDrafts';
+import { useLocale } from '@/src/hooks/useLocale';
 
 function UncroppedPhoto({ uri }: { uri: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [isViewerVisible, setIsViewerVisible] = useState(false);
   return (
     <>
@@ -22,7 +22,7 @@ function UncroppedPhoto({ uri }: { uri: string }): ReactNode {
 
 /** The photo that a batch was read from. `compact` shows a thumbnail, which leaves room for a form. */
 export function ReceiptPhoto({ batchId, compact }: { batchId: string; compact?: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const query = useBatchPhotoUri(batchId);
   if (!query.data) return <QueryFallback query={query} />;
 

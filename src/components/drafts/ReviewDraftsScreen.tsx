@@ -1,11 +1,11 @@
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DraftReview } from '@/core/drafts/review';
 import { QueryFallback, Screen } from '@/src/components/ui';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useDraftReview } from '@/src/hooks/useDrafts';
+import { useLocale } from '@/src/hooks/useLocale';
 import { navigateBack } from '@/src/utils/navigation';
 
 import { BatchReview } from './BatchReview';
@@ -23,7 +23,7 @@ function useCloseWhenEmptied(review: DraftReview | null | undefined): void {
 }
 
 export function ReviewDraftsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { batchId } = useLocalSearchParams<{ batchId: string }>();
   const reviewQuery = useDraftReview(batchId);
   const { list: categoryList, query: categoryQuery } = useCategoryList();

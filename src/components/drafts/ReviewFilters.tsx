@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { REVIEW_FILTERS, type ReviewFilter, type ReviewRow } from '@/core/drafts/review';
 import { Box, Chip } from '@/src/components/ui';
@@ -15,8 +14,7 @@ interface ReviewFiltersProps {
 }
 
 export function ReviewFilters({ rowsByFilter, value, onChange }: ReviewFiltersProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatNumber } = useLocale();
+  const { t, formatNumber } = useLocale();
   const filters = REVIEW_FILTERS.filter((filter) => rowsByFilter[filter].length > 0);
   const isUseful = filters.length > 1 && rowsByFilter.all.length >= MIN_FILTERED_ROW_COUNT;
   if (!isUseful && value === 'all') return null;

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Draft } from '@/core/drafts/draft';
 import { listSelectedDrafts, type ReviewRow } from '@/core/drafts/review';
@@ -8,6 +7,7 @@ import { sumAmounts } from '@/core/money/amount';
 import { ENTRY_TYPES, type EntryType } from '@/core/records/fields';
 import { Box, Text, Touchable } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 import { DiscardDraftsSheet } from './DiscardDraftsSheet';
@@ -25,7 +25,7 @@ function TypeTotal({ type, drafts }: { type: EntryType; drafts: Draft[] }): Reac
 }
 
 export function ReviewFooter({ batchId, rows }: { batchId: string; rows: ReviewRow[] }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const selectedDrafts = listSelectedDrafts(rows);

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OPPOSITE_DATE_ORDERS, type DateOrder } from '@/core/api/smart';
 import type { DraftBatch } from '@/core/drafts/draft';
@@ -7,13 +6,14 @@ import { LockNotice } from '@/src/components/common/LockNotice';
 import { Box, Notice, Text } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
 import { useSwapDateOrder } from '@/src/hooks/useDraftActions';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { StoredSkippedList } from './SkippedList';
 import { SkippedNotice } from './SkippedNotice';
 import { TranscriptCard } from './TranscriptCard';
 
 function DateOrderNotice({ batchId, dateOrder }: { batchId: string; dateOrder: DateOrder }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
   const { mutate: swapDateOrder } = useSwapDateOrder();
   const action = {
@@ -31,7 +31,7 @@ function DateOrderNotice({ batchId, dateOrder }: { batchId: string; dateOrder: D
 
 /** Everything above the draft rows. */
 export function ReviewHeader({ batch, children }: PropsWithChildren<{ batch: DraftBatch }>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Box gap="md" paddingVertical="md">
       <LockNotice />

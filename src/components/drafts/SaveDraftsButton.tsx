@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Draft } from '@/core/drafts/draft';
 import { listDoubleCountedDrafts, listSelectedDrafts, type ReviewRow } from '@/core/drafts/review';
@@ -7,10 +6,11 @@ import { Box, Button, Sheet, Text } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
 import { useSaveDrafts } from '@/src/hooks/useDraftActions';
 import { useDraftSelection } from '@/src/hooks/useDrafts';
+import { useLocale } from '@/src/hooks/useLocale';
 
 /** Asks before it saves duplicates or transfers, because Select all includes those outside the visible rows. */
 export function SaveDraftsButton({ batchId, rows }: { batchId: string; rows: ReviewRow[] }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
   const saveDrafts = useSaveDrafts();
   const selectDrafts = useDraftSelection(batchId);

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { listSelectedDrafts, type ReviewRow } from '@/core/drafts/review';
 import { Box, Divider, IconButton, Text } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { BulkCategorySheet } from './BulkCategorySheet';
 import { Checkbox } from './Checkbox';
@@ -17,7 +17,7 @@ interface SelectionToolbarProps {
 }
 
 export function SelectionToolbar({ batchId, rows, onSelect }: SelectionToolbarProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
   const [openSheet, setOpenSheet] = useState<'category' | 'discard' | null>(null);
 

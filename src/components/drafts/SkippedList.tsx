@@ -1,14 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SkippedRow } from '@/core/api/smart';
 import { Box, Divider, QueryFallback, Text } from '@/src/components/ui';
 import { MAX_COMPACT_SKIPPED_COUNT } from '@/src/constants/smart.config';
 import { useSkippedRows } from '@/src/hooks/useDrafts';
+import { useLocale } from '@/src/hooks/useLocale';
 
 function SkippedItem({ row: { reason, text } }: { row: SkippedRow }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <>
       <Divider />

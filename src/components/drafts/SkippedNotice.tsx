@@ -1,12 +1,12 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box, Icon, Sheet, Text, Touchable } from '@/src/components/ui';
 import { MAX_COMPACT_SKIPPED_COUNT } from '@/src/constants/smart.config';
+import { useLocale } from '@/src/hooks/useLocale';
 
 /** Counts the skipped rows, and opens a sheet with `children`, their list. Renders nothing for a count of 0. */
 export function SkippedNotice({ count, children }: PropsWithChildren<{ count: number }>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (count === 0) return null;
 

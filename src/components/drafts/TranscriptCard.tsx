@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, Text } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 export function TranscriptCard({ transcript }: { transcript: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Card gap="xs">
       <Text color="muted" bold>

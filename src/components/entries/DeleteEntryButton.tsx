@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDeleteEntry, useRestoreEntry } from '@/src/hooks/useEntries';
+import { useLocale } from '@/src/hooks/useLocale';
 import { showSnackbar } from '@/src/services/snackbar';
 
 import { DeleteButton } from './DeleteButton';
@@ -12,7 +12,7 @@ interface DeleteEntryButtonProps {
 }
 
 export function DeleteEntryButton({ entryId, onDeleted }: DeleteEntryButtonProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const deleteMutation = useDeleteEntry();
   const restoreMutation = useRestoreEntry();
 

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { pickChangedFields } from '@/core/entries';
 import type { Entry } from '@/core/records/kinds';
@@ -8,19 +7,20 @@ import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { QueryFallback, Screen } from '@/src/components/ui';
 import { useBudgetAlerts } from '@/src/hooks/useBudgetAlerts';
 import { useEntrySnapshot, useUpdateEntry } from '@/src/hooks/useEntries';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { EntryEditor, type EditedEntry } from './EntryEditor';
 
 export function EditEntryScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useEntrySnapshot(id);
-  const updateMutation = useUpdateEntry();
+  const updateEntry = useUpdateEntry();
   const showBudgetAlerts = useBudgetAlerts();
 
   async function saveEntry(original: Entry, { fields, photo, schedule }: EditedEntry): Promise<void> {
     const { ledgerId } = original;
-    await updateMutation.mutateAsync({ id, fields: pickChangedFields(original, fields), photo, schedule });
+    await updateEntry({ id, fields: pickChangedFields(original, fields), photo, schedule });
     showBudgetAlerts({ savedEntries: [{ ...fields, ledgerId }], replacedEntries: [original] });
   }
 

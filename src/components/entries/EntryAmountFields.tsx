@@ -1,22 +1,22 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { EntryType } from '@/core/records/fields';
 import { CategoryPicker } from '@/src/components/categories/CategoryPicker';
 import { AmountField } from '@/src/components/common/AmountField';
 import { Box } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import type { EntryFieldsProps } from './entryFields.types';
 import { EntryTypeControl } from './EntryTypeControl';
 
 /** The type, the amount and the category: all that an entry requires, spaced to fit above the keyboard. */
-export const EntryAmountFields = memo(function EntryAmountFields({
+export function EntryAmountFields({
   form: { control, setValue },
   disabled,
   autoFocus,
 }: EntryFieldsProps & { autoFocus: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const type = useController({ control, name: 'type' });
   const category = useController({ control, name: 'categoryId' });
 
@@ -46,4 +46,4 @@ export const EntryAmountFields = memo(function EntryAmountFields({
       />
     </Box>
   );
-});
+}

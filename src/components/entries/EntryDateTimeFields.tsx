@@ -1,20 +1,17 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { addDays } from '@/core/calendar/day';
 import { Box, DateTimeField } from '@/src/components/ui';
 import { SIZES } from '@/src/constants/theme';
 import { useToday } from '@/src/hooks/useClock';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import type { EntryFieldsProps } from './entryFields.types';
 
-export const EntryDateTimeFields = memo(function EntryDateTimeFields({
-  form: { control, trigger },
-  disabled,
-}: EntryFieldsProps): ReactNode {
-  const { t } = useTranslation();
+export function EntryDateTimeFields({ form: { control, trigger }, disabled }: EntryFieldsProps): ReactNode {
+  const { t } = useLocale();
   const today = useToday();
   const { fontScale } = useWindowDimensions();
   const day = useController({ control, name: 'day' });
@@ -51,4 +48,4 @@ export const EntryDateTimeFields = memo(function EntryDateTimeFields({
       </Box>
     </Box>
   );
-});
+}

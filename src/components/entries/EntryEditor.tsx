@@ -1,16 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Controller, useForm, type FieldErrors } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import type { Entry } from '@/core/records/kinds';
-import { DiscardChangesGuard } from '@/src/components/common/DiscardChangesGuard';
+import { DiscardChangesSheet } from '@/src/components/common/DiscardChangesSheet';
 import { LockNotice } from '@/src/components/common/LockNotice';
 import { PhotoField } from '@/src/components/photos/PhotoField';
 import { OccurrenceNotice } from '@/src/components/repeats/OccurrenceNotice';
 import { Button, Screen } from '@/src/components/ui';
 import { useCurrentLedger, useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
+import { useLocale } from '@/src/hooks/useLocale';
 import { usePhotoPicker } from '@/src/hooks/usePhotos';
 import { useValidationContext } from '@/src/hooks/useValidationContext';
 import { playSaveHaptic } from '@/src/services/haptics';
@@ -42,11 +43,10 @@ function revealErrors(errors: FieldErrors<EntryFormValues>): void {
 }
 
 export function EntryEditor({ initialEntry, onSave }: EntryEditorProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const ledger = useCurrentLedger();
   const isReadOnly = useIsLedgerReadOnly();
   const validationContext = useValidationContext();
-  const [isFinished, setIsFinished] = useState(false);
   const [photo, setPhoto] = useState<Photo>();
 
   const savedEntry = 'id' in initialEntry ? initialEntry : undefined;
@@ -61,23 +61,25 @@ export function EntryEditor({ initialEntry, onSave }: EntryEditorProps): ReactNo
     defaultValues: createEntryFormValues(initialEntry, formContext.format),
   });
   const { isDirty } = form.formState;
-  const photoPicker = usePhotoPicker('attachment', changePhoto);
+  const discardGuard = useDiscardGuard(isDirty);
 
   function changePhoto(nextPhoto?: Photo): void {
     setPhoto(nextPhoto);
     form.setValue('attachmentKey', nextPhoto?.key ?? null, { shouldDirty: true });
   }
 
-  async function saveEntry(): Promise<void> {
-    // The button can still be pressed during the closing transition.
-    if (isFinished) return;
+  const photoPicker = usePhotoPicker('attachment', changePhoto);
+
+  async function saveEntry(formOutput: EntryFormOutput): Promise<void> {
+    await onSave({ ...formOutput, photo });
+    playSaveHaptic();
+    discardGuard.closeScreen();
+  }
+
+  async function submitForm(): Promise<void> {
     // `handleSubmit` renders every field twice, so it runs only when there are errors to show.
     const result = schema.safeParse(form.getValues());
-    if (!result.success) return form.handleSubmit(saveEntry, revealErrors)();
-
-    await onSave({ ...result.data, photo });
-    playSaveHaptic();
-    setIsFinished(true);
+    return result.success ? saveEntry(result.data) : form.handleSubmit(saveEntry, revealErrors)();
   }
 
   const saveLabel = t(savedEntry?.isAutomatic && !isDirty ? 'repeats.occurrence.confirm' : 'common.save');
@@ -85,8 +87,8 @@ export function EntryEditor({ initialEntry, onSave }: EntryEditorProps): ReactNo
     <Screen
       title={t(isNew ? 'entry.newTitle' : 'entry.editTitle')}
       subtitle={ledger.name}
-      headerActions={savedEntry && <DeleteEntryButton entryId={savedEntry.id} onDeleted={() => setIsFinished(true)} />}
-      footer={<Button label={saveLabel} disabled={isReadOnly || photoPicker.isPending} onPress={saveEntry} />}
+      headerActions={savedEntry && <DeleteEntryButton entryId={savedEntry.id} onDeleted={discardGuard.closeScreen} />}
+      footer={<Button label={saveLabel} disabled={isReadOnly || photoPicker.isPending} onPress={submitForm} />}
     >
       <LockNotice />
       {savedEntry?.repeatRuleId && <OccurrenceNotice isAutomatic={savedEntry.isAutomatic} />}
@@ -107,7 +109,7 @@ export function EntryEditor({ initialEntry, onSave }: EntryEditorProps): ReactNo
           />
         )}
       />
-      <DiscardChangesGuard isDirty={isDirty} isFinished={isFinished} />
+      <DiscardChangesSheet guard={discardGuard} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import type { NoteSuggestion } from '@/core/entries';
@@ -8,17 +7,15 @@ import { FormTextField } from '@/src/components/common/FormTextField';
 import { Box, Chip } from '@/src/components/ui';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useNoteSuggestions } from '@/src/hooks/useEntries';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import type { EntryFieldsProps } from './entryFields.types';
 
 const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 /** While the user types, it suggests earlier notes. Pressing one also selects that note's category. */
-export const EntryNoteField = memo(function EntryNoteField({
-  form: { control, setValue, formState },
-  disabled,
-}: EntryFieldsProps): ReactNode {
-  const { t } = useTranslation();
+export function EntryNoteField({ form: { control, setValue, formState }, disabled }: EntryFieldsProps): ReactNode {
+  const { t } = useLocale();
   const { list } = useCategoryList();
   const [type, note, categoryId] = useWatch({ control, name: ['type', 'note', 'categoryId'] });
   const typedText = disabled || note === formState.defaultValues?.note ? '' : note;
@@ -63,4 +60,4 @@ export const EntryNoteField = memo(function EntryNoteField({
       )}
     </Box>
   );
-});
+}

@@ -1,6 +1,5 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { getDay } from '@/core/calendar/dateTime';
 import { REPEAT_FREQUENCIES } from '@/core/records/fields';
@@ -9,16 +8,17 @@ import { EndDayField } from '@/src/components/repeats/EndDayField';
 import { FrequencyField } from '@/src/components/repeats/FrequencyField';
 import { Box } from '@/src/components/ui';
 import { useToday } from '@/src/hooks/useClock';
+import { useLocale } from '@/src/hooks/useLocale';
 import { resolveSchedule, type EntryFormContext } from '@/src/validation/entryForm';
 
 import type { EntryFieldsProps } from './entryFields.types';
 
-export const EntryRepeatFields = memo(function EntryRepeatFields({
+export function EntryRepeatFields({
   form: { control },
   disabled,
   formContext,
 }: EntryFieldsProps & { formContext: EntryFormContext }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const today = useToday();
   const frequency = useController({ control, name: 'frequency' });
   const endDay = useController({ control, name: 'endDay' });
@@ -54,4 +54,4 @@ export const EntryRepeatFields = memo(function EntryRepeatFields({
       )}
     </Box>
   );
-});
+}

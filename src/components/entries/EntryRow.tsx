@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
@@ -44,8 +43,7 @@ export const EntryRow = memo(function EntryRow({
   isFirst,
   isLast,
 }: EntryRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatTime } = useLocale();
+  const { t, formatTime } = useLocale();
   const dayLabel = useDayLabel(getDay(entry.occurredAt), 'short');
 
   const marks: RowMark[] = [];

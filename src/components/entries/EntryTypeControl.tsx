@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ENTRY_TYPES, type EntryType } from '@/core/records/fields';
 import { SegmentedControl } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 interface EntryTypeControlProps {
   value: EntryType;
@@ -11,7 +11,7 @@ interface EntryTypeControlProps {
 }
 
 export function EntryTypeControl(props: EntryTypeControlProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const options = ENTRY_TYPES.map((type) => ({ value: type, label: t(`common.${type}`) }));
   return <SegmentedControl label={t('common.type')} options={options} {...props} />;
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GoalState, GoalWithProgress } from '@/core/goals/progress';
 import { LockNotice } from '@/src/components/common/LockNotice';
 import { Button, EmptyState, QueryFallback, Screen, Section } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
 import { useGoalList } from '@/src/hooks/useGoalProgress';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { GoalCard } from './GoalCard';
 import { openNewGoal } from './goalNavigation';
@@ -29,7 +29,7 @@ function GoalGroup({ title, states, goals }: GoalGroupProps): ReactNode {
 }
 
 export function GoalListScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
   const query = useGoalList();
   const goals = query.data ?? [];

@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { QueryFallback, Screen } from '@/src/components/ui';
 import { useGoalDetail, type GoalDetail } from '@/src/hooks/useGoalProgress';
+import { useLocale } from '@/src/hooks/useLocale';
 
 /** Loads the goal of the route's `id` parameter, and renders the loading, error and not-found screens. */
 export function GoalLoader({ children }: { children: (detail: GoalDetail) => ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGoalDetail(id);
 

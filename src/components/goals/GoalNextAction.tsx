@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GoalState, GoalWithProgress } from '@/core/goals/progress';
 import { Box, Button, Text, type ButtonAction } from '@/src/components/ui';
@@ -14,8 +13,7 @@ type InactiveState = Exclude<GoalState, 'active'>;
 
 /** Explains why a goal has no plan for today, and offers the action that follows. */
 export function GoalNextAction({ goal, progress, state }: GoalWithProgress & { state: InactiveState }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDay } = useLocale();
+  const { t, formatDay } = useLocale();
   const { formatMoney } = useMoneyFormat();
   const isReadOnly = useIsLedgerReadOnly();
   const applyAction = useApplyGoalAction(goal.id);

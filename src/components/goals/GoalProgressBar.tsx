@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GoalProgress } from '@/core/goals/progress';
 import { Box, ProgressBar, Text } from '@/src/components/ui';
@@ -20,9 +19,8 @@ export function GoalProgressBar({
   progress: { savedMinor, pendingCreditMinor },
   isOnCover,
 }: GoalProgressBarProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, formatPercent } = useLocale();
   const { formatMoney } = useMoneyFormat();
-  const { formatPercent } = useLocale();
   // Rounded down, so that 100% means that the target is reached.
   const percentage = Math.min(100, Math.floor((savedMinor * 100) / targetMinor));
 

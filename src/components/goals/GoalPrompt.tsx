@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box, Button, Text } from '@/src/components/ui';
 import { GOAL_SIZES } from '@/src/constants/goals.config';
 import { DEFAULT_GOAL_BACKGROUND_ID } from '@/src/constants/theme/goalBackgrounds';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { GoalBackground } from './GoalBackground';
 import { openNewGoal } from './goalNavigation';
@@ -12,7 +12,7 @@ import { HeroCard } from './HeroCard';
 
 /** Replaces the goal card while Home has no goal to show. */
 export function GoalPrompt(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
 
   return (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GoalProgress, GoalState } from '@/core/goals/progress';
 import { Badge, type IconName } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 const STATE_ICONS: Record<GoalState, IconName> = {
   active: 'hourglass-outline',
@@ -14,7 +14,7 @@ const STATE_ICONS: Record<GoalState, IconName> = {
 
 /** The days left of an active goal, or the state of any other. For use on a gradient or a goal background. */
 export function GoalStateBadge({ progress: { state, daysLeft } }: { progress: GoalProgress }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const label = state === 'active' ? t('goals.card.daysLeft', { count: daysLeft }) : t(`goals.state.${state}`);
   return <Badge color="onGradient" icon={STATE_ICONS[state]} label={label} />;
 }

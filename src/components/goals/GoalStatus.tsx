@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { addDays } from '@/core/calendar/day';
@@ -9,13 +8,14 @@ import { Box, Divider, Icon, Text, Touchable } from '@/src/components/ui';
 import { GOAL_SIZES } from '@/src/constants/goals.config';
 import { useToday } from '@/src/hooks/useClock';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 import { GoalNextAction } from './GoalNextAction';
 import { TodayPlan } from './TodayPlan';
 
 function MissedYesterdayRow(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
   const day = addDays(useToday(), -1);
 
@@ -38,7 +38,7 @@ function MissedYesterdayRow(): ReactNode {
 }
 
 function NetSavingsRow({ netSavingsMinor }: { netSavingsMinor: number }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatMoney } = useMoneyFormat();
 
   return (

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GoalProgress } from '@/core/goals/progress';
 import { Badge, Box, Text } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 /** Today's required amount and status for an active goal. */
 export function TodayPlan({ progress }: { progress: GoalProgress }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatMoney, formatSignedMoney } = useMoneyFormat();
   const { requiredTodayMinor, todayStatus, pendingCreditMinor } = progress;
   const isZeroCredit = todayStatus === 'credited' && pendingCreditMinor === 0;

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getMonth, getMonthRange, type DayRange } from '@/core/calendar/day';
 import { getPeriod, PERIOD_UNITS } from '@/core/calendar/period';
@@ -14,8 +13,7 @@ interface DateRangeFormProps {
 
 /** Common periods, which apply at once, above a custom range. */
 export function DateRangeForm({ value, onSubmit }: DateRangeFormProps): ReactNode {
-  const { t } = useTranslation();
-  const { firstWeekday } = useLocale();
+  const { t, firstWeekday } = useLocale();
   const today = useToday();
   const [startDay, setStartDay] = useState(value.startDay ?? getMonthRange(getMonth(today)).startDay);
   const [endDay, setEndDay] = useState(value.endDay ?? today);

@@ -1,5 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 
 import type { DayRange } from '@/core/calendar/day';
@@ -29,8 +28,8 @@ function describeDates(filter: EntryFilter, { formatDay }: AppLocale): string | 
 }
 
 /** One chip per filter. A chip shows its filter's value and opens a sheet that changes it. */
-export const HistoryFilters = memo(function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactNode {
-  const { t } = useTranslation();
+export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactNode {
+  const { t } = useLocale();
   const { list } = useCategoryList();
   const datesLabel = describeDates(filter, useLocale());
   const [openFilterName, setOpenFilterName] = useState<FilterName | null>(null);
@@ -116,4 +115,4 @@ export const HistoryFilters = memo(function HistoryFilters({ filter, onChange }:
       />
     </Box>
   );
-});
+}

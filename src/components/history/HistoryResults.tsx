@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { getSingleDay, parseEntrySearch, type EntryFilter } from '@/core/entries';
 import { EmptyState, QueryFallback } from '@/src/components/ui';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useHistory } from '@/src/hooks/useHistory';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 import { HistoryList } from './HistoryList';
@@ -18,7 +18,7 @@ interface HistoryResultsProps {
 }
 
 function EmptyHistory({ filter, searchText, onClear }: HistoryResultsProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isContentFiltered = Boolean(searchText || filter.type || filter.categoryId);
 
   if (!isContentFiltered && getSingleDay(filter))
@@ -41,8 +41,7 @@ function EmptyHistory({ filter, searchText, onClear }: HistoryResultsProps): Rea
   );
 }
 
-/** Memoized, so that typing in the search field does not render the list. */
-export const HistoryResults = memo(function HistoryResults(props: HistoryResultsProps): ReactNode {
+export function HistoryResults(props: HistoryResultsProps): ReactNode {
   const { filter, searchText } = props;
   const format = useMoneyFormat();
   const { list, query: categoryQuery } = useCategoryList();
@@ -61,4 +60,4 @@ export const HistoryResults = memo(function HistoryResults(props: HistoryResults
       <EmptyHistory {...props} />
     </ScrollView>
   );
-});
+}

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { LocalDay } from '@/core/calendar/day';
 import { getSingleDay, type EntryFilter } from '@/core/entries';
@@ -23,8 +22,7 @@ function setFilter({ type, categoryId, startDay, endDay }: EntryFilter): void {
 }
 
 function AddOnDayButton({ day }: { day: LocalDay }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDay } = useLocale();
+  const { t, formatDay } = useLocale();
   if (useIsLedgerReadOnly()) return <LockNotice />;
   return (
     <Button
@@ -36,7 +34,7 @@ function AddOnDayButton({ day }: { day: LocalDay }): ReactNode {
 }
 
 export function HistoryScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const ledger = useCurrentLedger();
   const today = useToday();
   const { type, categoryId, startDay, endDay } = useLocalSearchParams();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box, Icon, IconButton, TextField } from '@/src/components/ui';
 import { MAX_SEARCH_LENGTH } from '@/src/constants/history.config';
 import { SPACE } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 interface SearchBarProps {
   value: string;
@@ -11,7 +11,7 @@ interface SearchBarProps {
 }
 
 export function SearchBar({ value, onChange }: SearchBarProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Box paddingHorizontal="gutter" style={{ paddingTop: SPACE.md }}>
       <TextField

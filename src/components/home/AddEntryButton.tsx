@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SmartEntryMenu } from '@/src/components/smart/SmartEntryMenu';
 import { Box, Icon, Touchable } from '@/src/components/ui';
 import { RADII, SHADOWS, SIZES, SPACE } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 /** The bottom padding that lets a list's last row scroll clear of the button. */
 export const ADD_BUTTON_CLEARANCE = SIZES.floatingButton + SPACE.gutter * 2;
 
 export function AddEntryButton(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const openMenu = (): void => setIsMenuVisible(true);
 

@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { GoalWithProgress } from '@/core/goals/progress';
@@ -8,13 +7,14 @@ import { Box, Touchable } from '@/src/components/ui';
 import { GOAL_SIZES } from '@/src/constants/goals.config';
 import { SPACE } from '@/src/constants/theme';
 import { useContentWidth } from '@/src/hooks/useContentWidth';
+import { useLocale } from '@/src/hooks/useLocale';
 
 // A scroll view clips its content, so each page includes the space of the card's shadow.
 const SHADOW_EXTENT = SPACE.xxl;
 
 /** One goal card per page, above dots that show the position. */
 export function GoalCarousel({ goals }: { goals: readonly GoalWithProgress[] }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const pageWidth = useContentWidth();
   const scrollViewRef = useRef<ScrollView>(null);
   const [scrolledPageIndex, setScrolledPageIndex] = useState(0);

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RoundHeaderButton } from '@/src/components/common/RoundHeaderButton';
@@ -13,8 +12,7 @@ import { useLocale } from '@/src/hooks/useLocale';
 
 /** The goal card overlaps the bottom `SIZES.heroOverlap` of this header. */
 export function HomeHeader(): ReactNode {
-  const { t } = useTranslation();
-  const { formatDay } = useLocale();
+  const { t, formatDay } = useLocale();
   const today = useToday();
 
   return (

@@ -4,17 +4,13 @@ import { GoalCelebration } from '@/src/components/goals/celebration/GoalCelebrat
 import { Box, StatusBarBackdrop } from '@/src/components/ui';
 
 import { AddEntryButton } from './AddEntryButton';
-import { HomeSummary } from './HomeSummary';
 import { RecentEntryList } from './RecentEntryList';
 
 export function HomeScreen(): ReactNode {
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <Box fill background="page">
-      <RecentEntryList
-        ListHeaderComponent={<HomeSummary />}
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
-      />
+      <RecentEntryList onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)} />
       {isScrolled && <StatusBarBackdrop />}
       <AddEntryButton />
       <GoalCelebration />

@@ -1,5 +1,4 @@
-import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MonthBudgetCard } from '@/src/components/budgets/MonthBudgetCard';
@@ -8,6 +7,7 @@ import { PendingDraftsLink } from '@/src/components/drafts/PendingDraftsLink';
 import { ReminderOffer } from '@/src/components/reminder/ReminderOffer';
 import { Box, Section } from '@/src/components/ui';
 import { SIZES } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 import { openHistory } from '@/src/utils/navigation';
 
 import { HomeGoals } from './HomeGoals';
@@ -15,8 +15,8 @@ import { HomeHeader } from './HomeHeader';
 import { MonthStats } from './MonthStats';
 
 /** Everything above the entry rows. Each section loads its own data, so the list's renders do not reach it. */
-export const HomeSummary = memo(function HomeSummary(): ReactNode {
-  const { t } = useTranslation();
+export function HomeSummary(): ReactNode {
+  const { t } = useLocale();
   return (
     <>
       <HomeHeader />
@@ -33,6 +33,6 @@ export const HomeSummary = memo(function HomeSummary(): ReactNode {
       </Box>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({ overlap: { marginTop: -SIZES.heroOverlap } });

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StatTiles } from '@/src/components/goals/StatTiles';
 import { QueryFallback } from '@/src/components/ui';
 import { useCurrentMonthTotals } from '@/src/hooks/useCurrentMonthTotals';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 export function MonthStats(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatMoney, formatSignedMoney } = useMoneyFormat();
   const query = useCurrentMonthTotals();
   if (!query.data) return <QueryFallback query={query} />;

@@ -1,6 +1,5 @@
 import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { EntrySummary } from '@/core/entries';
@@ -8,18 +7,29 @@ import { EntryRow } from '@/src/components/entries/EntryRow';
 import { Box, Button, EmptyState, QueryFallback } from '@/src/components/ui';
 import { SPACE } from '@/src/constants/theme';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useRecentEntries } from '@/src/hooks/useRecentEntries';
 import { openHistory } from '@/src/utils/navigation';
 
 import { ADD_BUTTON_CLEARANCE } from './AddEntryButton';
+import { HomeSummary } from './HomeSummary';
 
 /** Each save moves every rendered row, so few rows are rendered beyond the screen. */
 const DRAW_DISTANCE = 150;
 
-type RecentEntryListProps = Pick<FlashListProps<EntrySummary>, 'ListHeaderComponent' | 'onScroll'>;
+/** The summary is an item, because below a header FlashList renders a full screen of rows however tall the header is. */
+type HomeItem = 'summary' | EntrySummary;
+
+function getItemKey(item: HomeItem): string {
+  return item === 'summary' ? item : item.id;
+}
+
+function getItemType(item: HomeItem): string {
+  return item === 'summary' ? item : 'entry';
+}
 
 function HistoryLink(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Box paddingHorizontal="gutter" style={styles.footer}>
       <Button label={t('home.openHistory')} variant="plain" onPress={openHistory} />
@@ -28,44 +38,42 @@ function HistoryLink(): ReactNode {
 }
 
 /** Home's scroll view. */
-export function RecentEntryList(listProps: RecentEntryListProps): ReactNode {
-  const { t } = useTranslation();
+export function RecentEntryList({ onScroll }: Pick<FlashListProps<HomeItem>, 'onScroll'>): ReactNode {
+  const { t } = useLocale();
   const entriesQuery = useRecentEntries();
   const { list: categories, query: categoriesQuery } = useCategoryList();
   const entries = categories && entriesQuery.data;
-  const lastIndex = (entries?.length ?? 0) - 1;
+  const entryCount = entries?.length ?? 0;
 
-  // FlashList renders every row again when this function's identity changes.
-  const renderEntry = useCallback(
-    ({ item: entry, index }: ListRenderItemInfo<EntrySummary>): ReactElement => (
+  function renderItem({ item, index }: ListRenderItemInfo<HomeItem>): ReactElement {
+    if (item === 'summary') return <HomeSummary />;
+    return (
       <Box paddingHorizontal="gutter">
         {categories && (
           <EntryRow
-            entry={entry}
-            category={categories.getAppearance(entry.categoryId)}
-            isFirst={index === 0}
-            isLast={index === lastIndex}
+            entry={item}
+            category={categories.getAppearance(item.categoryId)}
+            isFirst={index === 1}
+            isLast={index === entryCount}
           />
         )}
       </Box>
-    ),
-    [categories, lastIndex]
-  );
+    );
+  }
 
+  const placeholder = entries ? (
+    <EmptyState icon="receipt-outline" message={t('home.noEntries')} />
+  ) : (
+    <QueryFallback query={categoriesQuery.isError ? categoriesQuery : entriesQuery} />
+  );
   return (
-    <FlashList
-      {...listProps}
-      data={entries ?? []}
-      keyExtractor={({ id }) => id}
-      renderItem={renderEntry}
-      ListEmptyComponent={
-        entries ? (
-          <EmptyState icon="receipt-outline" message={t('home.noEntries')} />
-        ) : (
-          <QueryFallback query={categoriesQuery.isError ? categoriesQuery : entriesQuery} />
-        )
-      }
-      ListFooterComponent={entries?.length ? HistoryLink : null}
+    <FlashList<HomeItem>
+      data={['summary', ...(entries ?? [])]}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      onScroll={onScroll}
+      ListFooterComponent={entryCount > 0 ? HistoryLink : placeholder}
       // By default the list would scroll by one row when a new entry is inserted at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       // Overscroll would reveal the page above the gradient header.

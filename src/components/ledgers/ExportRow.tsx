@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import type { Ledger } from '@/core/records/kinds';
 import { Icon, ListRow } from '@/src/components/ui';
 import { useAppTheme } from '@/src/hooks/useAppTheme';
 import { useHasEntries, useLedgerExport } from '@/src/hooks/useLedgerExport';
+import { useLocale } from '@/src/hooks/useLocale';
 
 export function ExportRow({ ledger }: { ledger: Ledger }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useAppTheme();
   const { mutate: exportLedger, isPending } = useLedgerExport();
   const isEmpty = useHasEntries(ledger.id).data === false;

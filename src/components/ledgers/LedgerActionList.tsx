@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Ledger } from '@/core/records/kinds';
 import { ListRow } from '@/src/components/ui';
 import { useSetDefaultLedger, useSetLedgerArchived } from '@/src/hooks/useLedgerActions';
+import { useLocale } from '@/src/hooks/useLocale';
 import { updatePreferences } from '@/src/store/preferencesStore';
 import { openPaywall } from '@/src/utils/navigation';
 
@@ -18,7 +18,7 @@ interface LedgerActionListProps {
 }
 
 export function LedgerActionList({ ledger, isReadOnly, onRename, onClose }: LedgerActionListProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   function openLedger(): void {
     onClose();
@@ -51,7 +51,7 @@ export function LedgerActionList({ ledger, isReadOnly, onRename, onClose }: Ledg
 }
 
 function EditRows({ ledger, onRename, onClose }: Omit<LedgerActionListProps, 'isReadOnly'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const setArchived = useSetLedgerArchived();
   const setDefault = useSetDefaultLedger();
   const { id, isDefault, archived } = ledger;

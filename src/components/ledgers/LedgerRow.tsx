@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Ledger } from '@/core/records/kinds';
 import { Icon, ListRow } from '@/src/components/ui';
 import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 
 import { getLedgerRowContent } from './ledgerRowContent';
@@ -11,7 +11,7 @@ import { LedgerSheet } from './LedgerSheet';
 
 /** A ledger in the list, with the sheet of its actions. */
 export function LedgerRow({ ledger }: { ledger: Ledger }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const plan = usePlan();
   const isCurrent = useCurrentLedger().id === ledger.id;
   const [isSheetVisible, setIsSheetVisible] = useState(false);

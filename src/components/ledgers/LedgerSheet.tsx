@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { isLedgerReadOnly } from '@/core/plans';
 import type { Ledger } from '@/core/records/kinds';
@@ -10,6 +9,7 @@ import { FormTextField } from '@/src/components/common/FormTextField';
 import { Button } from '@/src/components/ui';
 import { useLedgerList } from '@/src/hooks/useCurrentLedger';
 import { useRenameLedger } from '@/src/hooks/useLedgerActions';
+import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 import { playSaveHaptic } from '@/src/services/haptics';
 import { createLedgerFormSchema, type LedgerFormValues } from '@/src/validation/ledgerForm';
@@ -18,7 +18,7 @@ import { LedgerActionList } from './LedgerActionList';
 
 /** A ledger's actions. Rename replaces them with its form, in the same modal. Mount it to open it. */
 export function LedgerSheet({ ledger, onClose }: { ledger: Ledger; onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isReadOnly = isLedgerReadOnly(ledger, usePlan());
   const otherLedgers = useLedgerList().filter(({ id }) => id !== ledger.id);
   const renameLedger = useRenameLedger();

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box, Button, Icon, OptionSheet, Text, Touchable } from '@/src/components/ui';
 import { useCurrentLedger, useIsLedgerReadOnly, useLedgerList } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 import { updatePreferences } from '@/src/store/preferencesStore';
 
@@ -11,7 +11,7 @@ import { getLedgerRowContent } from './ledgerRowContent';
 
 /** The current ledger's name as the title of a gradient header. Pressing it opens the list of ledgers. */
 export function LedgerSwitcher(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const plan = usePlan();
   const ledgers = useLedgerList().filter(({ archived }) => !archived);
   const { id, name } = useCurrentLedger();

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isLedgerReadOnly, LEDGER_LIMITS } from '@/core/plans';
 import type { Ledger } from '@/core/records/kinds';
 import { Button, Notice, RowGroup, Screen, Section, Text } from '@/src/components/ui';
 import { useLedgerList } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 import { openPaywall } from '@/src/utils/navigation';
 
@@ -12,7 +12,7 @@ import { LedgerRow } from './LedgerRow';
 import { NewLedgerSheet } from './NewLedgerSheet';
 
 export function LedgersScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const plan = usePlan();
   const ledgers = useLedgerList();
   const activeLedgers = ledgers.filter(({ archived }) => !archived);
@@ -51,7 +51,7 @@ function LedgerGroup({ ledgers }: { ledgers: readonly Ledger[] }): ReactNode {
 }
 
 function CreateLedgerFooter(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isVip = usePlan() === 'vip';
   const ledgerCount = useLedgerList().length;
   const [isSheetVisible, setIsSheetVisible] = useState(false);

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/src/components/common/FormSheet';
 import { FormTextField } from '@/src/components/common/FormTextField';
@@ -9,13 +8,14 @@ import { CurrencyField } from '@/src/components/currencies/CurrencyField';
 import { Button } from '@/src/components/ui';
 import { useCurrentLedger, useLedgerList } from '@/src/hooks/useCurrentLedger';
 import { useCreateLedger } from '@/src/hooks/useLedgerActions';
+import { useLocale } from '@/src/hooks/useLocale';
 import { playSaveHaptic } from '@/src/services/haptics';
 import { updatePreferences } from '@/src/store/preferencesStore';
 import { createLedgerFormSchema, type LedgerFormValues } from '@/src/validation/ledgerForm';
 
 /** Creates a ledger and selects it. Mount it to open it. */
 export function NewLedgerSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const ledgers = useLedgerList();
   const { currency } = useCurrentLedger();
   const createLedger = useCreateLedger();

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 
 import { formatMoney } from '@/core/money/formatMoney';
@@ -19,8 +18,7 @@ interface CurrencyStepProps {
 }
 
 export function CurrencyStep({ onBack, onContinue }: CurrencyStepProps): ReactNode {
-  const { t } = useTranslation();
-  const { numberLocale } = useLocale();
+  const { t, numberLocale } = useLocale();
   const createLedger = useCreateLedger();
   const [currency, setCurrency] = useState(getDeviceCurrency);
 

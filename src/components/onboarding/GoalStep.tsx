@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, RowGroup } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { StepPage } from './StepPage';
 
@@ -12,7 +12,7 @@ function openGoalEditor(): void {
 }
 
 export function GoalStep(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <StepPage
       step={3}

@@ -1,16 +1,16 @@
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Box, Icon, Text } from '@/src/components/ui';
 import { SPACE } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 const STEP_NUMBERS = [1, 2, 3] as const;
 
 export type StepNumber = (typeof STEP_NUMBERS)[number];
 
 export function StepCircles({ currentStep }: { currentStep: StepNumber }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Box
       row

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box, GradientHeader, Text } from '@/src/components/ui';
 import { SPACE } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { StepCircles, type StepNumber } from './StepCircles';
 
@@ -18,7 +18,7 @@ interface StepPageProps extends PropsWithChildren {
 }
 
 export function StepPage({ step, title, description, footer, children }: StepPageProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const logoSize = useWindowDimensions().height * LOGO_TO_WINDOW_HEIGHT_RATIO;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ExistingAccountButton } from '@/src/components/signIn/ExistingAccountButton';
 import { Button, ListRow, RowGroup } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { StepPage } from './StepPage';
 
@@ -13,7 +13,7 @@ const HIGHLIGHTS = [
 ] as const;
 
 export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <StepPage
       step={1}

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { LEDGER_LIMITS } from '@/core/plans';
 import { Box, Card, Icon, IconTile, Screen, Text, type IconName } from '@/src/components/ui';
 import { SPACE, type ColorToken } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 import { useVipExpiryText } from '@/src/hooks/useSubscription';
 import type { PaywallReason } from '@/src/utils/navigation';
@@ -26,7 +26,7 @@ interface PaywallLayoutProps extends PropsWithChildren {
 
 /** What every state of the Paywall shows: why the user came, and what VIP gives. */
 export function PaywallLayout({ reason, footer, children }: PaywallLayoutProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Screen title={t('paywall.title')} hero={<PaywallHero reason={reason} />} footer={footer}>
       <BenefitList reason={reason} />
@@ -36,7 +36,7 @@ export function PaywallLayout({ reason, footer, children }: PaywallLayoutProps):
 }
 
 function PaywallHero({ reason = 'general' }: { reason?: PaywallReason | 'general' }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isVip = usePlan() === 'vip';
   const date = useVipExpiryText();
   const { fontScale } = useWindowDimensions();
@@ -61,7 +61,7 @@ function PaywallHero({ reason = 'general' }: { reason?: PaywallReason | 'general
 
 /** The benefit that the user came for is listed first. */
 function BenefitList({ reason }: { reason?: PaywallReason }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isVip = usePlan() === 'vip';
   const benefits = [...BENEFITS].sort(
     (first, second) => Number(second.name === reason) - Number(first.name === reason)

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 import { useServices } from '@/src/hooks/useServices';
 import { navigateBack, PAYWALL_REASONS } from '@/src/utils/navigation';
@@ -11,7 +11,7 @@ import { PaywallLayout } from './PaywallLayout';
 import { SubscriptionOffer } from './SubscriptionOffer';
 
 export function PaywallScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { billing } = useServices();
   const plan = usePlan();
   const params = useLocalSearchParams();

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box, Button, Notice, QueryFallback, Text } from '@/src/components/ui';
 import { useBillingActions, useBillingPlans } from '@/src/hooks/useBilling';
+import { useLocale } from '@/src/hooks/useLocale';
 import type { Billing } from '@/src/services/billing';
 import type { PaywallReason } from '@/src/utils/navigation';
 
@@ -10,7 +10,7 @@ import { PaywallLayout } from './PaywallLayout';
 import { PlanOption } from './PlanOption';
 
 export function SubscriptionOffer({ billing, reason }: { billing: Billing; reason?: PaywallReason }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const plansQuery = useBillingPlans(billing);
   const { status, startPurchase, startRestore } = useBillingActions(billing);
   const [selectedPlanId, setSelectedPlanId] = useState<string>();

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Box, Chip, Field } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import type { PhotoPicker } from '@/src/hooks/usePhotos';
 
 import { PermissionNotice } from './PermissionNotice';
@@ -19,7 +19,7 @@ interface PhotoFieldProps {
 }
 
 export function PhotoField({ attachmentKey, unsavedUri, picker, onRemove, disabled }: PhotoFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const pickLabel = t(attachmentKey ? 'photos.replace' : 'photos.add');
   const isDisabled = disabled || picker.isPending;

@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, Sheet, type SheetProps } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import type { PhotoSource } from '@/src/services/photos';
 
 interface PhotoSourceSheetProps extends Pick<SheetProps, 'title' | 'visible' | 'onClose'> {
@@ -10,7 +10,7 @@ interface PhotoSourceSheetProps extends Pick<SheetProps, 'title' | 'visible' | '
 }
 
 export function PhotoSourceSheet({ onSelect, ...sheetProps }: PhotoSourceSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const selectedSourceRef = useRef<PhotoSource | null>(null);
 
   function selectSource(source: PhotoSource): void {

@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, Keyboard, StyleSheet } from 'react-native';
 
 import { Box, Notice, QueryFallback, Touchable } from '@/src/components/ui';
 import { RADII, SIZES } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useStoredPhotoUri } from '@/src/hooks/usePhotos';
 
 import { PhotoViewer } from './PhotoViewer';
 
 /** Opens the photo full screen when pressed. */
 export function PhotoThumbnail({ uri }: { uri: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [isViewerVisible, setIsViewerVisible] = useState(false);
 
   function openViewer(): void {
@@ -30,7 +30,7 @@ export function PhotoThumbnail({ uri }: { uri: string }): ReactNode {
 
 /** The thumbnail of a saved photo, or a notice if sync has not delivered the photo yet. */
 export function StoredPhotoThumbnail({ attachmentKey }: { attachmentKey: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const query = useStoredPhotoUri(attachmentKey);
 
   if (query.data === undefined) return <QueryFallback query={query} />;

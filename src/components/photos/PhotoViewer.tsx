@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box, GradientHeader, IconButton, Modal, Text } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 const ZOOM_SCALE = 2.5;
 
@@ -15,7 +15,7 @@ interface PhotoViewerProps {
 
 /** Shows a photo full screen. The zoom button works on every platform; ScrollView adds pinching on iOS. */
 export function PhotoViewer({ uri, visible, onClose }: PhotoViewerProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [isZoomed, setIsZoomed] = useState(false);

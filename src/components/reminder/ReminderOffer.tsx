@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box, Button, Card, IconTile, Text } from '@/src/components/ui';
 import { useGoalList } from '@/src/hooks/useGoalProgress';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useEnableReminder } from '@/src/hooks/useReminder';
 import { useServices } from '@/src/hooks/useServices';
 import type { Reminders } from '@/src/services/reminders/reminders';
 import { updateReminderSettings, useReminderStore } from '@/src/store/reminderStore';
 
 function OfferCard({ reminders }: { reminders: Reminders }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const enableReminder = useEnableReminder(reminders);
   const hasGoal = Boolean(useGoalList().data?.length);
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { DateTimeField, Notice, RowGroup, Screen, SwitchRow } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useEnableReminder, useHasReminderPermission } from '@/src/hooks/useReminder';
 import { useServices } from '@/src/hooks/useServices';
 import { showActionError } from '@/src/services/actionErrors';
@@ -11,7 +11,7 @@ import type { Reminders } from '@/src/services/reminders/reminders';
 import { updateReminderSettings, useReminderStore } from '@/src/store/reminderStore';
 
 function ReminderSettings({ reminders }: { reminders: Reminders }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { isEnabled, time } = useReminderStore();
   const hasPermission = useHasReminderPermission(reminders);
   const enableReminder = useEnableReminder(reminders);

@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { QueryFallback, Screen } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useRunningRules } from '@/src/hooks/useRepeatRules';
 
 import { RepeatEditor } from './RepeatEditor';
 
 export function EditRepeatScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRunningRules();
   const runningRule = query.data?.find(({ rule }) => rule.id === id);

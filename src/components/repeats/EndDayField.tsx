@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { addMonths, type LocalDay } from '@/core/calendar/day';
 import { Box, Chip, DateTimeField } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 const DEFAULT_DURATION_MONTHS = 12;
 
@@ -16,7 +16,7 @@ interface EndDayFieldProps {
 }
 
 export function EndDayField({ value, onChange, nextDay, error, disabled }: EndDayFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Box gap="sm">
       {value && (

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import type { RepeatFrequency } from '@/core/records/fields';
 import { OptionSheet, PickerField } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 interface FrequencyFieldProps<Frequency> {
   /** Null stands for "Never". */
@@ -21,7 +21,7 @@ export function FrequencyField<Frequency extends RepeatFrequency | null>({
   hint,
   disabled,
 }: FrequencyFieldProps<Frequency>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const getLabel = (frequency: RepeatFrequency | null): string => t(`repeats.frequencies.${frequency ?? 'never'}`);
 

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 export function OccurrenceNotice({ isAutomatic }: { isAutomatic: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Notice
       icon="repeat-outline"

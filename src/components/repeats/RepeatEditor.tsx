@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@/core/calendar/day';
 import { formatAmountInput } from '@/core/money/formatMoney';
@@ -9,13 +8,15 @@ import { REPEAT_FREQUENCIES } from '@/core/records/fields';
 import type { RepeatRuleChanges, RunningRule } from '@/core/repeats';
 import { CategoryPicker } from '@/src/components/categories/CategoryPicker';
 import { AmountField } from '@/src/components/common/AmountField';
-import { DiscardChangesGuard } from '@/src/components/common/DiscardChangesGuard';
+import { DiscardChangesSheet } from '@/src/components/common/DiscardChangesSheet';
 import { FormTextField } from '@/src/components/common/FormTextField';
 import { LockNotice } from '@/src/components/common/LockNotice';
 import { DeleteButton } from '@/src/components/entries/DeleteButton';
 import { Button, DateTimeField, Notice, Screen } from '@/src/components/ui';
 import { useToday } from '@/src/hooks/useClock';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useChangeRepeatRule, useStopRepeatRule } from '@/src/hooks/useRepeatRules';
 import { useValidationContext } from '@/src/hooks/useValidationContext';
 import { playSaveHaptic } from '@/src/services/haptics';
@@ -25,13 +26,12 @@ import { EndDayField } from './EndDayField';
 import { FrequencyField } from './FrequencyField';
 
 export function RepeatEditor({ rule, nextDay: initialNextDay }: RunningRule): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const today = useToday();
   const isReadOnly = useIsLedgerReadOnly();
   const validationContext = useValidationContext();
   const changeMutation = useChangeRepeatRule(rule);
   const stopMutation = useStopRepeatRule(rule);
-  const [isFinished, setIsFinished] = useState(false);
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createRepeatFormSchema(validationContext)),
@@ -45,17 +45,17 @@ export function RepeatEditor({ rule, nextDay: initialNextDay }: RunningRule): Re
   const nextDay = useController({ control, name: 'nextDay' });
   const endDay = useController({ control, name: 'endDay' });
   const category = useController({ control, name: 'categoryId' });
+  const discardGuard = useDiscardGuard(formState.isDirty);
 
   async function saveRule(changes: RepeatRuleChanges): Promise<void> {
-    if (isFinished) return;
     if (formState.isDirty) await changeMutation.mutateAsync(changes);
     playSaveHaptic();
-    setIsFinished(true);
+    discardGuard.closeScreen();
   }
 
   async function stopRule(): Promise<void> {
     await stopMutation.mutateAsync();
-    setIsFinished(true);
+    discardGuard.closeScreen();
   }
 
   return (
@@ -110,7 +110,7 @@ export function RepeatEditor({ rule, nextDay: initialNextDay }: RunningRule): Re
         onChange={category.field.onChange}
         disabled={isReadOnly}
       />
-      <DiscardChangesGuard isDirty={formState.isDirty} isFinished={isFinished} />
+      <DiscardChangesSheet guard={discardGuard} />
     </Screen>
   );
 }

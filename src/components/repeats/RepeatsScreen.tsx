@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getSignedAmount } from '@/core/entries';
 import { LockNotice } from '@/src/components/common/LockNotice';
@@ -12,8 +11,7 @@ import { useLocale } from '@/src/hooks/useLocale';
 import { useRunningRules } from '@/src/hooks/useRepeatRules';
 
 function RepeatList(): ReactNode {
-  const { t } = useTranslation();
-  const { formatDay } = useLocale();
+  const { t, formatDay } = useLocale();
   const { list, query: categoryQuery } = useCategoryList();
   const ruleQuery = useRunningRules();
 
@@ -41,7 +39,7 @@ function openNewRepeat(): void {
 }
 
 export function RepeatsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const ledger = useCurrentLedger();
   const isReadOnly = useIsLedgerReadOnly();
   return (

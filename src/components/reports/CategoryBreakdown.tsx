@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { EntryType } from '@/core/records/fields';
 import type { Report } from '@/core/reports/report';
 import { DonutChart } from '@/src/components/charts/DonutChart';
 import { Box, RowGroup, Section } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 import type { CategoryList } from '@/src/utils/categoryList';
 import { groupSlices, type CategorySlice } from '@/src/utils/reportSlices';
@@ -20,7 +20,7 @@ interface CategoryBreakdownProps {
 
 /** The donut, and the list of top categories that is also its legend. */
 export function CategoryBreakdown({ report, type, categoryList }: CategoryBreakdownProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatMoney } = useMoneyFormat();
   const [isExpanded, setIsExpanded] = useState(false);
 

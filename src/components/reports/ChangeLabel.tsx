@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { AmountChange } from '@/core/reports/comparison';
 import { Box, Icon, Text } from '@/src/components/ui';
@@ -16,8 +15,7 @@ export function ChangeLabel({
   change: { differenceMinor, percent },
   isIncreaseFavorable,
 }: ChangeLabelProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatPercent } = useLocale();
+  const { t, formatPercent } = useLocale();
   const { formatMoney } = useMoneyFormat();
 
   if (differenceMinor === 0) {

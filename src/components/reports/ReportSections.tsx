@@ -1,9 +1,9 @@
-import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 
 import { ENTRY_TYPES, type EntryType } from '@/core/records/fields';
 import type { Report } from '@/core/reports/report';
 import { EmptyState, SegmentedControl } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import type { CategoryList } from '@/src/utils/categoryList';
 
 import { CategoryBreakdown } from './CategoryBreakdown';
@@ -15,9 +15,8 @@ interface ReportSectionsProps {
   categoryList: CategoryList;
 }
 
-/** Memoized, because the screen renders once with the previous period's data while the next period loads. */
-export const ReportSections = memo(function ReportSections({ report, categoryList }: ReportSectionsProps): ReactNode {
-  const { t } = useTranslation();
+export function ReportSections({ report, categoryList }: ReportSectionsProps): ReactNode {
+  const { t } = useLocale();
   const [type, setType] = useState<EntryType>('expense');
   const hasEntries = (entryType: EntryType): boolean => report.totals[entryType].totalMinor > 0;
 
@@ -38,4 +37,4 @@ export const ReportSections = memo(function ReportSections({ report, categoryLis
       )}
     </>
   );
-});
+}

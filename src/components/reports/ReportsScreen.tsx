@@ -1,5 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 
 import { addDays } from '@/core/calendar/day';
 import { PERIOD_UNITS, type Period, type PeriodUnit } from '@/core/calendar/period';
@@ -8,6 +7,7 @@ import { TipsRow } from '@/src/components/tips/TipsRow';
 import { QueryFallback, SegmentedControl } from '@/src/components/ui';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useToday } from '@/src/hooks/useClock';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useReport } from '@/src/hooks/useReport';
 import { useSelectedPeriod } from '@/src/hooks/useSelectedPeriod';
 
@@ -18,13 +18,13 @@ interface UnitControlProps {
   onChange: (unit: PeriodUnit) => void;
 }
 
-const UnitControl = memo(function UnitControl({ unit, onChange }: UnitControlProps): ReactNode {
-  const { t } = useTranslation();
+function UnitControl({ unit, onChange }: UnitControlProps): ReactNode {
+  const { t } = useLocale();
   const options = PERIOD_UNITS.map((value) => ({ value, label: t(`reports.units.${value}`) }));
   return (
     <SegmentedControl label={t('reports.period')} options={options} value={unit} onChange={onChange} isOnGradient />
   );
-});
+}
 
 function ReportContent({ period }: { period: Period }): ReactNode {
   const reportQuery = useReport(period);
@@ -36,7 +36,7 @@ function ReportContent({ period }: { period: Period }): ReactNode {
 }
 
 export function ReportsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [unit, setUnit] = useState<PeriodUnit>('month');
   const selection = useSelectedPeriod(unit);
   const latestEntryDay = addDays(useToday(), 1);

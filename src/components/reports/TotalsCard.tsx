@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { shiftPeriod } from '@/core/calendar/period';
 import type { Report } from '@/core/reports/report';
@@ -18,8 +17,8 @@ const TOTAL_ROWS = [
 ] as const;
 
 function ComparisonCaption({ report: { period, comparisonRange, totals } }: { report: Report }): ReactNode {
-  const { t } = useTranslation();
   const locale = useLocale();
+  const { t } = locale;
   const today = useToday();
   const { isPartial } = comparisonRange;
   const dayStyle = period.unit === 'year' ? 'medium' : 'monthDay';
@@ -36,7 +35,7 @@ function ComparisonCaption({ report: { period, comparisonRange, totals } }: { re
 }
 
 export function TotalsCard({ report }: { report: Report }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatMoney, formatSignedMoney } = useMoneyFormat();
 
   return (

@@ -1,5 +1,4 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { shiftPeriod } from '@/core/calendar/period';
 import type { EntryType } from '@/core/records/fields';
@@ -21,12 +20,9 @@ interface TrendSectionProps {
 }
 
 /** Plots the period as a solid line, and the previous period as a dashed line if it has amounts. */
-const TrendCard = memo(function TrendCard({
-  report: { period, trend, previousTrend },
-  type,
-}: TrendSectionProps): ReactNode {
-  const { t } = useTranslation();
+function TrendCard({ report: { period, trend, previousTrend }, type }: TrendSectionProps): ReactNode {
   const locale = useLocale();
+  const { t } = locale;
   const today = useToday();
   const { formatMoney } = useMoneyFormat();
 
@@ -58,11 +54,11 @@ const TrendCard = memo(function TrendCard({
       />
     </Card>
   );
-});
+}
 
 /** The chart is costly to render and starts below the fold, so it updates after the rest of the report. */
 export function TrendSection({ report, type }: TrendSectionProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const deferredReport = useDeferredValue(report);
   return (
     <Section title={t('reports.trend.title')}>

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LANGUAGES, type Language } from '@/core/languages';
 import { ListRow, OptionSheet } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { updatePreferences, usePreferencesStore } from '@/src/store/preferencesStore';
 
 // Each name is in its own language, so that users can find theirs from any other.
@@ -16,7 +16,7 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 };
 
 export function LanguageRow(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const selectedLanguage = usePreferencesStore((preferences) => preferences.language);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const getLabel = (language: Language | null): string =>

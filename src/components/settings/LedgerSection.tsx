@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, Section } from '@/src/components/ui';
 import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
@@ -11,8 +10,7 @@ import { SettingsLink } from './SettingsLink';
 
 /** The settings that belong to the current ledger. */
 export function LedgerSection(): ReactNode {
-  const { t } = useTranslation();
-  const { language } = useLocale();
+  const { t, language } = useLocale();
   const { name, currency } = useCurrentLedger();
 
   return (

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 import { useVipExpiryText } from '@/src/hooks/useSubscription';
 import { openPaywall } from '@/src/utils/navigation';
 
 export function PlanRow(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const plan = usePlan();
   const date = useVipExpiryText();
   const expiryKey = plan === 'vip' ? 'settings.plan.activeUntil' : 'settings.plan.endedOn';

@@ -1,9 +1,9 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, type IconName } from '@/src/components/ui';
 import type { ColorToken } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 interface SettingsLinkProps {
   /** The key of the row's label and caption in the settings strings. */
@@ -14,7 +14,7 @@ interface SettingsLinkProps {
 }
 
 export function SettingsLink({ name, href, ...iconProps }: SettingsLinkProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <ListRow
       {...iconProps}

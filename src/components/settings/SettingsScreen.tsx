@@ -1,11 +1,11 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AccountRow } from '@/src/components/account/AccountRow';
 import { ExportRow } from '@/src/components/ledgers/ExportRow';
 import { RowGroup, Screen, Section, Text } from '@/src/components/ui';
 import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useServices } from '@/src/hooks/useServices';
 
 import { LanguageRow } from './LanguageRow';
@@ -14,7 +14,7 @@ import { PlanRow } from './PlanRow';
 import { SettingsLink } from './SettingsLink';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { reminders, SettingsExtension } = useServices();
   const ledger = useCurrentLedger();
 

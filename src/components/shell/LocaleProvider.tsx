@@ -1,6 +1,5 @@
 import { useCalendars, useLocales } from 'expo-localization';
 import { useLayoutEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { i18n } from '@/src/config/i18n';
@@ -22,9 +21,5 @@ export function LocaleProvider({ children }: PropsWithChildren): ReactNode {
     if (Platform.OS === 'web') document.documentElement.lang = locale.language;
   }, [locale.language]);
 
-  return (
-    <I18nextProvider i18n={i18n}>
-      <LocaleContext value={locale}>{children}</LocaleContext>
-    </I18nextProvider>
-  );
+  return <LocaleContext value={locale}>{children}</LocaleContext>;
 }

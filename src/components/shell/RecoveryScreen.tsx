@@ -1,8 +1,8 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen, type IconName } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 const ICONS = {
   crash: 'construct-outline',
@@ -18,7 +18,7 @@ interface RecoveryScreenProps {
 
 /** Shown when the app cannot continue. It never changes stored data. */
 export function RecoveryScreen({ cause, onRetry }: RecoveryScreenProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   useEffect(() => hideSplashScreen(), []);
 
   return (

@@ -1,13 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box, Divider, Icon, Text, Touchable } from '@/src/components/ui';
 import { TABS } from '@/src/constants/tabs.config';
 import { SIZES } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const activeRouteName = state.routes[state.index]?.name;
 
   return (

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInputChangeEvent } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
 
@@ -7,6 +6,7 @@ import { SIGN_IN_CODE } from '@/core/api/auth';
 import { Field } from '@/src/components/ui';
 import { MAX_FONT_SCALES, RADII, SIZES, SPACE } from '@/src/constants/theme';
 import { useAppTheme } from '@/src/hooks/useAppTheme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 interface CodeFieldProps {
   error?: string;
@@ -20,7 +20,7 @@ function extractDigits(text: string): string {
 
 /** Uncontrolled. Change its `key` to clear it. */
 export function CodeField({ error, hint, onChange }: CodeFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors, scheme } = useAppTheme();
   const [pastedCode, setPastedCode] = useState({ code: '', pasteCount: 0 });
   const label = t('signIn.code.label');

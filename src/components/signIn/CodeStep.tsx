@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SIGN_IN_CODE } from '@/core/api/auth';
 import { AccountIntro } from '@/src/components/account/AccountIntro';
 import { Box, Button, Screen } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useCodeRequest, useCodeSignIn } from '@/src/hooks/useSignIn';
 import { hasErrorCode } from '@/src/services/api/requestError';
 import { getSignInErrorText } from '@/src/utils/signInErrors';
@@ -18,7 +18,7 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const codeSignIn = useCodeSignIn();
   const codeRequest = useCodeRequest();
   const [code, setCode] = useState('');

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AccountIntro } from '@/src/components/account/AccountIntro';
 import { FormTextField } from '@/src/components/common/FormTextField';
 import { Button, Screen } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useCodeRequest } from '@/src/hooks/useSignIn';
 import { getSignInErrorText } from '@/src/utils/signInErrors';
 import { createSignInFormSchema } from '@/src/validation/signInForm';
@@ -19,7 +19,7 @@ interface EmailStepProps {
 }
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const codeRequest = useCodeRequest();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(createSignInFormSchema(t)),

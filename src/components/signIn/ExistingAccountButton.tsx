@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/src/components/ui';
 import { useSession } from '@/src/hooks/useAccount';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useServices } from '@/src/hooks/useServices';
 
 export function ExistingAccountButton(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { api } = useServices();
   const session = useSession();
   if (!api || session) return null;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/src/components/ui';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useLocale } from '@/src/hooks/useLocale';
 
 export function OfflineNotice(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return useIsOnline() ? null : (
     <Notice color="warning" icon="cloud-offline-outline" message={t('signIn.errors.offline')} />
   );

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box, Button, Divider, Notice, Text } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useProviderSignIn, useSignInProviders } from '@/src/hooks/useSignIn';
 import type { SignInProvider } from '@/src/services/auth/identityProviders';
 import { getSignInErrorText } from '@/src/utils/signInErrors';
 
 export function ProviderButtons(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const providers = useSignInProviders();
   const providerSignIn = useProviderSignIn();
   const [errorText, setErrorText] = useState<string>();

@@ -1,9 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SyncUnavailableScreen } from '@/src/components/account/SyncUnavailableScreen';
 import { useSession } from '@/src/hooks/useAccount';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useServices } from '@/src/hooks/useServices';
 import { useSyncState } from '@/src/hooks/useSyncStatus';
 import { navigateBack } from '@/src/utils/navigation';
@@ -12,7 +12,7 @@ import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
 export function SignInScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { api } = useServices();
   const isSignedIn = useSession() !== null;
   const ownerEmail = useSyncState().data?.email;

@@ -1,10 +1,10 @@
 import { Redirect } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getReviewHref } from '@/src/components/drafts/draftNavigation';
 import { EmptyState, Screen, Text } from '@/src/components/ui';
 import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 import type { SmartParse } from '@/src/hooks/useSmartParse';
 import { openPaywall } from '@/src/utils/navigation';
@@ -20,7 +20,7 @@ interface CaptureScreenProps extends PropsWithChildren {
 
 /** The frame that the four sources share: the VIP check, progress, errors, and the move to Review Drafts. */
 export function CaptureScreen({ parse, footer, children }: CaptureScreenProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const ledger = useCurrentLedger();
   const plan = usePlan();
   const title = t(`smart.${parse.source}.title`);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ParseResult } from '@/core/api/smart';
 import { SkippedList } from '@/src/components/drafts/SkippedList';
@@ -7,6 +6,7 @@ import { SkippedNotice } from '@/src/components/drafts/SkippedNotice';
 import { TranscriptCard } from '@/src/components/drafts/TranscriptCard';
 import { Box, Notice } from '@/src/components/ui';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useLocale } from '@/src/hooks/useLocale';
 import type { SmartParse } from '@/src/hooks/useSmartParse';
 import { hasErrorCode } from '@/src/services/api/requestError';
 import { describeSmartError } from '@/src/utils/smartErrors';
@@ -15,7 +15,7 @@ import { PasswordForm } from './PasswordForm';
 import { SmartOfflineNotice } from './SmartOfflineNotice';
 
 function EmptyResult({ result: { transcript, skipped } }: { result: ParseResult }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Box gap="md">
       <Notice color="warning" message={t(transcript ? 'smart.voice.noDrafts' : 'smart.noDrafts')} />
@@ -32,7 +32,7 @@ function EmptyResult({ result: { transcript, skipped } }: { result: ParseResult 
 
 /** Explains why the last request gave no drafts, and offers the next step. */
 export function ParseOutcome({ parse }: { parse: SmartParse }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isOnline = useIsOnline();
   const { source, input, error, emptyResult, submitInput } = parse;
 

@@ -1,13 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ActivityIndicator } from 'react-native';
 
 import { Box, Button, Text } from '@/src/components/ui';
 import { useAppTheme } from '@/src/hooks/useAppTheme';
+import { useLocale } from '@/src/hooks/useLocale';
 import type { SmartParse } from '@/src/hooks/useSmartParse';
 
 export function ParseProgress({ parse }: { parse: SmartParse }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useAppTheme();
   const message = t(`smart.${parse.source}.progress`);
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);

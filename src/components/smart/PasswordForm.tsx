@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/src/components/common/FormTextField';
 import { Button, Card, Notice } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { createPasswordFormSchema } from '@/src/validation/smartForms';
 
 interface PasswordFormProps {
@@ -15,7 +15,7 @@ interface PasswordFormProps {
 }
 
 export function PasswordForm({ fileName, isIncorrect, onSubmit }: PasswordFormProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createPasswordFormSchema(t)),
     defaultValues: { password: '' },

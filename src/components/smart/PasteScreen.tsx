@@ -2,23 +2,25 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { getStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { DiscardChangesGuard } from '@/src/components/common/DiscardChangesGuard';
+import { DiscardChangesSheet } from '@/src/components/common/DiscardChangesSheet';
 import { FormTextField } from '@/src/components/common/FormTextField';
 import { Button } from '@/src/components/ui';
 import { SIZES } from '@/src/constants/theme';
+import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useSmartParse } from '@/src/hooks/useSmartParse';
 import { createPasteFormSchema } from '@/src/validation/smartForms';
 
 import { CaptureScreen } from './CaptureScreen';
 
 export function PasteScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const parse = useSmartParse('paste');
   const form = useForm({ resolver: zodResolver(createPasteFormSchema(t)), defaultValues: { text: '' } });
   const { isDirty } = form.formState;
+  const discardGuard = useDiscardGuard(isDirty && !parse.batchId);
 
   /** Appends, so that several messages can be copied one after another. */
   async function appendClipboardText(): Promise<void> {
@@ -59,7 +61,7 @@ export function PasteScreen(): ReactNode {
         disabled={parse.isPending}
         onPress={appendClipboardText}
       />
-      <DiscardChangesGuard isDirty={isDirty && !parse.batchId} isFinished={false} />
+      <DiscardChangesSheet guard={discardGuard} />
     </CaptureScreen>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { INVOICE_MIME_TYPES } from '@/src/constants/smart.config';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { FileCaptureScreen } from './FileCaptureScreen';
 
 export function ReceiptScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <FileCaptureScreen
       source="receipt"

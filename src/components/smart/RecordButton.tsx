@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Box, Icon, Text, Touchable } from '@/src/components/ui';
 import { HOLD_THRESHOLD_MS } from '@/src/constants/smart.config';
 import { RADII, SHADOWS, SIZES } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 import type { VoiceRecorder } from '@/src/hooks/useVoiceRecorder';
 
 interface RecordButtonProps {
@@ -14,7 +14,7 @@ interface RecordButtonProps {
 
 /** Records while it is held. A tap, which is all that a screen reader sends, starts recording and the next tap stops it. */
 export function RecordButton({ voiceRecorder, disabled }: RecordButtonProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { status, isActive, startRecording, stopRecording } = voiceRecorder;
   const [isHeld, setIsHeld] = useState(false);
   const hasPressStartedRecordingRef = useRef(false);

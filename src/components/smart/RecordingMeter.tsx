@@ -1,11 +1,11 @@
 import type { AudioRecorder } from 'expo-audio';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SMART_LIMITS } from '@/core/api/smart';
 import { Box, Text } from '@/src/components/ui';
 import { SIZES, SPACE } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 const SAMPLE_INTERVAL_MS = 100;
 const BAR_COUNT = 32;
@@ -22,7 +22,7 @@ function formatDuration(seconds: number): string {
 
 /** The elapsed time and the input level of the last few seconds. */
 export function RecordingMeter({ recorder }: { recorder: AudioRecorder }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [levels, setLevels] = useState(() => Array<number>(BAR_COUNT).fill(0));
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
 

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RoundHeaderButton } from '@/src/components/common/RoundHeaderButton';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { SmartEntryMenu } from './SmartEntryMenu';
 
 /** Opens the Smart Entry menu from a gradient header. */
 export function SmartEntryButton(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   return (
     <>

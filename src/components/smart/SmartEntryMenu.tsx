@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SMART_SOURCES, type SmartSource } from '@/core/api/smart';
 import { PendingDraftsLink } from '@/src/components/drafts/PendingDraftsLink';
 import { Badge, Box, ListRow, Sheet, type SheetProps } from '@/src/components/ui';
 import { SOURCE_APPEARANCES } from '@/src/constants/smart.config';
+import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 import { openPaywall } from '@/src/utils/navigation';
 
 import { SmartOfflineNotice } from './SmartOfflineNotice';
 
 export function SmartEntryMenu({ visible, onClose }: Pick<SheetProps, 'visible' | 'onClose'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isVip = usePlan() === 'vip';
 
   function openSource(source: SmartSource): void {

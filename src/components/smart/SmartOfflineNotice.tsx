@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/src/components/ui';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useLocale } from '@/src/hooks/useLocale';
 
 export function SmartOfflineNotice(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return useIsOnline() ? null : <Notice color="warning" icon="cloud-offline-outline" message={t('smart.offline')} />;
 }

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SmartSource } from '@/core/api/smart';
 import { PhotoThumbnail } from '@/src/components/photos/PhotoThumbnail';
 import { Box, IconTile, Text } from '@/src/components/ui';
 import { SOURCE_APPEARANCES } from '@/src/constants/smart.config';
+import { useLocale } from '@/src/hooks/useLocale';
 import { LIMIT_VALUES } from '@/src/utils/smartErrors';
 
 interface SourceIntroProps extends PropsWithChildren {
@@ -14,7 +14,7 @@ interface SourceIntroProps extends PropsWithChildren {
 }
 
 export function SourceIntro({ source, photoUri, children }: SourceIntroProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { icon, color } = SOURCE_APPEARANCES[source];
   return (
     <Box align="center" gap="md" paddingVertical="lg">

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PermissionNotice } from '@/src/components/photos/PermissionNotice';
 import { Badge, Card, Notice, Text } from '@/src/components/ui';
 import { VOICE_EXAMPLES } from '@/src/constants/smart.config';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useSmartParse } from '@/src/hooks/useSmartParse';
 import { useVoiceRecorder } from '@/src/hooks/useVoiceRecorder';
 
@@ -14,7 +14,7 @@ import { RecordingMeter } from './RecordingMeter';
 import { SourceIntro } from './SourceIntro';
 
 export function VoiceScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isOnline = useIsOnline();
   const parse = useSmartParse('voice');
   const voiceRecorder = useVoiceRecorder((file) => parse.submitInput({ file }));

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GoalBackground } from '@/src/components/goals/GoalBackground';
 import {
@@ -7,11 +6,12 @@ import {
   GOAL_BACKGROUND_IDS,
   type GoalBackgroundId,
 } from '@/src/constants/theme/goalBackgrounds';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { SwatchPicker, type SwatchSelectionProps } from './SwatchPicker';
 
 export function BackgroundPicker(selectionProps: SwatchSelectionProps<GoalBackgroundId>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <SwatchPicker
       {...selectionProps}

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Box, Icon, Text, Touchable } from '@/src/components/ui';
 import { GOAL_SIZES } from '@/src/constants/goals.config';
 import { SPACE } from '@/src/constants/theme';
 import { useAppTheme } from '@/src/hooks/useAppTheme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 const SELECTION_BORDER_WIDTH = 2;
 
@@ -27,7 +27,7 @@ export function SwatchOption({
   children,
   ...touchableProps
 }: SwatchOptionProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useAppTheme();
 
   return (

@@ -1,15 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { createTheme, DEFAULT_THEME_ID, THEME_IDS, type ThemeId } from '@/src/constants/theme';
 import { useAppTheme } from '@/src/hooks/useAppTheme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { SwatchPicker, type SwatchSelectionProps } from './SwatchPicker';
 
 export function ThemePicker(selectionProps: SwatchSelectionProps<ThemeId>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { scheme } = useAppTheme();
   return (
     <SwatchPicker

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getEditedTerms } from '@/core/goals/changes';
 import { getDeadlineForLength } from '@/core/goals/plan';
@@ -10,6 +9,7 @@ import { Box } from '@/src/components/ui';
 import type { ThemeId } from '@/src/constants/theme';
 import type { GoalBackgroundId } from '@/src/constants/theme/goalBackgrounds';
 import { useToday } from '@/src/hooks/useClock';
+import { useLocale } from '@/src/hooks/useLocale';
 
 const SAMPLE_AMOUNTS = { targetMinor: 120_000, startMinor: 48_000 };
 
@@ -21,7 +21,7 @@ interface ThemePreviewProps {
 }
 
 function useSampleGoal(): Omit<GoalCoverProps, 'backgroundId'> {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const today = useToday();
   const terms = getEditedTerms(
     undefined,
@@ -32,7 +32,7 @@ function useSampleGoal(): Omit<GoalCoverProps, 'backgroundId'> {
 }
 
 export function ThemePreview({ themeId, backgroundId, previewedGoal }: ThemePreviewProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const sampleGoal = useSampleGoal();
   const label = t('themes.preview', {
     theme: t(`themes.names.${themeId}`),

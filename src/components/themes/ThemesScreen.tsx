@@ -1,9 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Box, Button, Chip, Notice, Screen, Section, SegmentedControl } from '@/src/components/ui';
 import { createTheme } from '@/src/constants/theme';
 import { AppThemeContext, useAppTheme } from '@/src/hooks/useAppTheme';
+import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 import { useThemeSelection } from '@/src/hooks/useThemeSelection';
 import { showSnackbar } from '@/src/services/snackbar';
@@ -17,7 +17,7 @@ import { ThemePreview } from './ThemePreview';
 const COLOR_SCHEMES = ['system', 'light', 'dark'] as const;
 
 function ColorSchemeControl(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const selectedScheme = usePreferencesStore((preferences) => preferences.colorScheme);
   return (
     <SegmentedControl
@@ -31,7 +31,7 @@ function ColorSchemeControl(): ReactNode {
 
 /** The whole screen is drawn in the selected theme, on every plan, as a preview. */
 export function ThemesScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { scheme } = useAppTheme();
   const isVip = usePlan() === 'vip';
   const {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { canRefreshTips, type TipSet } from '@/core/tips/tipSet';
 import { Box, Button, Text } from '@/src/components/ui';
@@ -13,9 +12,8 @@ interface RefreshBarProps {
 }
 
 export function RefreshBar({ tipSet, onRefresh }: RefreshBarProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, formatDay } = useLocale();
   const isOnline = useIsOnline();
-  const { formatDay } = useLocale();
   const today = useToday();
   const canRefresh = canRefreshTips(tipSet, today);
   const updateDay = tipSet.summary.today;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Tip, TipKind, TipTarget } from '@/core/api/tips';
 import { openGoalDetail } from '@/src/components/goals/goalNavigation';
 import { Box, Card, Icon, IconTile, Text, Touchable, type IconName } from '@/src/components/ui';
 import type { ColorToken } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 const APPEARANCES: Record<TipKind, { icon: IconName; color: ColorToken }> = {
   risingCategory: { icon: 'trending-up-outline', color: 'warning' },
@@ -25,7 +25,7 @@ function openTarget(target: TipTarget): void {
 }
 
 export function TipCard({ tip: { kind, text, target } }: { tip: Tip }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { icon, color } = APPEARANCES[kind];
   return (
     <Touchable onPress={() => openTarget(target)}>

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TIPS_LIMITS } from '@/core/api/tips';
 import type { TipSet } from '@/core/tips/tipSet';
 import { Box, EmptyState } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { TipCard } from './TipCard';
 
 export function TipList({ tipSet: { hasEnoughData, tips, summary } }: { tipSet: TipSet }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   if (!hasEnoughData) {
     const counts = { minCount: TIPS_LIMITS.minExpenseCount, expenseCount: summary.expenseCount };

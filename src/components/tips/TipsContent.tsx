@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { TipSet } from '@/core/tips/tipSet';
 import { EmptyState, Notice, QueryFallback, Text, type ButtonAction } from '@/src/components/ui';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useTipsUpdate, type TipsUpdate } from '@/src/hooks/useTips';
 import type { CategoryList } from '@/src/utils/categoryList';
 import { describeSmartError } from '@/src/utils/smartErrors';
@@ -23,7 +23,7 @@ interface FailureContent {
 }
 
 function useFailureContent({ error, retryUpdate }: TipsUpdate): FailureContent | null {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   if (!useIsOnline()) return { message: t('smart.offline') };
   if (!error) return null;
   const { message, detail } = describeSmartError(t, error);
@@ -32,7 +32,7 @@ function useFailureContent({ error, retryUpdate }: TipsUpdate): FailureContent |
 
 /** Stored tips stay readable offline and after a failed refresh. */
 export function TipsContent({ tipSet, categoryList }: TipsContentProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const update = useTipsUpdate(tipSet, categoryList);
   const failure = useFailureContent(update);
 

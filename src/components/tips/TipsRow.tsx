@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 
 import { Badge, ListRow, RowGroup } from '@/src/components/ui';
+import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 import { openPaywall } from '@/src/utils/navigation';
 
-/** Opens Tips, or the Paywall on the free plan. Memoized, because Reports renders on every period step. */
-export const TipsRow = memo(function TipsRow(): ReactNode {
-  const { t } = useTranslation();
+/** Opens Tips, or the Paywall on the free plan. */
+export function TipsRow(): ReactNode {
+  const { t } = useLocale();
   const isVip = usePlan() === 'vip';
   return (
     <RowGroup>
@@ -21,4 +21,4 @@ export const TipsRow = memo(function TipsRow(): ReactNode {
       />
     </RowGroup>
   );
-});
+}

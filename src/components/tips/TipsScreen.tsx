@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryFallback, Screen } from '@/src/components/ui';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useCurrentLedger, useLedgerList } from '@/src/hooks/useCurrentLedger';
+import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 import { useTipSet } from '@/src/hooks/useTips';
 import { openPaywall } from '@/src/utils/navigation';
@@ -11,7 +11,7 @@ import { openPaywall } from '@/src/utils/navigation';
 import { TipsContent } from './TipsContent';
 
 function LockedState(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const action = { label: t('common.lock.action'), onPress: () => openPaywall('tips') };
   return (
     <EmptyState
@@ -33,7 +33,7 @@ function TipsLoader(): ReactNode {
 }
 
 export function TipsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const ledger = useCurrentLedger();
   const hasSeveralLedgers = useLedgerList().length > 1;
   const isVip = usePlan() === 'vip';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { Button } from './button';
 import { Sheet, type SheetProps } from './sheet';
@@ -25,7 +26,7 @@ export function ConfirmSheet({
   children,
   ...sheetProps
 }: ConfirmSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Sheet
       {...sheetProps}

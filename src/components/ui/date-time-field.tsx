@@ -3,7 +3,6 @@ import DateTimePicker, {
   type DateTimePickerEvent,
 } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 
 import { getDay, getTime, toOffsetDateTime, type LocalTime } from '@/core/calendar/dateTime';
@@ -33,9 +32,8 @@ export function DateTimeField({
   maximumDay,
   ...fieldProps
 }: DateTimeFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, dateLocale, uses24HourClock, formatDay, formatTime } = useLocale();
   const { colors, scheme } = useAppTheme();
-  const { dateLocale, uses24HourClock, formatDay, formatTime } = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isDateMode = mode === 'date';
 

@@ -1,11 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal as NativeModal, Platform, type ModalProps } from 'react-native';
+import { Modal as NativeModal, Platform, type ModalProps as NativeModalProps } from 'react-native';
 
 import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 
 /** Covers UIKit's dismissal animation. A modal that is unmounted does not call `onDismiss`. */
 const DISMISSAL_DURATION_MS = 600;
+
+type ModalProps = NativeModalProps & { visible: boolean };
 
 const ModalMutexContext = createContext<Mutex | null>(null);
 
@@ -37,8 +39,8 @@ function useQueuedVisibility(visible: boolean): boolean {
   return visible && (!mutex || hasLock);
 }
 
-/** An edge-to-edge modal. A nested modal is presented by its parent, so the children have a queue of their own. */
-export function Modal({ visible, children, ...modalProps }: ModalProps & { visible: boolean }): ReactNode {
+/** A nested modal is presented by its parent, so the children have a queue of their own. */
+function QueuedModal({ visible, children, ...modalProps }: ModalProps): ReactNode {
   const isMotionReduced = useReducedMotion();
   const isPresented = useQueuedVisibility(visible);
 
@@ -53,4 +55,11 @@ export function Modal({ visible, children, ...modalProps }: ModalProps & { visib
       <ModalQueueProvider>{children}</ModalQueueProvider>
     </NativeModal>
   );
+}
+
+/** An edge-to-edge modal. It mounts nothing until it is first shown, because a screen holds several that never are. */
+export function Modal(props: ModalProps): ReactNode {
+  const [hasBeenVisible, setHasBeenVisible] = useState(false);
+  if (props.visible && !hasBeenVisible) setHasBeenVisible(true);
+  return hasBeenVisible && <QueuedModal {...props} />;
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useAppTheme } from '@/src/hooks/useAppTheme';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { Box } from './box';
 import { EmptyState } from './empty-state';
@@ -13,7 +13,7 @@ interface QueryFallbackProps {
 
 /** The loading or error state of a query that has no data. */
 export function QueryFallback({ query }: QueryFallbackProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useAppTheme();
 
   if (query.isError) {

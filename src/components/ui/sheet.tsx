@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_DURATION_MS, RADII, SIZES, SPACE } from '@/src/constants/theme';
 import { useAppTheme } from '@/src/hooks/useAppTheme';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 
 import { Box } from './box';
@@ -69,7 +69,7 @@ function SheetPanel({
   scrollable = true,
   children,
 }: SheetPanelProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();

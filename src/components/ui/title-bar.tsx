@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SIZES, SPACE } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 import { navigateBack } from '@/src/utils/navigation';
 
 import { Box } from './box';
@@ -18,7 +18,7 @@ export interface TitleBarProps {
 }
 
 export function TitleBar({ title, subtitle, isTab, headerActions }: TitleBarProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Box row gap="xs" paddingHorizontal="sm" paddingVertical={isTab ? 'lg' : 'sm'}>
       {!isTab && <IconButton icon="chevron-back" label={t('common.back')} color="onGradient" onPress={navigateBack} />}

@@ -1,17 +1,17 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { Box, Card, IconTile, Text, Touchable } from '@/src/components/ui';
 import { SHADOWS } from '@/src/constants/theme';
 import { useGoalCelebration } from '@/src/hooks/useGoalCelebration';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 
 import { Confetti } from './Confetti';
 
 /** Appears briefly above its screen when a goal is newly achieved. A tap ends it early. */
 export function GoalCelebration(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isMotionReduced = useReducedMotion();
   const { goalName, dismissCelebration } = useGoalCelebration();
   const title = t('goals.celebration');

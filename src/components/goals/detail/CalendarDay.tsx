@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { LocalDay } from '@/core/calendar/day';
@@ -21,8 +20,7 @@ interface CalendarDayProps {
 
 /** A day of the goal opens History for that day. */
 export function CalendarDay({ day, goalDay }: CalendarDayProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatDay } = useLocale();
+  const { t, formatDay } = useLocale();
   const { formatMoney } = useMoneyFormat();
   const dayNumber = Number(day.slice(-2));
 

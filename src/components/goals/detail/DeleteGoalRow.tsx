@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Goal } from '@/core/records/kinds';
 import { ConfirmSheet, ListRow } from '@/src/components/ui';
 import { useDeleteGoal } from '@/src/hooks/useGoalActions';
+import { useLocale } from '@/src/hooks/useLocale';
 import { showActionError } from '@/src/services/actionErrors';
 import { navigateBack } from '@/src/utils/navigation';
 
 export function DeleteGoalRow({ goal, disabled }: { goal: Goal; disabled: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const deleteGoal = useDeleteGoal(goal.id);
   const [step, setStep] = useState<'idle' | 'confirming' | 'confirmed'>('idle');
 

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GoalAction } from '@/core/goals/changes';
 import type { GoalWithProgress } from '@/core/goals/progress';
 import { ConfirmSheet, ListRow, RowGroup, type IconName } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
 import { useApplyGoalAction } from '@/src/hooks/useGoalActions';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 import { showActionError } from '@/src/services/actionErrors';
 
@@ -13,7 +13,7 @@ import { DeleteGoalRow } from './DeleteGoalRow';
 
 /** Resume, extend and restore are not here: `GoalStatus` offers them at the top of the screen. */
 export function GoalActions({ goal, progress: { state, remainingMinor } }: GoalWithProgress): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatMoney } = useMoneyFormat();
   const isReadOnly = useIsLedgerReadOnly();
   const applyAction = useApplyGoalAction(goal.id);

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { addDays, getMonth, type LocalDay } from '@/core/calendar/day';
@@ -15,7 +14,7 @@ import { CalendarDay } from './CalendarDay';
 import { DAY_MARK_KINDS, DayMark } from './DayMark';
 
 function CalendarLegend(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Box row wrap gap="md" padding="sm">
       {DAY_MARK_KINDS.map((kind) => (
@@ -37,8 +36,7 @@ function getInitialDay({ elapsedRange: { startDay, endDay }, today }: GoalHistor
 }
 
 export function GoalCalendar({ history }: { history: GoalHistory }): ReactNode {
-  const { t } = useTranslation();
-  const { firstWeekday, formatDay } = useLocale();
+  const { t, firstWeekday, formatDay } = useLocale();
   const [selectedPeriod, setSelectedPeriod] = useState<Period | null>(null);
   const period = selectedPeriod ?? getPeriod('month', getInitialDay(history), firstWeekday);
   const month = getMonth(period.startDay);

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LockNotice } from '@/src/components/common/LockNotice';
 import { Box, IconButton, RowGroup, Screen } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
 import type { GoalDetail } from '@/src/hooks/useGoalProgress';
+import { useLocale } from '@/src/hooks/useLocale';
 
 import { GoalCelebration } from '../celebration/GoalCelebration';
 import { GoalLoader } from '../GoalLoader';
@@ -20,7 +20,7 @@ import { GoalHero } from './GoalHero';
 import { GoalTrend } from './GoalTrend';
 
 function GoalDetailContent({ goal, progress, history }: GoalDetail): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
 
   return (

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GoalHistory } from '@/core/goals/goalDays';
 import { countStreakDays } from '@/core/goals/streak';
@@ -8,8 +7,7 @@ import { useLocale } from '@/src/hooks/useLocale';
 import { StatTiles } from '../StatTiles';
 
 export function GoalFigures({ history }: { history: GoalHistory }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDay } = useLocale();
+  const { t, formatDay } = useLocale();
   const streakText = t('goals.dayCount', { count: countStreakDays(history) });
 
   return (

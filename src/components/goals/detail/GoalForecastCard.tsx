@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { forecastGoal } from '@/core/goals/forecast';
 import type { GoalHistory } from '@/core/goals/goalDays';
@@ -8,8 +7,7 @@ import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 export function GoalForecastCard({ history, savedMinor }: { history: GoalHistory; savedMinor: number }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDay } = useLocale();
+  const { t, formatDay } = useLocale();
   const { formatMoney } = useMoneyFormat();
   const forecast = forecastGoal(history, savedMinor);
   const isLate =

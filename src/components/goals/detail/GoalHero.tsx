@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GoalWithProgress } from '@/core/goals/progress';
 import { Box, IconTile, Text } from '@/src/components/ui';
 import { LONG_AMOUNT_LENGTH } from '@/src/constants/goals.config';
 import { SPACE } from '@/src/constants/theme';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 import { GoalStateBadge } from '../GoalStateBadge';
 
 export function GoalHero({ goal, progress }: GoalWithProgress): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatMoney } = useMoneyFormat();
   const savedText = formatMoney(progress.savedMinor);
 

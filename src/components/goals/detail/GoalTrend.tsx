@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { addMonths } from '@/core/calendar/day';
 import type { GoalHistory } from '@/core/goals/goalDays';
@@ -10,8 +9,7 @@ import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 export function GoalTrend({ history }: { history: GoalHistory }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDay } = useLocale();
+  const { t, formatDay } = useLocale();
   const { formatMoney } = useMoneyFormat();
   const points = getGoalTrend(history);
   const lastPoint = points.at(-1);

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { getDeadlineForLength, GOAL_LENGTHS } from '@/core/goals/plan';
 import type { Goal } from '@/core/records/kinds';
 import { Box, Chip, DateTimeField } from '@/src/components/ui';
 import { useToday } from '@/src/hooks/useClock';
 import type { GoalFormControl } from '@/src/hooks/useGoalForm';
+import { useLocale } from '@/src/hooks/useLocale';
 import { getDeadlineRange } from '@/src/validation/goalForm';
 
 interface DeadlineFieldProps {
@@ -16,7 +16,7 @@ interface DeadlineFieldProps {
 }
 
 export function DeadlineField({ control, goal, disabled }: DeadlineFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const today = useToday();
   const { field, fieldState } = useController({ control, name: 'deadline' });
   const { startDay, endDay } = getDeadlineRange(today, goal);

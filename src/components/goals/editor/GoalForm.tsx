@@ -1,15 +1,16 @@
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 
 import { AmountField } from '@/src/components/common/AmountField';
-import { DiscardChangesGuard } from '@/src/components/common/DiscardChangesGuard';
+import { DiscardChangesSheet } from '@/src/components/common/DiscardChangesSheet';
 import { FormTextField } from '@/src/components/common/FormTextField';
 import { LockNotice } from '@/src/components/common/LockNotice';
 import { Button, Notice, Screen } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
+import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import { useSaveGoal } from '@/src/hooks/useGoalActions';
 import { useGoalForm } from '@/src/hooks/useGoalForm';
 import { useGoalList, type GoalDetail } from '@/src/hooks/useGoalProgress';
+import { useLocale } from '@/src/hooks/useLocale';
 import { playSaveHaptic } from '@/src/services/haptics';
 
 import { BackgroundField } from './BackgroundField';
@@ -17,7 +18,7 @@ import { DeadlineField } from './DeadlineField';
 import { PlanPreview } from './PlanPreview';
 
 function SharedCreditNotice(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const hasRunningGoal = useGoalList().data?.some(
     ({ progress: { state } }) => state === 'active' || state === 'paused'
   );
@@ -26,26 +27,26 @@ function SharedCreditNotice(): ReactNode {
 
 /** `detail` is undefined for a new goal. */
 export function GoalForm({ detail }: { detail?: GoalDetail }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
   const goal = detail?.goal;
   const { control, handleSubmit, formState } = useGoalForm(goal);
   const saveGoal = useSaveGoal(goal?.id);
-  const [isSaved, setIsSaved] = useState(false);
+  const discardGuard = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async (fields) => {
     await saveGoal.mutateAsync(fields);
     playSaveHaptic();
-    setIsSaved(true);
+    discardGuard.closeScreen();
   });
 
   return (
     <Screen
       title={t(goal ? 'goals.actions.edit' : 'goals.newGoal')}
-      footer={<Button label={t('common.save')} disabled={isReadOnly || isSaved} onPress={submitForm} />}
+      footer={<Button label={t('common.save')} disabled={isReadOnly} onPress={submitForm} />}
     >
       <LockNotice />
-      {!goal && !isSaved && <SharedCreditNotice />}
+      {!goal && <SharedCreditNotice />}
       <FormTextField
         control={control}
         name="name"
@@ -65,7 +66,7 @@ export function GoalForm({ detail }: { detail?: GoalDetail }): ReactNode {
         editable={!isReadOnly}
       />
       <BackgroundField control={control} disabled={isReadOnly} />
-      <DiscardChangesGuard isDirty={formState.isDirty} isFinished={isSaved} />
+      <DiscardChangesSheet guard={discardGuard} />
     </Screen>
   );
 }

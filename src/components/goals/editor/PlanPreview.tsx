@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { getEditedTerms } from '@/core/goals/changes';
 import type { GoalHistory } from '@/core/goals/goalDays';
@@ -9,6 +8,7 @@ import { parseAmount } from '@/core/money/parseAmount';
 import { Notice } from '@/src/components/ui';
 import { useToday } from '@/src/hooks/useClock';
 import type { GoalFormControl } from '@/src/hooks/useGoalForm';
+import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 interface PlanPreviewProps {
@@ -19,7 +19,7 @@ interface PlanPreviewProps {
 
 /** The daily plan that Home will show once the form is saved. */
 export function PlanPreview({ control, history }: PlanPreviewProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const format = useMoneyFormat();
   const today = useToday();
   const [targetText, startText, deadline] = useWatch({ control, name: ['target', 'start', 'deadline'] });
