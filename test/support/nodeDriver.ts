@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 
 import Libsql from 'libsql';
 
@@ -15,7 +16,7 @@ export function readMigrationScripts(): string[] {
     .map((fileName) => readFileSync(path.join(MIGRATIONS_DIRECTORY, fileName), 'utf8'));
 }
 
-/** Real SQLite under Node, behind the interface that the app implements with expo-sqlite. */
+/** Real SQLite under Node. Like expo-sqlite, it yields to the event loop on every call. */
 export function openNodeDriver(filePath = ':memory:'): SqlDriver {
   const connection = new Libsql(filePath);
   const statementCache = new Map<string, (parameters: SqlValue[]) => SqlValue[][]>();
@@ -31,9 +32,11 @@ export function openNodeDriver(filePath = ':memory:'): SqlDriver {
 
   return {
     async executeScript(script) {
+      await setImmediate();
       connection.exec(script);
     },
     async executeStatement(sql, parameters) {
+      await setImmediate();
       const runStatement = statementCache.get(sql) ?? prepareStatement(sql);
       statementCache.set(sql, runStatement);
       return runStatement(parameters);

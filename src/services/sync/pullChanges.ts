@@ -59,13 +59,14 @@ async function batchNotifications(
 export function pullChanges(context: SyncContext): Promise<void> {
   const { database, clock, onPullProgress } = context;
   return batchNotifications(database, async (runTransaction) => {
-    let { cursor } = await getSyncState(database.db);
-    let hasMore = true;
+    let pageRequest: Promise<FetchedPage> | undefined = fetchPage(context, (await getSyncState(database.db)).cursor);
     let recordCount = 0;
-    while (hasMore) {
-      const page = await fetchPage(context, cursor);
+    while (pageRequest) {
+      const page: FetchedPage = await pageRequest;
+      // The next page downloads while this one is stored. Its failure is thrown by the next iteration.
+      pageRequest = page.hasMore ? fetchPage(context, page.cursor) : undefined;
+      pageRequest?.catch(() => undefined);
       await runTransaction((transaction) => storePage(transaction, page, clock.now()));
-      ({ cursor, hasMore } = page);
       recordCount += page.records.length;
       onPullProgress?.(recordCount);
     }

@@ -29,15 +29,21 @@ export async function pushChanges(
   afterSequence: number,
   batchSize: number = SYNC_LIMITS.maxPushRecordCount
 ): Promise<number> {
-  const batch = await listQueuedVersions(context.database.db, afterSequence, batchSize);
-  const lastVersion = batch.at(-1);
-  if (!lastVersion) return afterSequence;
-
+  const { db } = context.database;
+  let pushedSequence = afterSequence;
+  let batch = await listQueuedVersions(db, pushedSequence, batchSize);
   try {
-    await pushBatch(context, batch);
+    for (let lastVersion = batch.at(-1); lastVersion; lastVersion = batch.at(-1)) {
+      // The next batch is read while the server handles this one.
+      [, batch] = await Promise.all([
+        pushBatch(context, batch),
+        listQueuedVersions(db, lastVersion.sequence, batchSize),
+      ]);
+      pushedSequence = lastVersion.sequence;
+    }
   } catch (error) {
     if (!hasErrorCode(error, 'timeout', 'request_too_large') || batch.length < MIN_DIVISIBLE_BATCH_SIZE) throw error;
-    return pushChanges(context, afterSequence, Math.ceil(batch.length / BATCH_SIZE_DIVISOR));
+    return pushChanges(context, pushedSequence, Math.ceil(batch.length / BATCH_SIZE_DIVISOR));
   }
-  return pushChanges(context, lastVersion.sequence, batchSize);
+  return pushedSequence;
 }
