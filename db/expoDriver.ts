@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 import type { SqlDriver, SqlValue } from './driver';
@@ -7,6 +8,15 @@ const MAX_CACHED_SQL_COUNT = 200;
 async function finalizeStatement(statement: SQLiteStatement): Promise<void> {
   // SQLite reports a failed statement's error again when it is finalized; the caller has already received it.
   await statement.finalizeAsync().catch(() => undefined);
+}
+
+/**
+ * On Android, Expo looks up a statement on a worker thread without locking its registry, so a call can fail or crash
+ * while another statement is being prepared (https://github.com/expo/expo/issues/48995).
+ */
+function serializeCalls(executeStatement: SqlDriver['executeStatement']): SqlDriver['executeStatement'] {
+  const mutex = new Mutex();
+  return (sql, parameters) => mutex.runExclusive(() => executeStatement(sql, parameters));
 }
 
 export async function openExpoDriver(fileName: string): Promise<SqlDriver> {
@@ -22,23 +32,23 @@ export async function openExpoDriver(fileName: string): Promise<SqlDriver> {
     await Promise.all(statements.map(finalizeStatement));
   }
 
+  async function executeStatement(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]> {
+    if (idleStatementsBySql.size >= MAX_CACHED_SQL_COUNT) await finalizeIdleStatements();
+    const statement = idleStatementsBySql.get(sql)?.pop() ?? (await connection.prepareAsync(sql));
+    try {
+      const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+      const rows = await result.getAllAsync();
+      idleStatementsBySql.set(sql, [...(idleStatementsBySql.get(sql) ?? []), statement]);
+      return rows;
+    } catch (error) {
+      await finalizeStatement(statement);
+      throw error;
+    }
+  }
+
   return {
     executeScript: (script) => connection.execAsync(script),
-
-    async executeStatement(sql, parameters) {
-      if (idleStatementsBySql.size >= MAX_CACHED_SQL_COUNT) await finalizeIdleStatements();
-      const statement = idleStatementsBySql.get(sql)?.pop() ?? (await connection.prepareAsync(sql));
-      try {
-        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-        const rows = await result.getAllAsync();
-        idleStatementsBySql.set(sql, [...(idleStatementsBySql.get(sql) ?? []), statement]);
-        return rows;
-      } catch (error) {
-        await finalizeStatement(statement);
-        throw error;
-      }
-    },
-
+    executeStatement: process.env.EXPO_OS === 'android' ? serializeCalls(executeStatement) : executeStatement,
     async close() {
       await finalizeIdleStatements();
       await connection.closeAsync();
