@@ -1,4 +1,21 @@
-import { captureException, init, type ErrorEvent } from '@sentry/react-native';
+import {
+  captureException,
+  getClient,
+  init,
+  type ErrorEvent,
+  type Exception,
+  type StackFrame,
+} from '@sentry/react-native';
+
+/**
+ * `error.stack` starts with the message, and Sentry parses a line of it that contains a slash, such as
+ * `params: 4321,Lunch w/ Bob`, as a frame. Frames are listed oldest first, so those of the message are last.
+ */
+function listCodeFrames({ type, value, stacktrace }: Exception): StackFrame[] {
+  const frames = stacktrace?.frames ?? [];
+  const messageFrameCount = getClient()?.getOptions().stackParser(`${type}: ${value}`).length ?? frames.length;
+  return frames.slice(0, Math.max(0, frames.length - messageFrameCount));
+}
 
 /**
  * Keeps an event's error types, stack traces and device information. Messages are removed, because a database or
@@ -12,7 +29,7 @@ function removeUserData(event: ErrorEvent): ErrorEvent {
     exception: {
       values: event.exception?.values?.map((exception) => ({
         type: exception.type,
-        stacktrace: exception.stacktrace,
+        stacktrace: { frames: listCodeFrames(exception) },
         mechanism: exception.mechanism && { type: exception.mechanism.type, handled: exception.mechanism.handled },
       })),
     },
@@ -29,7 +46,9 @@ export function startSentry(dsn: string): (error: unknown) => void {
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
     enableAppHangTracking: false,
-    // The native SDKs send their own crash events, which do not pass through this function.
+    // The native SDKs' own events do not pass through `beforeSend`, and a native exception's message can quote user data.
+    enableNativeCrashHandling: false,
+    enableWatchdogTerminationTracking: false,
     beforeSend: removeUserData,
   });
   return captureException;

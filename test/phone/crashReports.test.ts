@@ -1,44 +1,74 @@
-import { init } from '@sentry/react-native';
+import { addBreadcrumb, flush, getClient, setContext, setExtra } from '@sentry/react-native';
 
 import { startSentry } from '@/src/services/sentry';
 
-jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+const mockTransport = { send: jest.fn(async () => ({})), flush: async () => true };
 
-const STACK_TRACE = { frames: [{ function: 'saveEntry', lineno: 12 }] };
+// The real SDK builds each event. Only its transport is replaced.
+jest.mock('@sentry/react-native', () => {
+  // The SDK starts an interval on import, which would delay the end of the test run.
+  jest.useFakeTimers({ advanceTimers: true });
+  const sentry = jest.requireActual('@sentry/react-native');
+  return {
+    ...sentry,
+    init: (options) => sentry.init({ ...options, enableNative: false, transport: () => mockTransport }),
+  };
+});
 
-const EVENT_WITH_USER_DATA = {
-  message: 'Birthday dinner',
-  extra: { amountMinor: 4321 },
-  request: { url: 'dreamward://history?search=Birthday' },
-  breadcrumbs: [{ message: 'Birthday dinner' }],
-  contexts: { os: { name: 'iOS' }, error: { params: [4321] } },
-  exception: {
-    values: [{ type: 'DrizzleQueryError', value: 'params: 4321,Birthday dinner', stacktrace: STACK_TRACE }],
-  },
-};
+let reportError;
 
-function getSentryOptions() {
-  startSentry('https://key@sentry.example/1');
-  return jest.mocked(init).mock.lastCall[0];
+function createQueryError(note) {
+  return new TypeError(`Failed query: insert into "entries"\nparams: 43.21,${note}`);
 }
 
-test('an event is sent without amounts or notes', () => {
-  const sentEvent = getSentryOptions().beforeSend(EVENT_WITH_USER_DATA, {});
+async function sendEvent(error) {
+  reportError(error);
+  await flush();
+  const [, [[, event]]] = mockTransport.send.mock.lastCall[0];
+  return event;
+}
 
-  expect(JSON.stringify(sentEvent)).not.toMatch(/4321|Birthday/);
+beforeEach(() => {
+  reportError = startSentry('https://key@sentry.example/1');
 });
 
-test('an event keeps the error type and the stack trace', () => {
-  const sentEvent = getSentryOptions().beforeSend(EVENT_WITH_USER_DATA, {});
+test.each(['Birthday dinner', 'Birthday w/ Bob', 'Birthday w/ Bob 12:30:15', 'Cake 03/2026\nBirthday w/ Bob'])(
+  'an error that quotes an amount and the note %j is sent without them',
+  async (note) => {
+    const event = await sendEvent(createQueryError(note));
 
-  expect(sentEvent.exception.values).toEqual([{ type: 'DrizzleQueryError', stacktrace: STACK_TRACE }]);
+    expect(JSON.stringify(event)).not.toMatch(/43\.21|Birthday|Bob|Cake/);
+  }
+);
+
+test("an error's cause is sent without its message", async () => {
+  const event = await sendEvent(new Error('the save failed', { cause: createQueryError('Birthday w/ Bob') }));
+
+  expect(event.exception.values).toHaveLength(2);
+  expect(JSON.stringify(event)).not.toMatch(/43\.21|Birthday|Bob/);
 });
 
-test('sessions, traces, hang reports and breadcrumbs are disabled', () => {
-  expect(getSentryOptions()).toMatchObject({
+test('extras, contexts and breadcrumbs are not sent', async () => {
+  setExtra('note', 'Birthday dinner');
+  setContext('entry', { note: 'Birthday dinner' });
+  addBreadcrumb({ message: 'Birthday dinner' });
+
+  expect(JSON.stringify(await sendEvent(new Error('the save failed')))).not.toMatch(/Birthday/);
+});
+
+test('an event keeps the error type and the frame that created the error', async () => {
+  const [exception] = (await sendEvent(createQueryError('Birthday w/ Bob'))).exception.values;
+
+  expect(exception.type).toBe('TypeError');
+  expect(exception.stacktrace.frames.at(-1).function).toBe('createQueryError');
+});
+
+test('native crash reports, sessions, traces and hang reports are disabled', () => {
+  expect(getClient().getOptions()).toMatchObject({
+    enableNativeCrashHandling: false,
+    enableWatchdogTerminationTracking: false,
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
     enableAppHangTracking: false,
-    maxBreadcrumbs: 0,
   });
 });
