@@ -1,6 +1,6 @@
 import { getDay, type OffsetDateTime } from './calendar/dateTime';
 import { addDays, addMonths, countDaysBetween, type DayRange, type LocalDay } from './calendar/day';
-import { deriveOccurrenceId } from './records/derivedIds';
+import { deriveOccurrenceId, deriveSuccessorRuleId } from './records/derivedIds';
 import type { RepeatFrequency } from './records/fields';
 import type { RecordData, RepeatRule } from './records/kinds';
 
@@ -75,6 +75,20 @@ export function selectRunningRules(rules: readonly RepeatRule[], today: LocalDay
       return nextDay === null ? [] : [{ rule, nextDay }];
     })
     .sort((first, second) => first.nextDay.localeCompare(second.nextDay));
+}
+
+/** Returns the ids of each changed repeat's rules: its first rule, followed by the successors. */
+export function listRuleChains(ruleIds: readonly string[]): string[][] {
+  const successorIds = new Map(ruleIds.map((id) => [id, deriveSuccessorRuleId(id)]));
+  const allSuccessorIds = new Set(successorIds.values());
+
+  function getChain(id: string): string[] {
+    const successorId = successorIds.get(id);
+    return successorId === undefined ? [] : [id, ...getChain(successorId)];
+  }
+
+  const firstIds = ruleIds.filter((id) => !allSuccessorIds.has(id));
+  return firstIds.map(getChain).filter((chain) => chain.length > 1);
 }
 
 /** Keeps the time and the offset of `dateTime`, so the result does not depend on the device's time zone. */

@@ -11,6 +11,7 @@ import {
   getLatestDueDay,
   limitEndDay,
   listDueDays,
+  listRuleChains,
   type RepeatRuleChanges,
 } from '@/core/repeats';
 
@@ -95,6 +96,21 @@ async function listOutdatedOccurrences(db: QueryBuilder, ruleIds: string[]): Pro
   return rows.map(({ entry }) => entry);
 }
 
+/**
+ * Finds unconfirmed occurrences for a day whose occurrence the user has edited under another rule of the same repeat.
+ * The edited one is matched by id, because the edit can have changed its date.
+ */
+async function listDuplicateOccurrences(db: QueryBuilder, chainRuleIds: string[]): Promise<Entry[]> {
+  const occurrences = await db
+    .select()
+    .from(entries)
+    .where(and(isInList(entries.repeatRuleId, chainRuleIds), isNull(entries.deletedAt)));
+  const editedIds = new Set(occurrences.filter(({ isAutomatic }) => !isAutomatic).map(({ id }) => id));
+  const isDayEdited = (day: LocalDay): boolean =>
+    chainRuleIds.some((ruleId) => editedIds.has(deriveOccurrenceId(ruleId, day)));
+  return occurrences.filter(({ isAutomatic, occurredAt }) => isAutomatic && isDayEdited(getDay(occurredAt)));
+}
+
 /** Brings the occurrences of every writable ledger up to today. It writes nothing if they are up to date. */
 export async function catchUpRepeats(writer: Writer): Promise<void> {
   const today = toLocalDay(writer.nowMs);
@@ -107,5 +123,8 @@ export async function catchUpRepeats(writer: Writer): Promise<void> {
     for (const rule of rules) await seedDueOccurrences(writer, rule, today);
     const ruleIds = rules.map(({ id }) => id);
     await writer.retractRecords('entry', await listOutdatedOccurrences(writer.db, ruleIds));
+    for (const chainRuleIds of listRuleChains(ruleIds)) {
+      await writer.retractRecords('entry', await listDuplicateOccurrences(writer.db, chainRuleIds));
+    }
   }
 }

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { FREE_ENTITLEMENT } from '@/core/plans';
 import { createSchedule, selectRunningRules } from '@/core/repeats';
@@ -187,6 +187,60 @@ test("a user's edit of an occurrence wins over a later retraction on another dev
   await catchUpOn('2026-03-06', retractingDevice);
 
   expect(await listPayments(retractingDevice)).toEqual(['01-31 1000', '02-28 900']);
+});
+
+describe('an occurrence that is edited offline while another device changes its rule', () => {
+  let offlineDevice;
+
+  beforeEach(async () => {
+    offlineDevice = await createSecondDevice();
+    await changeRule({ amountMinor: 1200, nextDay: '2026-02-28' });
+    await catchUpOn('2026-02-28', offlineDevice);
+  });
+
+  async function reconnectOn(day) {
+    await catchUpOn(day);
+    await copyNewerRecords(device, offlineDevice);
+    await catchUpOn(day, offlineDevice);
+    await copyNewerRecords(offlineDevice, device);
+  }
+
+  test("replaces the new rule's occurrence of that day on both devices", async () => {
+    await editLatestEntry({ amountMinor: 900 }, offlineDevice);
+
+    await reconnectOn('2026-03-31');
+
+    const expectedPayments = ['01-31 1000', '02-28 900', '03-31 1200'];
+    expect([await listPayments(), await listPayments(offlineDevice)]).toEqual([expectedPayments, expectedPayments]);
+  });
+
+  test('replaces the occurrence of its original day, not of the day that it was moved to', async () => {
+    await editLatestEntry({ occurredAt: '2026-03-31T10:00:00+01:00' }, offlineDevice);
+
+    await reconnectOn('2026-03-31');
+
+    expect(await listPayments()).toEqual(['01-31 1000', '03-31 1000', '03-31 1200']);
+  });
+
+  test('replaces the occurrence of a rule that was changed twice', async () => {
+    const [{ rule: successor }] = selectRunningRules(await listRepeatRules(device.db, device.ledgerId), '2026-02-02');
+    await device.write((writer) => changeRepeatRule(writer, successor, { ...successor, nextDay: '2026-02-28' }));
+    await editLatestEntry({ amountMinor: 900 }, offlineDevice);
+
+    await reconnectOn('2026-02-28');
+
+    expect(await listPayments()).toEqual(['01-31 1000', '02-28 900']);
+  });
+
+  test("keeps the new rule's occurrence if that was edited too", async () => {
+    await editLatestEntry({ amountMinor: 900 }, offlineDevice);
+    await catchUpOn('2026-02-28');
+    await editLatestEntry({ amountMinor: 1300 });
+
+    await reconnectOn('2026-02-28');
+
+    expect((await listPayments()).sort()).toEqual(['01-31 1000', '02-28 1300', '02-28 900']);
+  });
 });
 
 test('two devices that change the same rule end with the later change', async () => {
