@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { CategoryProgress, MonthBudget } from '@/core/budgets/monthBudget';
-import { Box, Icon, IconTile, RowGroup, Section, Text, Touchable } from '@/src/components/ui';
+import { Box, Icon, IconTile, RowGroup, RowLayout, Section, Text, Touchable } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
 import { useLocale } from '@/src/hooks/useLocale';
 import type { CategoryAppearance, CategoryList } from '@/src/utils/categoryList';
@@ -20,14 +20,13 @@ function CategoryLimitRow({ category, progress, onEdit }: CategoryLimitRowProps)
   const isReadOnly = useIsLedgerReadOnly();
   const content = (
     <Box gap="md" padding="lg">
-      <Box row gap="md">
-        <IconTile name={category.icon} color={category.color} />
-        <Box fill>
-          <Text variant="label">{category.label}</Text>
-          <SpentOfLimit progress={progress} />
-        </Box>
-        <Icon name={isReadOnly ? 'lock-closed-outline' : 'chevron-forward'} size="sm" color="muted" />
-      </Box>
+      <RowLayout
+        leading={<IconTile name={category.icon} color={category.color} />}
+        trailing={<Icon name={isReadOnly ? 'lock-closed-outline' : 'chevron-forward'} size="sm" color="muted" />}
+      >
+        <Text variant="label">{category.label}</Text>
+        <SpentOfLimit progress={progress} />
+      </RowLayout>
       <Box gap="sm">
         <LimitBar label={category.label} progress={progress} />
         <RunOutNote progress={progress} categoryName={category.label} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { LimitProgress } from '@/core/budgets/monthBudget';
 import { Text } from '@/src/components/ui';
-import { TEXT_STYLES } from '@/src/constants/theme';
+import { MAX_FONT_SCALES, TEXT_STYLES } from '@/src/constants/theme';
 import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
@@ -14,7 +14,12 @@ export function SpentOfLimit({ progress, large }: { progress: LimitProgress; lar
   return (
     <Text variant={variant} bold tabular>
       {`${formatMoney(progress.spentMinor)} `}
-      <Text color="muted" tabular style={{ lineHeight: TEXT_STYLES[variant].lineHeight }}>
+      <Text
+        color="muted"
+        tabular
+        maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+        style={{ lineHeight: TEXT_STYLES[variant].lineHeight }}
+      >
         {t('budgets.ofLimit', { limit: formatMoney(progress.limitMinor) })}
       </Text>
     </Text>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Box, Icon, IconTile, Text, Touchable, type IconName } from '@/src/components/ui';
-import { SPACE } from '@/src/constants/theme';
+import { Box, Icon, IconTile, RowLayout, Text, Touchable, type IconName } from '@/src/components/ui';
+import { MAX_AMOUNT_FONT_SCALE, SPACE } from '@/src/constants/theme';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 import type { CategoryAppearance } from '@/src/utils/categoryList';
 
@@ -35,6 +36,8 @@ export function PaymentRow({
   onPress,
 }: PaymentRowProps): ReactNode {
   const amountText = useMoneyFormat().formatSignedMoney(signedAmountMinor);
+  const isTextLarge = useIsTextLarge();
+  const lineCount = isTextLarge ? 2 : 1;
   const label = note || category.label;
   const caption = note ? `${detail} · ${category.label}` : detail;
 
@@ -42,46 +45,51 @@ export function PaymentRow({
     <Touchable
       aria-label={[label, amountText, caption, footnote, ...marks.map((mark) => mark.label)].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={styles.row}
     >
-      <IconTile name={category.icon} color={category.color} />
-      <Box fill row wrap style={styles.content}>
-        <Box style={styles.description}>
-          <Text variant="label" numberOfLines={1}>
-            {label}
-          </Text>
-          <Box row gap="xs">
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {caption}
+      <RowLayout
+        leading={<IconTile name={category.icon} color={category.color} />}
+        paddingHorizontal="lg"
+        paddingVertical="md"
+      >
+        <Box row wrap style={styles.content}>
+          <Box style={isTextLarge ? styles.fullWidthDescription : styles.description}>
+            <Text variant="label" numberOfLines={lineCount}>
+              {label}
             </Text>
-            {marks.map(({ icon }) => (
-              <Icon key={icon} name={icon} size="sm" color="muted" />
-            ))}
+            <Box row gap="xs">
+              <Text variant="caption" color="muted" numberOfLines={lineCount}>
+                {caption}
+              </Text>
+              {marks.map(({ icon }) => (
+                <Icon key={icon} name={icon} size="sm" color="muted" />
+              ))}
+            </Box>
+            {footnote && (
+              <Text variant="caption" color="primary">
+                {footnote}
+              </Text>
+            )}
           </Box>
-          {footnote && (
-            <Text variant="caption" color="primary">
-              {footnote}
-            </Text>
-          )}
+          <Text
+            variant="label"
+            color={signedAmountMinor > 0 ? 'positive' : 'text'}
+            bold
+            tabular
+            maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
+            style={styles.amount}
+          >
+            {amountText}
+          </Text>
         </Box>
-        <Text variant="label" color={signedAmountMinor > 0 ? 'positive' : 'text'} bold tabular style={styles.amount}>
-          {amountText}
-        </Text>
-      </Box>
+      </RowLayout>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-  },
   content: { columnGap: SPACE.sm },
   // An amount that would leave the description less than its basis wraps below it.
   description: { flexGrow: 1, flexBasis: '40%', minWidth: 0 },
+  fullWidthDescription: { width: '100%' },
   amount: { maxWidth: '100%' },
 });

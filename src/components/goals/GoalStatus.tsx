@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { addDays } from '@/core/calendar/day';
 import type { GoalWithProgress } from '@/core/goals/progress';
@@ -40,12 +40,14 @@ function MissedYesterdayRow(): ReactNode {
 function NetSavingsRow({ netSavingsMinor }: { netSavingsMinor: number }): ReactNode {
   const { t } = useLocale();
   const { formatMoney } = useMoneyFormat();
+  const { fontScale } = useWindowDimensions();
+  const labelStyle = { flexGrow: 1, flexBasis: GOAL_SIZES.minFigureLabelWidth * fontScale };
 
   return (
     <>
       <Divider />
       <Box accessible row wrap gap="sm" paddingHorizontal="lg" paddingVertical="md">
-        <Text variant="caption" color="muted" style={styles.netSavingsLabel}>
+        <Text variant="caption" color="muted" style={labelStyle}>
           {t('goals.card.netSavings')}
         </Text>
         <Text bold tabular>
@@ -71,5 +73,3 @@ export function GoalStatus({ goal, progress }: GoalWithProgress): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ netSavingsLabel: { flexGrow: 1, flexBasis: GOAL_SIZES.minFigureLabelWidth } });

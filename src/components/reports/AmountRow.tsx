@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { AmountChange } from '@/core/reports/comparison';
-import { Box, Icon, Text, type IconName } from '@/src/components/ui';
-import { SPACE } from '@/src/constants/theme';
+import { Box, Icon, RowLayout, Text, type IconName } from '@/src/components/ui';
+import { MAX_AMOUNT_FONT_SCALE, SPACE } from '@/src/constants/theme';
 
 import { ChangeLabel } from './ChangeLabel';
 
@@ -28,9 +28,13 @@ export function AmountRow({
   trailingIcon,
 }: AmountRowProps): ReactNode {
   return (
-    <Box row gap="md" paddingHorizontal="lg" paddingVertical="md">
-      {leading}
-      <Box fill row wrap style={styles.columns}>
+    <RowLayout
+      leading={leading}
+      trailing={trailingIcon && <Icon name={trailingIcon} size="sm" color="muted" />}
+      paddingHorizontal="lg"
+      paddingVertical="md"
+    >
+      <Box row wrap style={styles.columns}>
         <Box shrink>
           <Text variant="label">{label}</Text>
           {caption ? (
@@ -40,14 +44,13 @@ export function AmountRow({
           ) : null}
         </Box>
         <Box shrink align="flex-end" style={styles.amount}>
-          <Text variant="label" align="right" bold tabular>
+          <Text variant="label" align="right" bold tabular maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}>
             {amountText}
           </Text>
           {change && <ChangeLabel change={change} isIncreaseFavorable={isIncreaseFavorable} />}
         </Box>
       </Box>
-      {trailingIcon && <Icon name={trailingIcon} size="sm" color="muted" />}
-    </Box>
+    </RowLayout>
   );
 }
 

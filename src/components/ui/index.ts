@@ -19,6 +19,7 @@ export { OptionRow, OptionSheet } from './option-sheet';
 export { PickerField } from './picker-field';
 export { ProgressBar } from './progress-bar';
 export { QueryFallback } from './query-fallback';
+export { RowLayout } from './row-layout';
 export { Screen } from './screen';
 export { Section } from './section';
 export { SegmentedControl } from './segmented-control';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import type { ColorToken } from '@/src/constants/theme';
 
-import { Box } from './box';
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
+import { RowLayout } from './row-layout';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -29,18 +29,19 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const hasChevron = onPress !== undefined && trailing === undefined;
   const content = (
-    <Box row gap="md" paddingHorizontal="lg" paddingVertical="md">
-      {icon && <IconTile name={icon} color={iconColor} />}
-      <Box fill>
-        <Text variant="label">{label}</Text>
-        {caption ? (
-          <Text variant="caption" color="muted">
-            {caption}
-          </Text>
-        ) : null}
-      </Box>
-      {hasChevron ? <Icon name="chevron-forward" size="sm" color="muted" /> : trailing}
-    </Box>
+    <RowLayout
+      leading={icon && <IconTile name={icon} color={iconColor} />}
+      trailing={hasChevron ? <Icon name="chevron-forward" size="sm" color="muted" /> : trailing}
+      paddingHorizontal="lg"
+      paddingVertical="md"
+    >
+      <Text variant="label">{label}</Text>
+      {caption ? (
+        <Text variant="caption" color="muted">
+          {caption}
+        </Text>
+      ) : null}
+    </RowLayout>
   );
 
   if (!onPress) return content;

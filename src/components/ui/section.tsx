@@ -1,5 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { SPACE } from '@/src/constants/theme';
+
 import { Box } from './box';
 import type { ButtonAction } from './button';
 import { Text } from './text';
@@ -14,7 +16,7 @@ interface SectionProps extends PropsWithChildren {
 export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <Box gap={action ? undefined : 'md'}>
-      <Box row justify="space-between" gap="md">
+      <Box row wrap justify="space-between" style={{ columnGap: SPACE.md }}>
         <Text variant="section" role="heading">
           {title}
         </Text>

@@ -12,6 +12,8 @@ export const SIZES = {
   thumbnail: 96,
   /** The width below which two fields in a row are stacked. */
   minFieldWidth: 150,
+  /** The screen width, divided by the font scale, below which a row's text moves under its icon. */
+  minRowWidth: 220,
   floatingButton: 60,
   recordButton: 88,
   textArea: 200,

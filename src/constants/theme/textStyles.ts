@@ -20,3 +20,6 @@ export const MAX_FONT_SCALES: Record<TextStyleToken, number> = {
   body: 2,
   caption: 2,
 };
+
+/** The largest amount stays on one line of a row, in the bold label style, on a screen 320 wide. */
+export const MAX_AMOUNT_FONT_SCALE = 1.75;
