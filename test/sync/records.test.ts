@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 
+import { SYNC_LIMITS } from '@/core/api/sync';
 import { MAX_AMOUNT_MINOR } from '@/core/money/amount';
 import { entries } from '@/db/schema/records';
 import { listRejections } from '@/db/sync/pushResults';
@@ -149,6 +151,35 @@ describe('wrong clocks', () => {
   });
 });
 
+describe('a push of two batches', () => {
+  async function queueTwoBatches() {
+    const pair = await createSyncedPair(server);
+    await pair.phone.addEntries(SYNC_LIMITS.maxPushRecordCount);
+    await pair.phone.editNote(pair.entryId, 'first');
+    return pair;
+  }
+
+  it('keeps an edit of a record that was already read for the second batch', async () => {
+    const { phone, tablet, entryId } = await queueTwoBatches();
+    let pushCount = 0;
+    await phone.runSync(async (url, send) => {
+      const response = await send();
+      if (isPush(url)) pushCount += 1;
+      if (isPush(url) && pushCount === 1) await phone.editNote(entryId, 'second');
+      return response;
+    });
+    await tablet.runSync();
+    expect(await tablet.listNotes()).toContain('second');
+    expect(pushCount, 'the second batch had the earlier version').toBe(3);
+  });
+
+  it('skips no record if the first batch times out', async () => {
+    const { phone } = await queueTwoBatches();
+    await phone.runSync(runDuringFirstPush(() => Promise.reject(new RequestError('timeout', 'no response'))));
+    expect(await countPendingChanges(phone.db)).toMatchObject({ pendingCount: 0 });
+  });
+});
+
 describe('a pull of three pages', () => {
   async function createDeviceBehind() {
     const account = await createAccount(server);
@@ -178,6 +209,32 @@ describe('a pull of three pages', () => {
     await tablet.runSync(intercept);
 
     expect(intercept).toHaveBeenCalledTimes(2);
+    expect(await tablet.db.$count(entries)).toBe(2100);
+  });
+
+  it('requests only the second page while the first waits to be stored', async () => {
+    const tablet = await createDeviceBehind();
+    let requestCount = 0;
+    let requestCountWhileLocked;
+    await tablet.runSync((_, send) => {
+      requestCount += 1;
+      if (requestCount === 1) {
+        tablet.database.runTransaction(async () => {
+          requestCountWhileLocked = await vi.waitUntil(() => requestCount > 1 && requestCount, { timeout: 10_000 });
+        });
+      }
+      return send();
+    });
+    expect(requestCountWhileLocked).toBe(2);
+  });
+
+  it('skips no page if storing one fails while the next one downloads', async () => {
+    const tablet = await createDeviceBehind();
+    await tablet.db.run(sql`create trigger fail before insert on ledgers begin select raise(abort, 'disk full'); end`);
+    await expect(tablet.runSync()).rejects.toThrow();
+    await tablet.db.run(sql`drop trigger fail`);
+
+    await tablet.runSync();
     expect(await tablet.db.$count(entries)).toBe(2100);
   });
 
