@@ -10,6 +10,9 @@ export const ENTITLEMENT_HEADER = 'x-entitlement';
 /** The app shows a warning for a draft whose confidence is below this value. */
 export const CONFIDENCE_THRESHOLD = 0.8;
 
+/** The time of a draft whose document states only a date, other than today's. The app does not list it. */
+export const DATE_ONLY_TIME = '12:00:00';
+
 export const SMART_LIMITS = {
   maxFileBytes: 20 * 1024 * 1024,
   maxRowCount: 50_000,

@@ -14,7 +14,7 @@ type ImportOptions = Partial<
 
 const USD_RATES = { base: 'USD', rates: { EUR: 0.8 } };
 
-function buildParsedDraft(overrides: Partial<ParsedDraft> = {}): ParsedDraft {
+export function buildParsedDraft(overrides: Partial<ParsedDraft> = {}): ParsedDraft {
   return {
     type: 'expense',
     amountMinor: 350,

@@ -1,4 +1,4 @@
-import type { DateOrder } from '@/core/api/smart';
+import { DATE_ONLY_TIME, type DateOrder } from '@/core/api/smart';
 import { getDay, type OffsetDateTime } from '@/core/calendar/dateTime';
 import { addDays, type LocalDay } from '@/core/calendar/day';
 
@@ -29,7 +29,6 @@ const TIME =
   /(?:(上午|下午|晚上|午前|午後|오전|오후) ?)?(?:(?<![\d:+])|(?<=[-/.]\d\d|[-/.]\d{4}))(\d{1,2})(?:(?::|h|[時时点시] ?)(\d\d)(?:[:分분] ?(\d\d)|[分분])?(?!\d)|(?:\.(\d\d))?(?= ?[ap]\.?m\b))(?: ?([ap])\.?m\b)?/gi;
 const AFTERNOON_MARKER = /^(?:p|下午|晚上|午後|오후)$/i;
 const MONTH_FIRST_REGIONS = 'US PR GU VI AS MP UM MH PH CA CN JP KR TW'.split(' ');
-const NOON = '12:00:00';
 
 /** Finds the dates of a normalized text, from left to right. */
 export function findDates(text: string, options: DateSearchOptions = {}): DateToken[] {
@@ -128,6 +127,6 @@ export function resolveDate({ readings }: DateToken, order: DateFieldOrder, refe
  */
 export function buildOccurredAt(day: LocalDay, time: string | null, now: OffsetDateTime): OffsetDateTime {
   const offset = now.endsWith('Z') ? '+00:00' : now.slice(-6);
-  const defaultTime = day === getDay(now) ? now.slice(11, 16) : NOON;
+  const defaultTime = day === getDay(now) ? now.slice(11, 16) : DATE_ONLY_TIME;
   return `${day}T${(time ?? defaultTime).padEnd(8, ':00')}${offset}`;
 }

@@ -1,12 +1,15 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DATE_ONLY_TIME } from '@/core/api/smart';
+import { getDay } from '@/core/calendar/dateTime';
 import type { ReviewRow } from '@/core/drafts/review';
 import { getSignedAmount } from '@/core/entries';
 import { formatMoney } from '@/core/money/formatMoney';
 import { Box, Icon, Text, Touchable } from '@/src/components/ui';
 import { SPACE } from '@/src/constants/theme';
 import { useDateTimeLabel } from '@/src/hooks/useDateTimeLabel';
+import { useDayLabel } from '@/src/hooks/useDayLabel';
 import { useLocale } from '@/src/hooks/useLocale';
 import type { CategoryList } from '@/src/utils/categoryList';
 
@@ -28,13 +31,15 @@ export const DraftRow = memo(function DraftRow({
 }: DraftRowProps): ReactNode {
   const { t, numberLocale: locale } = useLocale();
   const { draft, blocker, isSelected } = row;
+  const dayLabel = useDayLabel(getDay(draft.occurredAt), 'short');
   const dateTimeLabel = useDateTimeLabel(draft.occurredAt);
 
   const category = categoryList.getAppearance(draft.categoryId ?? '');
   const isIncome = draft.type === 'income';
   const label = draft.note || category.label;
   const amountText = `${isIncome ? '+' : ''}${formatMoney(getSignedAmount(draft), { locale, currency: draft.currency })}`;
-  const caption = draft.note ? `${category.label} · ${dateTimeLabel}` : dateTimeLabel;
+  const dateLabel = draft.occurredAt.includes(`T${DATE_ONLY_TIME}`) ? dayLabel : dateTimeLabel;
+  const caption = draft.note ? `${category.label} · ${dateLabel}` : dateLabel;
   const description = `${label}, ${amountText}, ${caption}`;
 
   return (
