@@ -111,7 +111,14 @@ export const tipsRequestSchema = z.object({ locale: tipsLocaleSchema, summary: s
 
 /** The screen that shows the data behind a tip. */
 const tipTargetSchema = z.discriminatedUnion('screen', [
-  z.object({ screen: z.literal('history'), categoryId: idSchema, startDay: localDaySchema, endDay: localDaySchema }),
+  z.object({
+    screen: z.literal('history'),
+    categoryId: idSchema,
+    startDay: localDaySchema,
+    endDay: localDaySchema,
+    /** Selects the entries of one repeating charge. Its note would not, because a bank's references change. */
+    amountMinor: amountMinorSchema.optional(),
+  }),
   z.object({ screen: z.literal('budgets') }),
   z.object({ screen: z.literal('goal'), goalId: idSchema }),
 ]);

@@ -15,6 +15,11 @@ export function getPastMonthRange(today: LocalDay): DayRange {
   return { startDay: addDays(addMonths(today, -1), 1), endDay: today };
 }
 
+/** Contains the last payment of a yearly charge. */
+export function getPastYearRange(today: LocalDay): DayRange {
+  return { startDay: addDays(addMonths(today, -12), 1), endDay: today };
+}
+
 function getRangeEndingOn(endDay: LocalDay, dayCount: number): DayRange {
   return { startDay: addDays(endDay, 1 - dayCount), endDay };
 }

@@ -1,6 +1,6 @@
 import type { SpendingSummary, Tip } from '@/core/api/tips';
 import { getYearlyCostMinor } from '@/core/tips/charges';
-import { getChargeHistoryRange, getComparisonRanges, getPastMonthRange } from '@/core/tips/ranges';
+import { getComparisonRanges, getPastMonthRange, getPastYearRange } from '@/core/tips/ranges';
 
 import type { TipFormatter } from './tipFormatter';
 
@@ -78,7 +78,7 @@ function findChargeCosts({ charges, today }: SpendingSummary, { templates, forma
         yearlyCount === 1
           ? templates.singleCharge(values)
           : templates.repeatingCharge({ ...values, yearlyCost: formatMoney(yearlyCostMinor) }),
-      target: { screen: 'history', categoryId, ...getChargeHistoryRange(today) },
+      target: { screen: 'history', categoryId, amountMinor, ...getPastYearRange(today) },
       impactMinor: Math.round(yearlyCostMinor / 12),
       comparedMinor: yearlyCostMinor,
     };

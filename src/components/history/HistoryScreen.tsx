@@ -37,12 +37,12 @@ export function HistoryScreen(): ReactNode {
   const { t } = useLocale();
   const ledger = useCurrentLedger();
   const today = useToday();
-  const { type, categoryId, startDay, endDay } = useLocalSearchParams();
+  const { type, categoryId, startDay, endDay, search } = useLocalSearchParams();
   const filter = useMemo(
     () => historyParamsSchema.parse({ type, categoryId, startDay, endDay }),
     [type, categoryId, startDay, endDay]
   );
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useState(typeof search === 'string' ? search : '');
   const debouncedSearchText = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const singleDay = getSingleDay(filter);
 
