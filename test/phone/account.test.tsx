@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { deleteItemAsync, getItemAsync } from 'expo-secure-store';
@@ -8,7 +10,7 @@ import { entries } from '@/db/schema/records';
 import { createApiClient } from '@/src/services/api/apiClient';
 import { SESSION_KEY } from '@/src/services/auth/storedSession';
 import { createFakeServer, type FakeServer } from '@/test/fakeServer/createFakeServer';
-import { createEntryRecord } from '@/test/support/syncRecords';
+import { createEntryRecord, toIsoString } from '@/test/support/syncRecords';
 import { buildEntry, TEST_NOW_MS } from '@/test/support/testDevice';
 
 import { renderApp } from './support/renderApp';
@@ -48,11 +50,21 @@ async function autofillCode(server: FakeServer) {
   fireEvent(firstCell, 'change', { nativeEvent: { text: server.readCode(EMAIL) } });
 }
 
-async function signInWithCode() {
-  const app = await openSignIn();
+async function submitEmailAndCode(server: FakeServer) {
   fireEvent.changeText(await screen.findByLabelText('E-mail address'), EMAIL);
   await pressButton('Send code');
-  await autofillCode(app.server);
+  await autofillCode(server);
+}
+
+function returnToForeground() {
+  return act(async () =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'))
+  );
+}
+
+async function signInWithCode() {
+  const app = await openSignIn();
+  await submitEmailAndCode(app.server);
   await screen.findByText('Synced');
   return app;
 }
@@ -83,9 +95,7 @@ test('returning to the foreground pulls new entries', async () => {
   const { server, db, ledgerId } = await signInWithCode();
   await (await server.signIn(EMAIL)).push([createEntryRecord(TEST_NOW_MS, { ledgerId })]);
 
-  await act(async () =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'))
-  );
+  await returnToForeground();
   await screen.findByText('Synced');
   expect(await db.$count(entries)).toBe(2);
 });
@@ -108,6 +118,37 @@ test('a 5xx response is shown, and retried without a press', async () => {
 
   server.setFailure(undefined);
   expect(await screen.findByText('Synced')).toBeOnTheScreen();
+});
+
+describe('a new device that signs in to an account without ledgers', () => {
+  async function signInFromOnboarding() {
+    const server = createFakeServer();
+    server.clock.set(TEST_NOW_MS);
+    const api = createApiClient({ baseUrl: server.url, fetch: server.fetch });
+    await renderApp({ isOnboarded: false, services: { api } });
+    await pressButton('I already have an account');
+    await submitEmailAndCode(server);
+    await screen.findByText("You're signed in. This account has no ledgers yet.");
+    return server;
+  }
+
+  test('can try another address', async () => {
+    await signInFromOnboarding();
+    await pressButton('Use a different address');
+    expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  });
+
+  test('skips the currency step when a ledger arrives from another device', async () => {
+    const server = await signInFromOnboarding();
+    await pressButton('Get started');
+    const createdAt = toIsoString(TEST_NOW_MS);
+    const data = { name: 'Personal', currency: 'EUR', isDefault: true, archived: false, createdAt };
+    const otherDevice = await server.signIn(EMAIL);
+    await otherDevice.push([{ kind: 'ledger', id: randomUUID(), updatedAt: createdAt, deletedAt: null, data }]);
+
+    await returnToForeground();
+    expect(await screen.findByRole('button', { name: 'Create your first goal' })).toBeOnTheScreen();
+  });
 });
 
 test('a build without a server says that sync is unavailable', async () => {

@@ -26,6 +26,16 @@ test('a database that fails to open shows the recovery screen, which can retry',
   expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
 });
 
+test('a database from a newer version asks for an update', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  const driver = openNodeDriver();
+  await driver.executeScript('pragma user_version = 1000');
+
+  await renderApp({ services: { openSqlDriver: async () => driver } });
+
+  expect(await screen.findByText('Update Dreamward to continue')).toBeOnTheScreen();
+});
+
 test('a screen that throws is replaced by the recovery screen', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const SettingsExtension = () => {

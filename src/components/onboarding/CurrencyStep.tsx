@@ -6,18 +6,14 @@ import { CurrencyField } from '@/src/components/currencies/CurrencyField';
 import { Button, Card, Text } from '@/src/components/ui';
 import { useCreateLedger } from '@/src/hooks/useLedgerActions';
 import { useLocale } from '@/src/hooks/useLocale';
+import { waitForReadBatch } from '@/src/services/readBatches';
 import { getDeviceCurrency } from '@/src/utils/currencies';
 
 import { StepPage } from './StepPage';
 
 const PREVIEW_AMOUNT_MINOR = 123_450;
 
-interface CurrencyStepProps {
-  onBack: () => void;
-  onContinue: () => void;
-}
-
-export function CurrencyStep({ onBack, onContinue }: CurrencyStepProps): ReactNode {
+export function CurrencyStep({ onBack }: { onBack: () => void }): ReactNode {
   const { t, numberLocale } = useLocale();
   const createLedger = useCreateLedger();
   const [currency, setCurrency] = useState(getDeviceCurrency);
@@ -33,7 +29,8 @@ export function CurrencyStep({ onBack, onContinue }: CurrencyStepProps): ReactNo
 
   async function createPersonalLedger(): Promise<void> {
     await createLedger.mutateAsync({ name: t('onboarding.ledgerName'), currency });
-    onContinue();
+    // The button stays disabled until the next step replaces it, so a second press cannot create a second ledger.
+    await waitForReadBatch();
   }
 
   return (

@@ -12,15 +12,10 @@ import { WelcomeStep } from './WelcomeStep';
 export function OnboardingFlow(): ReactNode {
   const hasLedger = useLedgerList().length > 0;
   const isFirstSyncPending = useIsFirstSyncPending();
-  const [step, setStep] = useState<'welcome' | 'currency' | 'goal'>('welcome');
+  const [hasStarted, setHasStarted] = useState(false);
 
-  switch (step) {
-    case 'welcome':
-      if (hasLedger) return <Redirect href="/" />;
-      return isFirstSyncPending ? <FirstSyncScreen /> : <WelcomeStep onContinue={() => setStep('currency')} />;
-    case 'currency':
-      return <CurrencyStep onBack={() => setStep('welcome')} onContinue={() => setStep('goal')} />;
-    case 'goal':
-      return <GoalStep />;
-  }
+  // The ledger comes from the currency step, or from sync if another device of the account finished onboarding first.
+  if (hasLedger) return hasStarted ? <GoalStep /> : <Redirect href="/" />;
+  if (hasStarted) return <CurrencyStep onBack={() => setHasStarted(false)} />;
+  return isFirstSyncPending ? <FirstSyncScreen /> : <WelcomeStep onContinue={() => setHasStarted(true)} />;
 }

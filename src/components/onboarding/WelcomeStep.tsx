@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { EmptyAccountNotice } from '@/src/components/signIn/EmptyAccountNotice';
 import { ExistingAccountButton } from '@/src/components/signIn/ExistingAccountButton';
 import { Button, ListRow, RowGroup } from '@/src/components/ui';
 import { useLocale } from '@/src/hooks/useLocale';
@@ -26,6 +27,7 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
         </>
       }
     >
+      <EmptyAccountNotice />
       <RowGroup>
         {HIGHLIGHTS.map(({ key, icon, color }) => (
           <ListRow

@@ -24,8 +24,7 @@ export const account: Catalog['account'] = {
       caption: 'Änderungen folgen, sobald du online bist',
     },
     expired: 'Du wurdest abgemeldet. Deine Daten sind weiter auf diesem Gerät.',
-    owner:
-      'Die Daten auf diesem Gerät gehören zu {{email}}. Melde dich mit dieser Adresse an, um sie zu synchronisieren.',
+    owner: 'Die Daten auf diesem Gerät gehören zu {{email}}. Melde dich mit dieser Adresse an, um sie abzugleichen.',
   },
   sync: {
     title: 'Abgleich',

@@ -12,7 +12,7 @@ export const backup: Catalog['backup'] = {
       '{{count, number}} Fotos liegen nur in deinem Konto, nicht auf diesem Gerät, und fehlen daher.',
   },
   pick: {
-    title: 'Wiederherstellen',
+    title: 'Sicherung laden',
     text: 'Hole eine Sicherung auf dieses Gerät. Du siehst ihren Inhalt, bevor sich etwas ändert.',
     action: 'Datei auswählen',
     progress: 'Datei wird geprüft',

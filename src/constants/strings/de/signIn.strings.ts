@@ -3,6 +3,7 @@ import type { Catalog } from '../types';
 export const signIn: Catalog['signIn'] = {
   title: 'Anmelden',
   existingAccount: 'Ich habe schon ein Konto',
+  emptyAccount: 'Du bist angemeldet. Dieses Konto hat noch keine Bücher.',
   heading: 'Dein Traum, auf jedem Gerät',
   description: 'Ganz ohne Passwort. Bist du neu, wird dein Konto dabei erstellt.',
   email: 'E-Mail-Adresse',

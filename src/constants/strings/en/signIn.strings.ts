@@ -1,6 +1,7 @@
 export const signIn = {
   title: 'Sign in',
   existingAccount: 'I already have an account',
+  emptyAccount: "You're signed in. This account has no ledgers yet.",
   heading: 'Your dream, on every device',
   description: "No password needed. If you're new, signing in creates your account.",
   email: 'E-mail address',

@@ -3,6 +3,7 @@ import type { Catalog } from '../types';
 export const signIn: Catalog['signIn'] = {
   title: 'Iniciar sesión',
   existingAccount: 'Ya tengo una cuenta',
+  emptyAccount: 'Has iniciado sesión. Esta cuenta aún no tiene libros.',
   heading: 'Tu sueño, en todos tus dispositivos',
   description: 'No necesitas contraseña. Si es tu primera vez, se creará tu cuenta.',
   email: 'Correo electrónico',

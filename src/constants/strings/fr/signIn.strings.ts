@@ -3,6 +3,7 @@ import type { Catalog } from '../types';
 export const signIn: Catalog['signIn'] = {
   title: 'Se connecter',
   existingAccount: 'J’ai déjà un compte',
+  emptyAccount: 'Connexion réussie. Ce compte n’a pas encore de carnet.',
   heading: 'Votre rêve, sur tous vos appareils',
   description: 'Aucun mot de passe requis. Votre compte est créé à la première connexion.',
   email: 'Adresse e-mail',

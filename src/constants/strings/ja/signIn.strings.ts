@@ -3,6 +3,7 @@ import type { CatalogWithoutSingular } from '../types';
 export const signIn: CatalogWithoutSingular['signIn'] = {
   title: 'サインイン',
   existingAccount: 'アカウントをお持ちの方',
+  emptyAccount: 'サインインしました。このアカウントにはまだ帳簿がありません。',
   heading: 'どの端末でも、夢の続きを',
   description: 'パスワードは不要です。初めての方はアカウントが作成されます。',
   email: 'メールアドレス',

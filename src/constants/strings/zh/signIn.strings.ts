@@ -3,6 +3,7 @@ import type { CatalogWithoutSingular } from '../types';
 export const signIn: CatalogWithoutSingular['signIn'] = {
   title: '登录',
   existingAccount: '我已有账户',
+  emptyAccount: '已登录。此账户还没有账本。',
   heading: '你的梦想，随处同步',
   description: '无需密码。首次登录时会自动创建账户。',
   email: '邮箱地址',
