@@ -40,6 +40,18 @@ test('the editor offers the most used category first, and earlier notes with the
   await expect(firstCategory).toBeChecked();
 });
 
+test('a row keeps its height when a new entry moves it down', async ({ page }) => {
+  await completeOnboarding(page);
+  await logEntry(page, { amount: '5', note: 'Breakfast', time: '00:00' });
+  const rowContainer = getEntryRows(page, 'Breakfast').locator('..');
+  const initialBox = await rowContainer.boundingBox();
+
+  await logEntry(page, { amount: '9', note: 'Lunch', time: '00:01' });
+
+  await expect(getEntryRows(page, 'Lunch')).toBeVisible();
+  expect((await rowContainer.boundingBox())?.height).toBe(initialBox?.height);
+});
+
 test('bad input gets a message at each field and stays as typed', async ({ page }) => {
   await completeOnboarding(page);
   await openEntryEditor(page);

@@ -5,7 +5,7 @@ import { shallow } from 'zustand/shallow';
 
 import { getDay, getTime } from '@/core/calendar/dateTime';
 import { getSignedAmount, type EntrySummary } from '@/core/entries';
-import { Box, Divider } from '@/src/components/ui';
+import { Box } from '@/src/components/ui';
 import { RADII } from '@/src/constants/theme';
 import { useDayLabel } from '@/src/hooks/useDayLabel';
 import { useLocale } from '@/src/hooks/useLocale';
@@ -52,7 +52,7 @@ export const EntryRow = memo(function EntryRow({
 
   return (
     <Box background="card" style={[isFirst && styles.firstRow, isLast && styles.lastRow]}>
-      {!isFirst && <Divider />}
+      {!isFirst && <Box background="divider" style={styles.divider} />}
       <PaymentRow
         category={category}
         note={entry.note}
@@ -66,6 +66,8 @@ export const EntryRow = memo(function EntryRow({
 }, arePropsEqual);
 
 const styles = StyleSheet.create({
+  // The divider takes no height, because FlashList ignores a one-pixel change of a row's height and rows would overlap.
+  divider: { position: 'absolute', top: 0, left: 0, right: 0, height: StyleSheet.hairlineWidth },
   firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
 });
