@@ -5,18 +5,21 @@ import { findGoalDetail, listGoalsWithProgress, type GoalDetail } from '@/db/que
 
 import { useToday } from './useClock';
 import { useCurrentLedger } from './useCurrentLedger';
-import { useDatabaseQuery } from './useDatabase';
+import { useDatabaseQuery, type DatabaseQueryOptions } from './useDatabase';
 
 export type { GoalDetail };
 
 /** Every goal of the current ledger, including archived ones. */
-export function useGoalList(): UseQueryResult<GoalWithProgress[]> {
+export function useGoalList(
+  options?: Pick<DatabaseQueryOptions<GoalWithProgress[]>, 'keepPrevious'>
+): UseQueryResult<GoalWithProgress[]> {
   const ledgerId = useCurrentLedger().id;
   const today = useToday();
   return useDatabaseQuery({
     queryKey: ['goalList', ledgerId, today],
     topics: ['goal', 'entry'],
     query: (db) => listGoalsWithProgress(db, ledgerId, today),
+    ...options,
   });
 }
 

@@ -163,7 +163,7 @@ test.describe('with a goal', () => {
     await expect(getGoalCover(page, GOAL.name)).toBeVisible();
   });
 
-  test('a second goal explains the shared credit and gets its own page on Home', async ({ page }) => {
+  test('a second goal explains the shared credit and keeps its own page on Home past midnight', async ({ page }) => {
     await pressButton(page, 'All goals');
     await pressButton(page, 'New goal');
     await expect(page.getByText(/^Each active goal gets a day’s whole credit/)).toBeVisible();
@@ -172,6 +172,22 @@ test.describe('with a goal', () => {
     await pressButton(page, 'Back');
 
     await pressButton(page, /^Goal 1 of 2/);
+
+    await expect(getGoalCover(page, 'Piano')).toBeInViewport({ ratio: 1 });
+
+    await setToday(page, '2026-03-11');
+    await expect(getGoalCover(page, GOAL.name)).toContainText('29 days left');
+    await expect(getGoalCover(page, 'Piano')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('Home shows a new goal instead of the achieved one', async ({ page }) => {
+    await logEntry(page, { type: 'income', amount: '1200' });
+    await setToday(page, '2026-03-11');
+    await pressButton(page, 'Close');
+
+    await pressButton(page, 'New goal');
+    await fillGoalForm(page, { name: 'Piano', target: '5000' });
+    await saveGoalForm(page);
 
     await expect(getGoalCover(page, 'Piano')).toBeInViewport({ ratio: 1 });
   });

@@ -39,7 +39,7 @@ function MostUrgentWarning({ budget: { total, categories } }: { budget: MonthBud
 export function MonthBudgetCard(): ReactNode {
   const { t } = useLocale();
   const { formatMoney } = useMoneyFormat();
-  const query = useMonthBudget(getMonth(useToday()));
+  const query = useMonthBudget(getMonth(useToday()), { keepPrevious: true });
   const budget = query.data;
   if (!budget) return <QueryFallback query={query} />;
 

@@ -6,17 +6,17 @@ import { HeroCard } from '@/src/components/goals/HeroCard';
 import { Box, QueryFallback } from '@/src/components/ui';
 import { GOAL_SIZES } from '@/src/constants/goals.config';
 import { SPACE } from '@/src/constants/theme';
-import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
 import { useGoalList } from '@/src/hooks/useGoalProgress';
 
 import { GoalCarousel } from './GoalCarousel';
 
 export function HomeGoals(): ReactNode {
-  const ledgerId = useCurrentLedger().id;
-  const query = useGoalList();
+  const query = useGoalList({ keepPrevious: true });
   const goals = query.data ?? [];
   const visibleGoals = goals.filter(({ goal }) => !goal.archived);
-  if (visibleGoals.length > 0) return <GoalCarousel key={ledgerId} goals={visibleGoals} />;
+  // A change of the goals or of their order returns the carousel to its first page.
+  const carouselKey = visibleGoals.map(({ goal }) => goal.id).join();
+  if (visibleGoals.length > 0) return <GoalCarousel key={carouselKey} goals={visibleGoals} />;
 
   return (
     <Box paddingHorizontal="gutter" style={styles.container}>

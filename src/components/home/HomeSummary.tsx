@@ -7,6 +7,7 @@ import { PendingDraftsLink } from '@/src/components/drafts/PendingDraftsLink';
 import { ReminderOffer } from '@/src/components/reminder/ReminderOffer';
 import { Box, Section } from '@/src/components/ui';
 import { SIZES } from '@/src/constants/theme';
+import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
 import { useLocale } from '@/src/hooks/useLocale';
 import { openHistory } from '@/src/utils/navigation';
 
@@ -17,17 +18,19 @@ import { MonthStats } from './MonthStats';
 /** Everything above the entry rows. Each section loads its own data, so the list's renders do not reach it. */
 export function HomeSummary(): ReactNode {
   const { t } = useLocale();
+  // The goals and the budget keep their data while a new day loads. The keys discard it when the ledger changes.
+  const ledgerId = useCurrentLedger().id;
   return (
     <>
       <HomeHeader />
       <Box style={styles.overlap}>
-        <HomeGoals />
+        <HomeGoals key={ledgerId} />
       </Box>
       <Box gap="md" paddingHorizontal="gutter">
         <LockNotice />
         <PendingDraftsLink />
         <ReminderOffer />
-        <MonthBudgetCard />
+        <MonthBudgetCard key={ledgerId} />
         <MonthStats />
         <Section title={t('home.recentEntries')} action={{ label: t('common.seeAll'), onPress: openHistory }} />
       </Box>
