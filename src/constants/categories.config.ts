@@ -1,3 +1,27 @@
+import type { DefaultCategoryKey } from '@/core/defaultCategories';
+
+import type { SeriesColor } from './theme';
+
+/** No two categories of one type share a color, because they are slices of the same donut. */
+export const DEFAULT_CATEGORY_COLORS: Record<DefaultCategoryKey, SeriesColor> = {
+  food: 'orange',
+  transport: 'blue',
+  shopping: 'pink',
+  housing: 'teal',
+  bills: 'gold',
+  health: 'red',
+  entertainment: 'violet',
+  travel: 'cyan',
+  education: 'green',
+  otherExpense: 'slate',
+  salary: 'green',
+  freelance: 'cyan',
+  investments: 'violet',
+  gifts: 'pink',
+  refunds: 'gold',
+  otherIncome: 'slate',
+};
+
 /** The icons that a category can have. `labelKey` selects the name for screen readers in `categories.icons`. */
 export const CATEGORY_ICONS = [
   { labelKey: 'pricetag', name: 'pricetag-outline' },

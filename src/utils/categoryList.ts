@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { DEFAULT_CATEGORY_KEYS, isDefaultCategoryKey } from '@/core/defaultCategories';
 import type { Category } from '@/core/records/kinds';
+import { DEFAULT_CATEGORY_COLORS } from '@/src/constants/categories.config';
 import { SERIES_COLORS, type SeriesColor } from '@/src/constants/theme';
 
 type IconName = keyof typeof Ionicons.glyphMap;
@@ -38,9 +39,9 @@ function getSortIndex({ defaultKey }: Category): number {
 
 /** The color depends only on the category, so it is the same on every screen and device. */
 function getColor(category: Category): SeriesColor {
+  if (isDefaultCategoryKey(category.defaultKey)) return DEFAULT_CATEGORY_COLORS[category.defaultKey];
   const idChecksum = Array.from(category.id).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  const colorIndex = category.defaultKey === null ? idChecksum : getSortIndex(category);
-  return COLORS[colorIndex % COLORS.length] ?? 'slate';
+  return COLORS[idChecksum % COLORS.length] ?? 'slate';
 }
 
 function getLabel({ name, defaultKey }: Category, t: TFunction): string {
