@@ -5,8 +5,8 @@ export const goals: Catalog['goals'] = {
   newGoal: 'Neues Ziel',
   allGoals: 'Alle Ziele',
   position: 'Ziel {{position}} von {{total}}. Nächstes Ziel zeigen',
-  archived: 'Ziel archiviert',
-  deleted: 'Ziel gelöscht',
+  archived: 'Ziel archiviert.',
+  deleted: 'Ziel gelöscht.',
   dayCount_one: '{{count, number}} Tag',
   dayCount_other: '{{count, number}} Tage',
   prompt: {

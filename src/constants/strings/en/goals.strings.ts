@@ -3,8 +3,8 @@ export const goals = {
   newGoal: 'New goal',
   allGoals: 'All goals',
   position: 'Goal {{position}} of {{total}}. Show the next goal',
-  archived: 'Goal archived',
-  deleted: 'Goal deleted',
+  archived: 'Goal archived.',
+  deleted: 'Goal deleted.',
   dayCount_one: '{{count, number}} day',
   dayCount_other: '{{count, number}} days',
   prompt: {

@@ -5,8 +5,8 @@ export const goals: Catalog['goals'] = {
   newGoal: 'Nueva meta',
   allGoals: 'Todas las metas',
   position: 'Meta {{position}} de {{total}}. Mostrar la siguiente',
-  archived: 'Meta archivada',
-  deleted: 'Meta eliminada',
+  archived: 'Meta archivada.',
+  deleted: 'Meta eliminada.',
   dayCount_one: '{{count, number}} día',
   dayCount_other: '{{count, number}} días',
   prompt: {

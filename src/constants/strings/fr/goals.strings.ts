@@ -5,8 +5,8 @@ export const goals: Catalog['goals'] = {
   newGoal: 'Nouvel objectif',
   allGoals: 'Tous les objectifs',
   position: 'Objectif {{position}} sur {{total}}. Afficher le suivant',
-  archived: 'Objectif archivé',
-  deleted: 'Objectif supprimé',
+  archived: 'Objectif archivé.',
+  deleted: 'Objectif supprimé.',
   dayCount_one: '{{count, number}} jour',
   dayCount_other: '{{count, number}} jours',
   prompt: {

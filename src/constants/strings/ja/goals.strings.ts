@@ -5,8 +5,8 @@ export const goals: CatalogWithoutSingular['goals'] = {
   newGoal: '新しい目標',
   allGoals: 'すべての目標',
   position: '目標 {{position}}/{{total}}。次の目標を表示',
-  archived: '目標をアーカイブしました',
-  deleted: '目標を削除しました',
+  archived: '目標をアーカイブしました。',
+  deleted: '目標を削除しました。',
   dayCount_other: '{{count, number}}日',
   prompt: {
     title: '何のために貯めますか？',

@@ -5,8 +5,8 @@ export const goals: CatalogWithoutSingular['goals'] = {
   newGoal: '新目标',
   allGoals: '全部目标',
   position: '第 {{position}} 个目标，共 {{total}} 个。显示下一个',
-  archived: '目标已归档',
-  deleted: '目标已删除',
+  archived: '目标已归档。',
+  deleted: '目标已删除。',
   dayCount_other: '{{count, number}} 天',
   prompt: {
     title: '你在为什么存钱？',
