@@ -3,6 +3,8 @@ const { availableParallelism } = require('node:os');
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const appConfig = require('./app.json');
+
 const MAX_WORKER_COUNT = 6;
 
 /** The Metro configuration that the release project and the development project share. */
@@ -18,8 +20,12 @@ function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
-  // A release build inlines these variables, so its cached modules are valid only for the same values.
-  config.cacheVersion = [process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_SENTRY_DSN].join();
+  // A release build inlines these variables, and a web build app.json, so cached modules depend on their values.
+  config.cacheVersion = JSON.stringify([
+    process.env.EXPO_PUBLIC_API_URL,
+    process.env.EXPO_PUBLIC_SENTRY_DSN,
+    appConfig,
+  ]);
   return config;
 }
 

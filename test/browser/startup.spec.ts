@@ -16,6 +16,10 @@ test.describe('on a British device', () => {
     await page.getByRole('radio', { name: 'Japanese yen' }).click();
 
     await expect(page.getByText('JP¥123,450')).toBeVisible();
+    await expectAccessible(page);
+    await pressButton(page, 'Continue');
+    await expect(page.getByRole('button', { name: 'Create your first goal' })).toBeVisible();
+    await expectAccessible(page);
   });
 });
 
@@ -24,6 +28,7 @@ test('a second tab waits, and continues when the first tab closes', async ({ pag
   const secondPage = await context.newPage();
   await secondPage.goto('/');
   await expect(secondPage.getByText('Dreamward is open in another tab')).toBeVisible();
+  await expectAccessible(secondPage);
 
   await page.close();
 
@@ -33,7 +38,10 @@ test('a second tab waits, and continues when the first tab closes', async ({ pag
 test('an unknown link leads back to Home', async ({ page }) => {
   await completeOnboarding(page);
 
-  await page.goto('/unknown/link');
+  // expo-router lists the app's source files at this path, unless app.json turns that off.
+  await page.goto('/_sitemap');
+  await expect(page.getByRole('heading', { name: 'Not found' })).toBeVisible();
+  await expectAccessible(page);
   await pressButton(page, 'Go to Home');
 
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
