@@ -150,6 +150,7 @@ test.describe('with a goal', () => {
     await pressButton(page, 'All goals');
 
     await expect(getGoalCover(page, GOAL.name)).toContainText('Archived');
+    await expectAccessible(page);
   });
 
   test('a deleted goal can be restored from the snackbar', async ({ page }) => {

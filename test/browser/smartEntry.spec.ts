@@ -201,7 +201,10 @@ test('drafts and their selection survive a restart and the end of VIP', async ({
   await getDraftCheckboxes(page, 'Taxi').click();
   await pressButton(page, 'Back');
   await expireVip(page);
-  await page.goto('/');
+  await page.goto('/smart/review');
+  await expect(page.getByRole('button', { name: /2 drafts/ })).toBeVisible();
+  await expectAccessible(page);
+  await pressButton(page, 'Back');
 
   await pressButton(page, /^2 drafts to review/);
   await pressButton(page, 'Save selected');

@@ -73,8 +73,11 @@ test('acceptance 12: deleting the account signs out every device and leaves no r
   expect(await fetchServerRecords(email)).not.toEqual([]);
 
   await deleteAccount(page);
+  await expect(page.getByText('Your account is deleted')).toBeVisible();
+  await expectAccessible(page);
   await pressButton(page, 'Keep my data');
   await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+  await expectAccessible(page);
   await logEntry(secondDevice, { amount: '3', note: 'Bread' });
   await expect(secondDevice.getByText('You were signed out. Your data is still on this device.')).toBeVisible();
 
