@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 
@@ -75,7 +75,8 @@ test('leaving the preview deletes the copy that the picker made', async () => {
   await renderApp({ initialUrl: '/settings/backup' });
   await pickBackupFixture();
 
-  await pressButton('Back');
+  // `userEvent` advances timers outside `act`, where the mutation's reset would update the navigator.
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
 
   await screen.findByText('Choose a backup file');
   expect(fileContents.has(PICKED_FILE_URI)).toBe(false);
