@@ -2,27 +2,54 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 import { fromByteArray } from 'base64-js';
 
 import { findAttachmentBytes } from '@/db/queries/attachments';
-import { pickPhoto, type Photo, type PhotoPurpose, type PhotoSource } from '@/src/services/photos';
+import {
+  pickPhoto,
+  recoverPhoto,
+  type Photo,
+  type PhotoPurpose,
+  type PhotoSource,
+  type PickPhotoResult,
+} from '@/src/services/photos';
 
 import { useDatabaseContext } from './useDatabase';
 
 export interface PhotoPicker {
   pickPhoto: (source: PhotoSource) => void;
+  /** Completes a pick that Android interrupted. */
+  recoverPhoto: () => void;
   isPending: boolean;
   isCameraDenied: boolean;
   /** The picker failed, or the file is not an image that the device can decode. */
   isError: boolean;
 }
 
-export function usePhotoPicker(purpose: PhotoPurpose, onPicked: (photo: Photo) => void): PhotoPicker {
+interface PhotoPickerCallbacks {
+  onStart: () => void;
+  onPicked: (photo: Photo) => void;
+  /** Called after any outcome, also if the screen has closed. */
+  onSettled: () => void;
+}
+
+export function usePhotoPicker(
+  purpose: PhotoPurpose,
+  { onStart, onPicked, onSettled }: PhotoPickerCallbacks
+): PhotoPicker {
   const { mutate, data, isPending, isError } = useMutation({
-    mutationFn: (source: PhotoSource) => pickPhoto(source, purpose),
+    mutationFn: (getPhoto: () => Promise<PickPhotoResult>) => getPhoto(),
+    onMutate: onStart,
     onSuccess: (result) => {
       if (result.status === 'picked') onPicked(result.photo);
     },
+    onSettled,
     gcTime: 0,
   });
-  return { pickPhoto: mutate, isPending, isCameraDenied: data?.status === 'cameraDenied', isError };
+  return {
+    pickPhoto: (source) => mutate(() => pickPhoto(source, purpose)),
+    recoverPhoto: () => mutate(() => recoverPhoto(purpose)),
+    isPending,
+    isCameraDenied: data?.status === 'cameraDenied',
+    isError,
+  };
 }
 
 /** A stored photo as a data URI, or null until sync has downloaded it. It is not cached after its last use. */

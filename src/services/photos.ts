@@ -1,6 +1,11 @@
 import { toByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import { computeSha256 } from './sha256';
 
@@ -61,5 +66,12 @@ export async function pickPhoto(source: PhotoSource, purpose: PhotoPurpose): Pro
 
   const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const asset = (await launchPicker({ mediaTypes: ['images'] })).assets?.[0];
+  return asset ? { status: 'picked', photo: await preparePhoto(asset.uri, purpose) } : { status: 'canceled' };
+}
+
+/** Returns the photo that the picker delivered after Android had destroyed the app's activity, if there is one. */
+export async function recoverPhoto(purpose: PhotoPurpose): Promise<PickPhotoResult> {
+  const result = await getPendingResultAsync();
+  const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
   return asset ? { status: 'picked', photo: await preparePhoto(asset.uri, purpose) } : { status: 'canceled' };
 }

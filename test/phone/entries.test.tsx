@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Linking, Modal, Platform } from 'react-native';
 import { Snackbar } from 'react-native-snackbar';
 
@@ -18,28 +18,35 @@ import { updatePreferences } from '@/src/store/preferencesStore';
 import { buildEntry } from '@/test/support/testDevice';
 
 import { pickDateTime } from './support/dateTimePicker';
+import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => undefined),
 }));
-jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
 const JPEG_BYTES = Buffer.from([255, 216, 255, 217]);
+const CAMERA_RESULT = { canceled: false, assets: [{ uri: 'file:///camera.heic' }] };
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+function findVisibleModal() {
+  return screen.UNSAFE_queryAllByType(Modal).find(({ props }) => props.visible);
 }
 
 /** Presses a button that closes its sheet. On iOS the native modal then reports that it has disappeared. */
 async function pressSheetButton(name) {
-  const modal = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
+  const modal = findVisibleModal();
   await pressButton(name);
+  await waitFor(() => expect(findVisibleModal() === modal).toBe(false));
   if (Platform.OS === 'ios') await act(async () => modal.props.onDismiss());
 }
 
@@ -68,15 +75,26 @@ function renderWithRepeat(initialUrl) {
   return renderApp({ initialUrl, seedData });
 }
 
+async function waitForEditorToClose() {
+  await waitFor(() => expect(screen.queryByLabelText('Amount')).not.toBeOnTheScreen());
+}
+
 async function saveEntry({ db, ledgerId }) {
   await pressButton('Save');
-  await waitFor(() => expect(screen.queryByLabelText('Amount')).toBeNull());
+  await waitForEditorToClose();
   return listRecentEntries(db, ledgerId);
+}
+
+function mockDecodedImage() {
+  const saveAsync = jest.fn(async () => ({ uri: 'file:///photo.jpg', base64: JPEG_BYTES.toString('base64') }));
+  const image = { width: 800, height: 600, saveAsync, release: jest.fn() };
+  ImageManipulator.manipulate.mockReturnValue({ renderAsync: async () => image, release: jest.fn() });
+  return image;
 }
 
 async function takePhoto({ granted }) {
   requestCameraPermissionsAsync.mockResolvedValue({ granted });
-  launchCameraAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///camera.heic' }] });
+  launchCameraAsync.mockResolvedValue(CAMERA_RESULT);
   await pressButton('Add photo');
   await pressSheetButton('Take a photo');
 }
@@ -87,7 +105,7 @@ test('a double tap on Save stores one entry and plays one haptic', async () => {
 
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
-  await waitFor(() => expect(screen.queryByLabelText('Amount')).toBeNull());
+  await waitForEditorToClose();
 
   expect(await listRecentEntries(db, ledgerId)).toMatchObject([{ type: 'expense', amountMinor: 1250 }]);
   expect(impactAsync).toHaveBeenCalledTimes(1);
@@ -103,9 +121,7 @@ test("the platform's pickers set the date and the time", async () => {
 });
 
 test('a camera photo is stored as a JPEG under its SHA-256', async () => {
-  const saveAsync = jest.fn(async () => ({ uri: 'file:///photo.jpg', base64: JPEG_BYTES.toString('base64') }));
-  const image = { width: 800, height: 600, saveAsync, release: jest.fn() };
-  ImageManipulator.manipulate.mockReturnValue({ renderAsync: async () => image, release: jest.fn() });
+  const { saveAsync } = mockDecodedImage();
   const app = await openFilledEditor();
 
   await takePhoto({ granted: true });
@@ -211,7 +227,8 @@ test('an occurrence generated at start can be confirmed', async () => {
   await pressButton(/^Rent, /);
   await pressButton('Confirm');
 
-  await waitFor(async () => expect(await db.select().from(entries)).toMatchObject([{ isAutomatic: false }]));
+  await waitForEditorToClose();
+  expect(await db.select().from(entries)).toMatchObject([{ isAutomatic: false }]);
 });
 
 test('a stopped repeat leaves the list', async () => {
@@ -244,5 +261,86 @@ if (Platform.OS === 'ios') {
     await pressSheetButton('Close');
 
     expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
+  });
+}
+
+if (Platform.OS === 'android') {
+  describe('when Android ends the app while the camera is open', () => {
+    async function restartDuringCamera(app, { pendingResult = null, buttonName = 'Add photo' } = {}) {
+      requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+      launchCameraAsync.mockReturnValue(new Promise(() => undefined));
+      getPendingResultAsync.mockResolvedValue(pendingResult);
+      await pressButton(buttonName);
+      await pressSheetButton('Take a photo');
+      await app.restartApp();
+      await screen.findByRole('button', { name: 'Save', disabled: false });
+    }
+
+    test('a new entry reopens with its values', async () => {
+      const app = await openFilledEditor();
+
+      await restartDuringCamera(app);
+
+      expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12.5');
+      expect(await screen.findByRole('radio', { name: 'Food' })).toBeChecked();
+    });
+
+    test('a saved entry reopens with its changes', async () => {
+      const app = await renderWithEntry('/entry/lunch');
+      await userEvent.type(await screen.findByLabelText('Note'), '!');
+
+      await restartDuringCamera(app);
+
+      expect(await saveEntry(app)).toMatchObject([{ id: 'lunch', note: 'Lunch!' }]);
+    });
+
+    test('leaving the reopened editor needs a confirmation', async () => {
+      await restartDuringCamera(await openFilledEditor());
+
+      await pressButton('Back');
+
+      expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+    });
+
+    test("the picker's pending photo is attached", async () => {
+      mockDecodedImage();
+      const app = await openFilledEditor();
+
+      await restartDuringCamera(app, { pendingResult: CAMERA_RESULT });
+      await screen.findByRole('button', { name: 'View photo' });
+      const [{ attachmentKey }] = await saveEntry(app);
+
+      expect(Buffer.from(await findAttachmentBytes(app.db, attachmentKey))).toEqual(JPEG_BYTES);
+    });
+
+    test('the key of an earlier, unsaved photo is not restored', async () => {
+      mockDecodedImage();
+      const app = await openFilledEditor();
+      await takePhoto({ granted: true });
+
+      await restartDuringCamera(app, { buttonName: 'Replace photo' });
+
+      expect(await saveEntry(app)).toMatchObject([{ attachmentKey: null }]);
+    });
+
+    test('the editor reopens only once', async () => {
+      const app = await openFilledEditor();
+      await restartDuringCamera(app);
+
+      await app.restartApp();
+
+      expect(await screen.findByRole('button', { name: 'Add entry' })).toBeOnTheScreen();
+    });
+  });
+
+  test('the editor does not reopen after a restart if the camera had returned', async () => {
+    mockDecodedImage();
+    const app = await openFilledEditor();
+    await takePhoto({ granted: true });
+    await screen.findByRole('button', { name: 'View photo' });
+
+    await app.restartApp();
+
+    expect(await screen.findByRole('button', { name: 'Add entry' })).toBeOnTheScreen();
   });
 }

@@ -11,6 +11,7 @@ import { OccurrenceNotice } from '@/src/components/repeats/OccurrenceNotice';
 import { Button, Screen } from '@/src/components/ui';
 import { useCurrentLedger, useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
 import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
+import { clearSuspendedEntry, suspendEntry, useRecoveredValues } from '@/src/hooks/useEntryRecovery';
 import { useLocale } from '@/src/hooks/useLocale';
 import { usePhotoPicker } from '@/src/hooks/usePhotos';
 import { useValidationContext } from '@/src/hooks/useValidationContext';
@@ -68,7 +69,19 @@ export function EntryEditor({ initialEntry, onSave }: EntryEditorProps): ReactNo
     form.setValue('attachmentKey', nextPhoto?.key ?? null, { shouldDirty: true });
   }
 
-  const photoPicker = usePhotoPicker('attachment', changePhoto);
+  const entryId = savedEntry?.id ?? null;
+  const photoPicker = usePhotoPicker('attachment', {
+    onStart: () => suspendEntry({ entryId, values: form.getValues() }),
+    onPicked: changePhoto,
+    onSettled: clearSuspendedEntry,
+  });
+
+  useRecoveredValues(entryId, (values) => {
+    // The suspended `attachmentKey` can name an unsaved photo, whose bytes were only in memory.
+    const attachmentKey = initialEntry.attachmentKey ?? null;
+    form.reset({ ...values, attachmentKey }, { keepDefaultValues: true, keepFieldsRef: true });
+    photoPicker.recoverPhoto();
+  });
 
   async function saveEntry(formOutput: EntryFormOutput): Promise<void> {
     await onSave({ ...formOutput, photo });

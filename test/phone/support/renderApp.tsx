@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { Database } from '@/db/database';
@@ -22,6 +24,26 @@ interface RenderAppOptions {
   seedData?: (writer: Writer, ledgerId: string) => Promise<unknown>;
 }
 
+function resetStores() {
+  PERSISTED_STORES.forEach((store) => store.setState(store.getInitialState(), true));
+}
+
+function renderRoutes(services: AppServices, initialUrl: string) {
+  renderRouter('./app', {
+    initialUrl,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+}
+
+/** Starts the app again with only its database and AsyncStorage, as after the end of its process. */
+async function restartApp(services: AppServices) {
+  const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  screen.unmount();
+  resetStores();
+  await AsyncStorage.multiSet([...storedItems]);
+  renderRoutes(services, '/');
+}
+
 /** Renders the whole app with its real routes on an in-memory SQLite database. Jest's timers are fake. */
 export async function renderApp({
   initialUrl = '/',
@@ -30,13 +52,14 @@ export async function renderApp({
   services,
   seedData,
 }: RenderAppOptions = {}) {
-  PERSISTED_STORES.forEach((store) => store.setState(store.getInitialState(), true));
+  resetStores();
   if (isVip) useEntitlementStore.setState(VIP_ENTITLEMENT);
 
   const driver = openNodeDriver();
   const appServices: AppServices = {
     clock: { now: () => TEST_NOW_MS },
-    openSqlDriver: async () => driver,
+    // Closing an in-memory database would lose the data that `restartApp` needs.
+    openSqlDriver: async () => ({ ...driver, close: async () => undefined }),
     ...services,
   };
   const database = await Database.open(driver, readMigrationScripts());
@@ -49,9 +72,6 @@ export async function renderApp({
     return id;
   });
 
-  renderRouter('./app', {
-    initialUrl,
-    wrapper: ({ children }) => <ServicesContext value={appServices}>{children}</ServicesContext>,
-  });
-  return { db: database.db, ledgerId };
+  renderRoutes(appServices, initialUrl);
+  return { db: database.db, ledgerId, restartApp: () => restartApp(appServices) };
 }
