@@ -103,6 +103,12 @@ test('picking a time moves the reminder', async () => {
   await expectNextReminderAt('2026-03-16T07:45:00');
 });
 
+test('the time is shown but disabled while the reminder is off', async () => {
+  await renderPhone({ initialUrl: '/settings/reminder' });
+
+  expect(await screen.findByRole('button', { name: /^Time/ })).toBeDisabled();
+});
+
 test('turning the reminder off cancels every notification', async () => {
   await renderWithReminder('/settings/reminder');
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Box, Button, Card, IconTile, Text } from '@/src/components/ui';
 import { useGoalList } from '@/src/hooks/useGoalProgress';
@@ -29,13 +30,17 @@ function OfferCard({ reminders }: { reminders: Reminders }): ReactNode {
           <Text color="muted">{t('reminder.offer.message')}</Text>
         </Box>
       </Box>
-      <Box row wrap justify="flex-end" gap="sm">
-        <Button
-          label={t('reminder.offer.decline')}
-          variant="plain"
-          onPress={() => updateReminderSettings({ isEnabled: false })}
-        />
-        <Button label={t('reminder.offer.accept')} variant="secondary" onPress={acceptOffer} />
+      <Box row gap="sm" style={styles.actions}>
+        <Box style={styles.action}>
+          <Button
+            label={t('reminder.offer.decline')}
+            variant="plain"
+            onPress={() => updateReminderSettings({ isEnabled: false })}
+          />
+        </Box>
+        <Box style={styles.action}>
+          <Button label={t('reminder.offer.accept')} variant="secondary" onPress={acceptOffer} />
+        </Box>
       </Box>
     </Card>
   );
@@ -47,3 +52,9 @@ export function ReminderOffer(): ReactNode {
   const isUnanswered = useReminderStore(({ isEnabled }) => isEnabled === null);
   return reminders && isUnanswered && <OfferCard reminders={reminders} />;
 }
+
+const styles = StyleSheet.create({
+  // Buttons that do not fit side by side each take the full width, with the accepting one on top.
+  actions: { flexWrap: 'wrap-reverse' },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

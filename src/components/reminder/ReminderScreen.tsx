@@ -27,7 +27,6 @@ function ReminderSettings({ reminders }: { reminders: Reminders }): ReactNode {
         <SwitchRow
           icon="notifications-outline"
           label={t('reminder.enable')}
-          caption={t('reminder.explanation')}
           value={isEnabled === true}
           onChange={toggleReminder}
         />
@@ -40,14 +39,14 @@ function ReminderSettings({ reminders }: { reminders: Reminders }): ReactNode {
           action={{ label: t('reminder.openSettings'), onPress: () => Linking.openSettings().catch(showActionError) }}
         />
       )}
-      {isEnabled && (
-        <DateTimeField
-          mode="time"
-          label={t('common.time')}
-          value={time}
-          onChange={(selectedTime) => updateReminderSettings({ time: selectedTime })}
-        />
-      )}
+      <DateTimeField
+        mode="time"
+        label={t('common.time')}
+        hint={t('reminder.explanation')}
+        value={time}
+        disabled={!isEnabled}
+        onChange={(selectedTime) => updateReminderSettings({ time: selectedTime })}
+      />
     </Screen>
   );
 }
