@@ -32,6 +32,7 @@ function DateOrderNotice({ batchId, dateOrder }: { batchId: string; dateOrder: D
 /** Everything above the draft rows. */
 export function ReviewHeader({ batch, children }: PropsWithChildren<{ batch: DraftBatch }>): ReactNode {
   const { t } = useLocale();
+  const isReadOnly = useIsLedgerReadOnly();
   return (
     <Box gap="md" paddingVertical="md">
       <LockNotice />
@@ -41,9 +42,11 @@ export function ReviewHeader({ batch, children }: PropsWithChildren<{ batch: Dra
         <StoredSkippedList batchId={batch.id} />
       </SkippedNotice>
       {children}
-      <Text variant="caption" color="muted">
-        {t('drafts.editHint')}
-      </Text>
+      {!isReadOnly && (
+        <Text variant="caption" color="muted">
+          {t('drafts.editHint')}
+        </Text>
+      )}
     </Box>
   );
 }

@@ -14,6 +14,7 @@ function RepeatList(): ReactNode {
   const { t, formatDay } = useLocale();
   const { list, query: categoryQuery } = useCategoryList();
   const ruleQuery = useRunningRules();
+  const isReadOnly = useIsLedgerReadOnly();
 
   if (!list || !ruleQuery.data) return <QueryFallback query={list ? ruleQuery : categoryQuery} />;
   if (ruleQuery.data.length === 0) return <EmptyState icon="repeat-outline" message={t('repeats.empty')} />;
@@ -25,7 +26,7 @@ function RepeatList(): ReactNode {
           category={list.getAppearance(rule.categoryId)}
           note={rule.note}
           detail={t(`repeats.frequencies.${rule.frequency}`)}
-          footnote={t('repeats.next', { day: formatDay(nextDay) })}
+          footnote={isReadOnly ? t('repeats.suspended') : t('repeats.next', { day: formatDay(nextDay) })}
           signedAmountMinor={getSignedAmount(rule)}
           onPress={() => router.navigate({ pathname: '/settings/repeats/[id]', params: { id: rule.id } })}
         />

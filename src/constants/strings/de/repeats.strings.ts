@@ -14,6 +14,7 @@ export const repeats: Catalog['repeats'] = {
   editTitle: 'Wiederholung ändern',
   empty: 'Miete, Gehalt, Abos: einmal einrichten, dann erfassen sie sich selbst.',
   next: 'Wieder am {{day}}',
+  suspended: 'Pausiert, bis VIP wieder aktiv ist',
   nextDay: 'Nächstes Datum',
   catchUp_one: 'Fügt bis heute {{count, number}} weiteren Eintrag hinzu.',
   catchUp_other: 'Fügt bis heute {{count, number}} weitere Einträge hinzu.',

@@ -12,6 +12,7 @@ export const repeats = {
   editTitle: 'Edit repeat',
   empty: 'Rent, salary, subscriptions: set them once and they log themselves.',
   next: 'Next on {{day}}',
+  suspended: 'Paused until VIP returns',
   nextDay: 'Next date',
   catchUp_one: 'Also adds {{count, number}} entry up to today.',
   catchUp_other: 'Also adds {{count, number}} entries up to today.',

@@ -14,6 +14,7 @@ export const repeats: Catalog['repeats'] = {
   editTitle: 'Editar repetición',
   empty: 'Alquiler, sueldo, suscripciones: configúralos una vez y se anotan solos.',
   next: 'Próximo: {{day}}',
+  suspended: 'En pausa hasta que vuelvas a VIP',
   nextDay: 'Próxima fecha',
   catchUp_one: 'También añade {{count, number}} movimiento hasta hoy.',
   catchUp_other: 'También añade {{count, number}} movimientos hasta hoy.',

@@ -14,6 +14,7 @@ export const repeats: Catalog['repeats'] = {
   editTitle: 'Modifier la récurrence',
   empty: 'Loyer, salaire, abonnements : réglez-les une fois, ils se notent tout seuls.',
   next: 'Prochaine le {{day}}',
+  suspended: 'En pause jusqu’au retour du VIP',
   nextDay: 'Prochaine date',
   catchUp_one: 'Ajoute aussi {{count, number}} opération jusqu’à aujourd’hui.',
   catchUp_other: 'Ajoute aussi {{count, number}} opérations jusqu’à aujourd’hui.',

@@ -34,7 +34,7 @@ export const common: CatalogWithoutSingular['common'] = {
   loadFailed: '読み込めませんでした。',
   actionFailed: '完了できませんでした。データは変更されていません。もう一度お試しください。',
   lock: {
-    message: 'VIPでないため、この帳簿は読み取り専用です。閲覧と書き出しは引き続きできます。',
+    message: 'VIPでないため、この帳簿は閲覧のみです。エクスポートは引き続きできます。',
     action: 'VIPでロック解除',
   },
   discard: {

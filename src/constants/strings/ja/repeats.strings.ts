@@ -14,6 +14,7 @@ export const repeats: CatalogWithoutSingular['repeats'] = {
   editTitle: '繰り返しを編集',
   empty: '家賃、給料、サブスク。一度設定すれば自動で記録されます。',
   next: '次回：{{day}}',
+  suspended: 'VIPの再開まで一時停止',
   nextDay: '次回の日付',
   catchUp_other: '今日までの記録も{{count, number}}件追加されます。',
   endDay: '終了日',

@@ -14,6 +14,7 @@ export const repeats: CatalogWithoutSingular['repeats'] = {
   editTitle: '编辑周期记账',
   empty: '房租、工资、订阅：设置一次，自动记账。',
   next: '下次：{{day}}',
+  suspended: '已暂停，恢复 VIP 后继续',
   nextDay: '下次日期',
   catchUp_other: '还会补记截至今天的 {{count, number}} 条记录。',
   endDay: '结束日期',
