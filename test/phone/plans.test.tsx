@@ -1,9 +1,14 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { createDraftBatch } from '@/db/queries/draftBatches';
 import { createLedger, listLedgers } from '@/db/queries/ledgers';
+import type { Writer } from '@/db/write/writer';
 import type { Billing, PurchaseResult } from '@/src/services/billing';
 import { BILLING_TIMEOUT_MS } from '@/src/services/subscription';
+import { updatePreferences } from '@/src/store/preferencesStore';
+import { saveChildRecords } from '@/test/support/childRecords';
+import { buildParsedDraft } from '@/test/support/draftDevice';
 import { createTestBilling } from '@/test/support/testBilling';
 import { VIP_ENTITLEMENT } from '@/test/support/testDevice';
 
@@ -65,6 +70,27 @@ test('restoring without a subscription says that none was found', async () => {
   expect(await screen.findByText(/No active subscription was found/)).toBeOnTheScreen();
 });
 
+test('a VIP can restore the purchase', async () => {
+  const billing = createTestBilling();
+  await billing.purchase('monthly');
+  await renderApp({ initialUrl: '/paywall', isVip: true, services: { billing } });
+
+  await pressButton('Restore purchases');
+
+  expect(await screen.findByText('Your purchase was restored.')).toBeOnTheScreen();
+});
+
+test('a purchase continues to the smart entry source that led to the Paywall', async () => {
+  await renderApp({ services: { billing: createTestBilling() } });
+  await pressButton('Smart Entry');
+  await pressButton(/^Paste text/);
+  await pressButton('Subscribe');
+
+  await pressButton('Continue');
+
+  expect(await screen.findByLabelText('Messages or notes')).toBeOnTheScreen();
+});
+
 test('a subscription bought elsewhere applies when the app returns to the foreground', async () => {
   const billing = createTestBilling();
   await renderApp({ initialUrl: '/settings', services: { billing } });
@@ -76,6 +102,41 @@ test('a subscription bought elsewhere applies when the app returns to the foregr
   );
 
   expect(await screen.findByText('Dreamward VIP')).toBeOnTheScreen();
+});
+
+describe('a read-only ledger', () => {
+  /** Opens `initialUrl` on the free plan, with a second ledger selected. */
+  function renderReadOnlyLedger(
+    initialUrl: string,
+    seedLedger: (writer: Writer, ledgerId: string) => Promise<unknown>
+  ) {
+    return renderApp({
+      initialUrl,
+      async seedData(writer) {
+        const ledgerId = await createLedger(writer, { name: 'Travel', currency: 'USD' });
+        updatePreferences({ selectedLedgerId: ledgerId });
+        await seedLedger(writer, ledgerId);
+      },
+    });
+  }
+
+  test('says that its repeats are paused', async () => {
+    await renderReadOnlyLedger('/settings/repeats', saveChildRecords);
+
+    expect(await screen.findByText('Paused until VIP returns')).toBeOnTheScreen();
+  });
+
+  test('does not offer to change its drafts', async () => {
+    const result = { drafts: [buildParsedDraft()], skipped: [] };
+    await renderReadOnlyLedger('/', (writer, ledgerId) =>
+      createDraftBatch(writer, { ledgerId, source: 'paste', result, exchangeRates: { base: 'USD', rates: {} } })
+    );
+
+    await pressButton(/to review/);
+
+    await screen.findByRole('checkbox', { name: /^Corner Bakery/ });
+    expect(screen.queryByText(/Tap a draft to change/)).toBeNull();
+  });
 });
 
 test('a VIP creates a ledger', async () => {

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { LEDGER_LIMITS } from '@/core/plans';
-import { Box, Card, Icon, IconTile, Screen, Text, type IconName } from '@/src/components/ui';
+import { Box, Card, Icon, IconTile, RowLayout, Screen, Text, type IconName } from '@/src/components/ui';
 import { SPACE, type ColorToken } from '@/src/constants/theme';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 import { useVipExpiryText } from '@/src/hooks/useSubscription';
@@ -15,9 +15,6 @@ const BENEFITS: { name: Exclude<PaywallReason, 'lapsed'>; icon: IconName; color:
   { name: 'ledger', icon: 'library-outline', color: 'blue' },
   { name: 'theme', icon: 'color-palette-outline', color: 'pink' },
 ];
-
-/** Larger text needs the full width of the header. */
-const MAX_FONT_SCALE_WITH_ICON = 1.2;
 
 interface PaywallLayoutProps extends PropsWithChildren {
   reason?: PaywallReason;
@@ -39,7 +36,7 @@ function PaywallHero({ reason = 'general' }: { reason?: PaywallReason | 'general
   const { t } = useLocale();
   const isVip = usePlan() === 'vip';
   const date = useVipExpiryText();
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   return (
     <Box row gap="lg" paddingHorizontal="gutter" style={{ paddingBottom: SPACE.xl }} aria-live="polite">
       <Box fill gap="xs">
@@ -50,7 +47,7 @@ function PaywallHero({ reason = 'general' }: { reason?: PaywallReason | 'general
           {isVip ? t('settings.plan.activeUntil', { date }) : t(`paywall.hero.${reason}.text`)}
         </Text>
       </Box>
-      {fontScale <= MAX_FONT_SCALE_WITH_ICON && (
+      {!isTextLarge && (
         <Box background="gradientInset" radius="hero" padding="md">
           <Icon name={isVip ? 'diamond' : 'diamond-outline'} size="xxl" color="onGradient" />
         </Box>
@@ -63,22 +60,23 @@ function PaywallHero({ reason = 'general' }: { reason?: PaywallReason | 'general
 function BenefitList({ reason }: { reason?: PaywallReason }): ReactNode {
   const { t } = useLocale();
   const isVip = usePlan() === 'vip';
+  const firstName = reason === 'lapsed' ? 'ledger' : reason;
   const benefits = [...BENEFITS].sort(
-    (first, second) => Number(second.name === reason) - Number(first.name === reason)
+    (first, second) => Number(second.name === firstName) - Number(first.name === firstName)
   );
   return (
     <Card>
       {benefits.map(({ name, icon, color }) => (
-        <Box key={name} row gap="md">
-          <IconTile name={icon} color={color} />
-          <Box fill>
-            <Text variant="label">{t(`paywall.benefits.${name}.label`, { limit: LEDGER_LIMITS.vip })}</Text>
-            <Text variant="caption" color="muted">
-              {t(`paywall.benefits.${name}.caption`)}
-            </Text>
-          </Box>
-          {isVip && <Icon name="checkmark-circle" size="lg" color="positive" />}
-        </Box>
+        <RowLayout
+          key={name}
+          leading={<IconTile name={icon} color={color} />}
+          trailing={isVip && <Icon name="checkmark-circle" size="lg" color="positive" />}
+        >
+          <Text variant="label">{t(`paywall.benefits.${name}.label`, { limit: LEDGER_LIMITS.vip })}</Text>
+          <Text variant="caption" color="muted">
+            {t(`paywall.benefits.${name}.caption`)}
+          </Text>
+        </RowLayout>
       ))}
     </Card>
   );

@@ -1,12 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button, Notice } from '@/src/components/ui';
+import { Notice, Text } from '@/src/components/ui';
 import { useLocale } from '@/src/hooks/useLocale';
 import { usePlan } from '@/src/hooks/usePlan';
 import { useServices } from '@/src/hooks/useServices';
-import { navigateBack, PAYWALL_REASONS } from '@/src/utils/navigation';
+import { PAYWALL_REASONS, VIP_ROUTES } from '@/src/utils/navigation';
 
+import { ActiveSubscription } from './ActiveSubscription';
 import { PaywallLayout } from './PaywallLayout';
 import { SubscriptionOffer } from './SubscriptionOffer';
 
@@ -16,16 +17,16 @@ export function PaywallScreen(): ReactNode {
   const plan = usePlan();
   const params = useLocalSearchParams();
   const reason = PAYWALL_REASONS.find((candidate) => candidate === params.reason);
+  const nextRoute = VIP_ROUTES.find((candidate) => candidate === params.nextRoute);
 
-  if (plan === 'vip') {
-    return <PaywallLayout reason={reason} footer={<Button label={t('common.continue')} onPress={navigateBack} />} />;
-  }
+  if (plan === 'vip') return <ActiveSubscription reason={reason} nextRoute={nextRoute} />;
   if (!billing) {
     return (
-      <PaywallLayout
-        reason={reason}
-        footer={<Notice message={t('paywall.unavailable')} detail={t('paywall.freeForever')} />}
-      />
+      <PaywallLayout reason={reason} footer={<Notice message={t('paywall.unavailable')} />}>
+        <Text variant="caption" color="muted" align="center">
+          {t('paywall.freeForever')}
+        </Text>
+      </PaywallLayout>
     );
   }
   return <SubscriptionOffer billing={billing} reason={reason} />;

@@ -17,8 +17,9 @@ export function SmartEntryMenu({ visible, onClose }: Pick<SheetProps, 'visible' 
 
   function openSource(source: SmartSource): void {
     onClose();
-    if (isVip) router.navigate(`/smart/${source}`);
-    else openPaywall('smartEntry');
+    const route = `/smart/${source}` as const;
+    if (isVip) router.navigate(route);
+    else openPaywall('smartEntry', route);
   }
 
   return (

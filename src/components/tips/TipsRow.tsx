@@ -17,7 +17,7 @@ export function TipsRow(): ReactNode {
         label={t('tips.title')}
         caption={t('tips.caption')}
         trailing={isVip ? undefined : <Badge label={t('common.vip')} icon="diamond-outline" />}
-        onPress={() => (isVip ? router.navigate('/tips') : openPaywall('tips'))}
+        onPress={() => (isVip ? router.navigate('/tips') : openPaywall('tips', '/tips'))}
       />
     </RowGroup>
   );

@@ -53,6 +53,7 @@ export const paywall: Catalog['paywall'] = {
   renewal: '{{price}}, verlängert sich bis zur Kündigung',
   freeForever: 'Manuelle Einträge, Ziele, Budgets und Berichte bleiben gratis.',
   failed: 'Der Store hat nicht geantwortet. Dein Tarif ist unverändert. Bitte versuche es erneut.',
+  restored: 'Dein Kauf wurde wiederhergestellt.',
   nothingToRestore: 'Für dein Store-Konto wurde kein aktives Abo gefunden.',
   unavailable: 'Abos sind in dieser Version von Dreamward nicht verfügbar.',
 };

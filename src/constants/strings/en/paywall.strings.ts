@@ -51,6 +51,7 @@ export const paywall = {
   renewal: '{{price}}, renews until you cancel',
   freeForever: 'Logging by hand, goals, budgets and reports stay free.',
   failed: "The store didn't respond. Your plan hasn't changed. Please try again.",
+  restored: 'Your purchase was restored.',
   nothingToRestore: 'No active subscription was found for your store account.',
   unavailable: 'Subscriptions are unavailable in this version of Dreamward.',
 };

@@ -53,6 +53,7 @@ export const paywall: Catalog['paywall'] = {
   renewal: '{{price}}, se renueva hasta que canceles',
   freeForever: 'Anotar a mano, las metas, los presupuestos y los informes siguen siendo gratis.',
   failed: 'La tienda no respondió. Tu plan no ha cambiado. Inténtalo de nuevo.',
+  restored: 'Se ha restaurado tu compra.',
   nothingToRestore: 'No hay ninguna suscripción activa en tu cuenta de la tienda.',
   unavailable: 'Las suscripciones no están disponibles en esta versión de Dreamward.',
 };

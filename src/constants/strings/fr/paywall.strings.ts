@@ -53,6 +53,7 @@ export const paywall: Catalog['paywall'] = {
   renewal: '{{price}}, renouvelé jusqu’à résiliation',
   freeForever: 'La saisie manuelle, les objectifs, les budgets et les rapports restent gratuits.',
   failed: 'La boutique n’a pas répondu. Votre formule est inchangée. Veuillez réessayer.',
+  restored: 'Votre achat a été restauré.',
   nothingToRestore: 'Aucun abonnement actif n’a été trouvé pour votre compte.',
   unavailable: 'Les abonnements sont indisponibles dans cette version de Dreamward.',
 };

@@ -53,6 +53,7 @@ export const paywall: CatalogWithoutSingular['paywall'] = {
   renewal: '{{price}}（解約するまで自動更新）',
   freeForever: '手入力、目標、予算、レポートは無料のまま使えます。',
   failed: 'ストアから応答がありません。プランは変更されていません。もう一度お試しください。',
+  restored: '購入を復元しました。',
   nothingToRestore: 'ストアのアカウントに有効なサブスクリプションが見つかりませんでした。',
   unavailable: 'このバージョンのDreamwardではサブスクリプションをご利用いただけません。',
 };

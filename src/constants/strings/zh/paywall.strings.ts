@@ -53,6 +53,7 @@ export const paywall: CatalogWithoutSingular['paywall'] = {
   renewal: '{{price}}，取消前自动续订',
   freeForever: '手动记账、目标、预算和报表始终免费。',
   failed: '商店没有响应，你的方案未变更。请重试。',
+  restored: '已恢复购买。',
   nothingToRestore: '你的商店账号下没有有效的订阅。',
   unavailable: '此版本的 Dreamward 暂不支持订阅。',
 };
