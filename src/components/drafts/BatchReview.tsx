@@ -1,9 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { groupRowsByFilter, reviewDrafts, type DraftReview, type ReviewFilter } from '@/core/drafts/review';
-import { Screen } from '@/src/components/ui';
+import { Box, Screen } from '@/src/components/ui';
 import { useCurrentLedger } from '@/src/hooks/useCurrentLedger';
 import { useDraftSelection } from '@/src/hooks/useDrafts';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { useLocale } from '@/src/hooks/useLocale';
 import { useServices } from '@/src/hooks/useServices';
 import type { CategoryList } from '@/src/utils/categoryList';
@@ -12,8 +13,9 @@ import { DraftList } from './DraftList';
 import { MissingCategoryNotice } from './MissingCategoryNotice';
 import { ReceiptPhoto } from './ReceiptPhoto';
 import { ReviewFilters } from './ReviewFilters';
-import { ReviewFooter } from './ReviewFooter';
 import { ReviewHeader } from './ReviewHeader';
+import { SaveDraftsButton } from './SaveDraftsButton';
+import { SelectionSummary } from './SelectionSummary';
 import { SelectionToolbar } from './SelectionToolbar';
 
 export function BatchReview({ review, categoryList }: { review: DraftReview; categoryList: CategoryList }): ReactNode {
@@ -22,6 +24,7 @@ export function BatchReview({ review, categoryList }: { review: DraftReview; cat
   const { name: ledgerName, currency } = useCurrentLedger();
   const { batch, drafts, matchingEntries } = review;
   const selectDrafts = useDraftSelection(batch.id);
+  const isTextLarge = useIsTextLarge();
   const [selectedFilter, setSelectedFilter] = useState<ReviewFilter>('all');
 
   const rowsByFilter = useMemo(() => {
@@ -30,20 +33,32 @@ export function BatchReview({ review, categoryList }: { review: DraftReview; cat
   }, [drafts, matchingEntries, currency, categoryList, clock]);
   // A filter ends when its last draft has been corrected, saved or discarded.
   const filter = rowsByFilter[selectedFilter].length > 0 ? selectedFilter : 'all';
+  // With large text the summary follows the last row, because in the footer it would leave no room for a row.
+  const summary = <SelectionSummary batchId={batch.id} rows={rowsByFilter.all} />;
 
   return (
     <Screen
       title={t('drafts.title')}
       subtitle={[ledgerName, batch.fileName].filter(Boolean).join(' · ')}
       scrollable={false}
-      footer={<ReviewFooter batchId={batch.id} rows={rowsByFilter.all} />}
+      footer={
+        <>
+          {!isTextLarge && summary}
+          <SaveDraftsButton batchId={batch.id} rows={rowsByFilter.all} />
+        </>
+      }
     >
       <SelectionToolbar batchId={batch.id} rows={rowsByFilter[filter]} onSelect={selectDrafts} />
       <DraftList
         rows={rowsByFilter[filter]}
         categoryList={categoryList}
         onSelect={selectDrafts}
-        footer={batch.photoKey ? <ReceiptPhoto batchId={batch.id} /> : null}
+        footer={
+          <Box gap="md">
+            {isTextLarge && summary}
+            {batch.photoKey && <ReceiptPhoto batchId={batch.id} />}
+          </Box>
+        }
         header={
           <ReviewHeader batch={batch}>
             <MissingCategoryNotice batchId={batch.id} rows={rowsByFilter.toCheck} />

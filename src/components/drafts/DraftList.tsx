@@ -14,7 +14,7 @@ interface DraftListProps {
   rows: ReviewRow[];
   categoryList: CategoryList;
   header: ReactElement;
-  footer: ReactElement | null;
+  footer: ReactElement;
   onSelect: (draftIds: string[], isSelected: boolean) => void;
 }
 

@@ -10,6 +10,7 @@ import { Box, Icon, Text, Touchable } from '@/src/components/ui';
 import { SPACE } from '@/src/constants/theme';
 import { useDateTimeLabel } from '@/src/hooks/useDateTimeLabel';
 import { useDayLabel } from '@/src/hooks/useDayLabel';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { useLocale } from '@/src/hooks/useLocale';
 import type { CategoryList } from '@/src/utils/categoryList';
 
@@ -31,6 +32,7 @@ export const DraftRow = memo(function DraftRow({
 }: DraftRowProps): ReactNode {
   const { t, numberLocale: locale } = useLocale();
   const { draft, blocker, isSelected } = row;
+  const isTextLarge = useIsTextLarge();
   const dayLabel = useDayLabel(getDay(draft.occurredAt), 'short');
   const dateTimeLabel = useDateTimeLabel(draft.occurredAt);
 
@@ -58,7 +60,11 @@ export const DraftRow = memo(function DraftRow({
         >
           <Box fill gap="xs">
             <Box row wrap style={styles.titleLine}>
-              <Text variant="label" numberOfLines={1} style={styles.label}>
+              <Text
+                variant="label"
+                numberOfLines={isTextLarge ? 2 : 1}
+                style={isTextLarge ? styles.fullWidthLabel : styles.label}
+              >
                 {label}
               </Text>
               <Text
@@ -99,4 +105,5 @@ const styles = StyleSheet.create({
   titleLine: { columnGap: SPACE.sm },
   // An amount that would leave the label less than its basis wraps below it.
   label: { flexGrow: 1, flexBasis: '40%' },
+  fullWidthLabel: { flexBasis: '100%' },
 });

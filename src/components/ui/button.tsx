@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { SIZES, type ColorToken } from '@/src/constants/theme';
 import { useAppTheme } from '@/src/hooks/useAppTheme';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { showActionError } from '@/src/services/actionErrors';
 
 import { Box } from './box';
@@ -31,6 +32,7 @@ export interface ButtonAction {
 
 interface ButtonProps extends ButtonAction {
   variant?: ButtonAppearance;
+  /** It is left out with large text, whose words need the button's full width. */
   icon?: IconName;
   disabled?: boolean;
 }
@@ -38,6 +40,7 @@ interface ButtonProps extends ButtonAction {
 export function Button({ label, onPress, variant = 'primary', icon, disabled }: ButtonProps): ReactNode {
   const { colors } = useAppTheme();
   const { color, background, tint } = APPEARANCES[variant];
+  const isTextLarge = useIsTextLarge();
   const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
   const isPendingRef = useRef(false);
 
@@ -70,7 +73,7 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled }: 
         {isSpinnerVisible ? (
           <ActivityIndicator color={colors[color]} aria-hidden />
         ) : (
-          icon && <Icon name={icon} color={color} />
+          icon && !isTextLarge && <Icon name={icon} color={color} />
         )}
         <Text variant="label" color={color} align="center">
           {label}

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { SPACE } from '@/src/constants/theme';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 
 import { Box } from './box';
 import type { ButtonAction } from './button';
@@ -33,6 +34,7 @@ export function Notice({
   icon = DEFAULT_ICONS[color],
   action,
 }: NoticeProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const isAlert = color === 'danger';
 
   // iOS has no live regions.
@@ -42,9 +44,9 @@ export function Notice({
 
   return (
     <Box
-      row
-      align="flex-start"
-      gap="md"
+      row={!isTextLarge}
+      align={isTextLarge ? 'stretch' : 'flex-start'}
+      gap={isTextLarge ? 'xs' : 'md'}
       padding="md"
       radius="card"
       // The warning text color is brown, so its own tint would be gray.
@@ -54,7 +56,7 @@ export function Notice({
       style={action && { paddingBottom: 0 }}
     >
       <Icon name={icon} color={color} />
-      <Box fill>
+      <Box fill={!isTextLarge}>
         <Text>{message}</Text>
         {detail ? (
           <Text color="muted" style={{ marginTop: SPACE.xs }}>

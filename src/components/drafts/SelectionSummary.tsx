@@ -11,7 +11,6 @@ import { useLocale } from '@/src/hooks/useLocale';
 import { useMoneyFormat } from '@/src/hooks/useMoneyFormat';
 
 import { DiscardDraftsSheet } from './DiscardDraftsSheet';
-import { SaveDraftsButton } from './SaveDraftsButton';
 
 function TypeTotal({ type, drafts }: { type: EntryType; drafts: Draft[] }): ReactNode {
   const { formatSignedMoney } = useMoneyFormat();
@@ -24,7 +23,8 @@ function TypeTotal({ type, drafts }: { type: EntryType; drafts: Draft[] }): Reac
   );
 }
 
-export function ReviewFooter({ batchId, rows }: { batchId: string; rows: ReviewRow[] }): ReactNode {
+/** The count and totals of the selected drafts. With no selection, it offers to discard the batch. */
+export function SelectionSummary({ batchId, rows }: { batchId: string; rows: ReviewRow[] }): ReactNode {
   const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
   const [isDiscarding, setIsDiscarding] = useState(false);
@@ -50,7 +50,6 @@ export function ReviewFooter({ batchId, rows }: { batchId: string; rows: ReviewR
           )}
         </Box>
       </Box>
-      <SaveDraftsButton batchId={batchId} rows={rows} />
       {isDiscarding && (
         <DiscardDraftsSheet
           batchId={batchId}
