@@ -16,10 +16,12 @@ interface CaptureScreenProps extends PropsWithChildren {
   parse: SmartParse;
   /** The main action. The progress replaces it during a request. */
   footer: ReactNode;
+  /** True while the first child explains why the picker or the recorder gave no input. */
+  hasInputNotice?: boolean;
 }
 
 /** The frame that the four sources share: the VIP check, progress, errors, and the move to Review Drafts. */
-export function CaptureScreen({ parse, footer, children }: CaptureScreenProps): ReactNode {
+export function CaptureScreen({ parse, footer, hasInputNotice, children }: CaptureScreenProps): ReactNode {
   const { t } = useLocale();
   const ledger = useCurrentLedger();
   const plan = usePlan();
@@ -36,7 +38,12 @@ export function CaptureScreen({ parse, footer, children }: CaptureScreenProps): 
 
   const isBusy = parse.isPending || parse.batchId !== undefined;
   return (
-    <Screen title={title} subtitle={ledger.name} footer={isBusy ? <ParseProgress parse={parse} /> : footer}>
+    <Screen
+      title={title}
+      subtitle={ledger.name}
+      footer={isBusy ? <ParseProgress parse={parse} /> : footer}
+      hasTopNotice={hasInputNotice || Boolean(parse.error ?? parse.emptyResult)}
+    >
       <ParseOutcome parse={parse} />
       {children}
       <Text variant="caption" color="muted" align="center">

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, ListRow, RowGroup, type IconName } from '@/src/components/ui';
 import { useInputPicker } from '@/src/hooks/useInputPicker';
 import { useSmartParse } from '@/src/hooks/useSmartParse';
+import { hasErrorCode } from '@/src/services/api/requestError';
 import type { PickerTarget } from '@/src/services/smart/pickInput';
 
 import { CaptureScreen } from './CaptureScreen';
@@ -26,8 +27,12 @@ export function FileCaptureScreen({ source, mainOption, otherOptions }: FileCapt
   const parse = useSmartParse(source);
   const { openPicker, isPending, status } = useInputPicker(parse.submitInput, parse.clearInput);
   const isBusy = isPending || parse.isPending;
+  const hasPickerNotice = status === 'cameraDenied' || status === 'tooLarge' || status === 'failed';
+  // The password form has the main button then.
+  const needsPassword = hasErrorCode(parse.error, 'password_required', 'password_incorrect');
   const footer = (
     <Button
+      variant={needsPassword ? 'secondary' : 'primary'}
       icon={mainOption.icon}
       label={mainOption.label}
       disabled={isBusy}
@@ -36,7 +41,7 @@ export function FileCaptureScreen({ source, mainOption, otherOptions }: FileCapt
   );
 
   return (
-    <CaptureScreen parse={parse} footer={footer}>
+    <CaptureScreen parse={parse} footer={footer} hasInputNotice={hasPickerNotice}>
       <PickerNotice status={status} />
       <SourceIntro source={source} photoUri={parse.input?.photoUri} />
       <RowGroup>

@@ -29,7 +29,7 @@ export function VoiceScreen(): ReactNode {
   );
 
   return (
-    <CaptureScreen parse={parse} footer={footer}>
+    <CaptureScreen parse={parse} footer={footer} hasInputNotice={!isActive && status !== 'idle'}>
       {status === 'denied' && <PermissionNotice permission="microphone" />}
       {status === 'interrupted' && <Notice icon="mic-outline" message={t('smart.voice.ready')} />}
       {status === 'failed' && <Notice color="danger" message={t('smart.voice.failed')} />}

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '@/src/constants/theme';
@@ -19,14 +19,28 @@ interface ScreenProps extends PropsWithChildren<TitleBarProps> {
   footer?: ReactNode;
   /** Set to false when the content is a list that scrolls itself. It then gets no padding. */
   scrollable?: boolean;
+  /** The page scrolls to its top when this becomes true, so that a new notice there is in view. */
+  hasTopNotice?: boolean;
 }
 
-export function Screen({ hero, footer, scrollable = true, children, ...titleBarProps }: ScreenProps): ReactNode {
+export function Screen({
+  hero,
+  footer,
+  scrollable = true,
+  hasTopNotice,
+  children,
+  ...titleBarProps
+}: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   // The tab bar already covers the bottom inset.
   const bottomInset = titleBarProps.isTab ? 0 : insets.bottom;
+
+  useEffect(() => {
+    if (hasTopNotice) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [hasTopNotice]);
 
   const header = (
     <GradientHeader>
@@ -40,6 +54,7 @@ export function Screen({ hero, footer, scrollable = true, children, ...titleBarP
       {!hero && header}
       {scrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
           keyboardShouldPersistTaps="handled"
           bounces={!hero}
