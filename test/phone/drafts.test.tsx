@@ -1,15 +1,23 @@
-import { screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import type { ParsedDraft } from '@/core/api/smart';
 import { createDraftBatch } from '@/db/queries/draftBatches';
+import { listRecentEntries } from '@/db/queries/entries';
+import { DOUBLE_PRESS_INTERVAL_MS } from '@/src/hooks/useIsScreenSettled';
 import { buildParsedDraft } from '@/test/support/draftDevice';
 
 import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
 
+function waitUntilScreenSettles() {
+  return act(() => jest.advanceTimersByTimeAsync(DOUBLE_PRESS_INTERVAL_MS));
+}
+
 /** Stores one batch, and opens its Review Drafts from Home. */
 async function renderReview(drafts: Partial<ParsedDraft>[]) {
-  await renderApp({
+  const app = await renderApp({
     seedData: (writer, ledgerId) =>
       createDraftBatch(writer, {
         ledgerId,
@@ -20,6 +28,8 @@ async function renderReview(drafts: Partial<ParsedDraft>[]) {
   });
   await pressButton(/to review/);
   await screen.findByRole('checkbox', { name: 'Select all' });
+  await waitUntilScreenSettles();
+  return app;
 }
 
 test.each([
@@ -29,4 +39,34 @@ test.each([
   await renderReview([{ occurredAt }]);
 
   expect(await screen.findByText(expectedCaption)).toBeOnTheScreen();
+});
+
+test("a double press of the editor's Done button saves no draft", async () => {
+  const { db, ledgerId } = await renderReview([{ merchant: 'Florist' }]);
+  await pressButton(/^Edit Florist/);
+
+  await pressButton('Done');
+  await pressButton('Save selected');
+
+  await waitUntilScreenSettles();
+  expect(await listRecentEntries(db, ledgerId)).toEqual([]);
+});
+
+test('the confirmation for transfers can be canceled', async () => {
+  await renderReview([{ merchant: 'Florist' }, { merchant: 'Card bill', isTransfer: true }]);
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Select all' }));
+  await pressButton('Save selected');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByText('2 of 2 selected')).toBeOnTheScreen();
+});
+
+test('with large text, the totals scroll with the list', async () => {
+  Dimensions.set({ window: { width: 320, height: 640, scale: 2, fontScale: 2 } });
+  await renderReview([{}]);
+
+  const list = screen.UNSAFE_getAllByType(FlashList).at(-1);
+
+  expect(within(list).getByText('1 of 1 selected')).toBeOnTheScreen();
 });

@@ -3,10 +3,11 @@ import { getStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { Linking, ScrollView } from 'react-native';
 
 import { SMART_LIMITS } from '@/core/api/smart';
 import { listRecentEntries } from '@/db/queries/entries';
+import { DOUBLE_PRESS_INTERVAL_MS } from '@/src/hooks/useIsScreenSettled';
 import { createApiClient } from '@/src/services/api/apiClient';
 import { useEntitlementStore } from '@/src/store/entitlementStore';
 import { createFakeServer } from '@/test/fakeServer/createFakeServer';
@@ -76,6 +77,7 @@ describe('a statement', () => {
     const { db, ledgerId, listUploads } = await renderAsVip('/smart/statement');
     await pickFile();
     expect(await screen.findByText('Check whether this is an expense or income.')).toBeOnTheScreen();
+    await act(async () => jest.advanceTimersByTime(DOUBLE_PRESS_INTERVAL_MS));
 
     await pressButton('Save selected');
 
@@ -93,6 +95,15 @@ describe('a statement', () => {
 
     expect(await screen.findByText(/larger than 20 MB/)).toBeVisible();
     expect(listUploads()).toEqual([]);
+  });
+
+  test('that is refused scrolls its message into view', async () => {
+    await renderAsVip('/smart/statement');
+
+    await pickFile({ size: SMART_LIMITS.maxFileBytes + 1 });
+
+    await screen.findByText(/larger than 20 MB/);
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
   });
 
   test('that the server refused is sent again without a second pick', async () => {

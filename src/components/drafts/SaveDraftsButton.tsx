@@ -6,12 +6,14 @@ import { Box, Button, Sheet, Text } from '@/src/components/ui';
 import { useIsLedgerReadOnly } from '@/src/hooks/useCurrentLedger';
 import { useSaveDrafts } from '@/src/hooks/useDraftActions';
 import { useDraftSelection } from '@/src/hooks/useDrafts';
+import { useIsScreenSettled } from '@/src/hooks/useIsScreenSettled';
 import { useLocale } from '@/src/hooks/useLocale';
 
 /** Asks before it saves duplicates or transfers, because Select all includes those outside the visible rows. */
 export function SaveDraftsButton({ batchId, rows }: { batchId: string; rows: ReviewRow[] }): ReactNode {
   const { t } = useLocale();
   const isReadOnly = useIsLedgerReadOnly();
+  const isScreenSettled = useIsScreenSettled();
   const saveDrafts = useSaveDrafts();
   const selectDrafts = useDraftSelection(batchId);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -33,11 +35,14 @@ export function SaveDraftsButton({ batchId, rows }: { batchId: string; rows: Rev
 
   return (
     <>
-      <Button
-        label={t('drafts.save')}
-        disabled={isReadOnly || selectedDrafts.length === 0}
-        onPress={() => (needsConfirmation ? setIsConfirming(true) : submitDrafts(selectedDrafts))}
-      />
+      {/* The draft editor's Done button has the same position, so a double press of it would save the batch. */}
+      <Box style={{ pointerEvents: isScreenSettled ? 'auto' : 'none' }}>
+        <Button
+          label={t('drafts.save')}
+          disabled={isReadOnly || selectedDrafts.length === 0}
+          onPress={() => (needsConfirmation ? setIsConfirming(true) : submitDrafts(selectedDrafts))}
+        />
+      </Box>
       {isConfirming && (
         <Sheet visible title={t('drafts.doubleCount.title')} onClose={() => setIsConfirming(false)}>
           <Text>{t('drafts.doubleCount.message', { count: doubleCountedIds.size })}</Text>
@@ -50,6 +55,7 @@ export function SaveDraftsButton({ batchId, rows }: { batchId: string; rows: Rev
               label={t('drafts.doubleCount.saveAll')}
               onPress={() => submitDrafts(selectedDrafts)}
             />
+            <Button variant="plain" label={t('common.cancel')} onPress={() => setIsConfirming(false)} />
           </Box>
         </Sheet>
       )}
