@@ -75,6 +75,11 @@ module.exports = defineConfig([
         'error',
         { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message: HERMES_MESSAGE },
         { selector: 'Literal[value="narrowSymbol"]', message: HERMES_MESSAGE },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(ActivityIndicator|Switch)$/] > JSXAttribute[name.name="aria-label"]',
+          message: 'This component ignores aria-label on phones. Use accessibilityLabel.',
+        },
       ],
       'no-restricted-imports': [
         'error',

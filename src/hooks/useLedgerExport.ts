@@ -26,11 +26,11 @@ export function useHasEntries(ledgerId: string): UseQueryResult<boolean> {
 export function useLedgerExport(): UseMutationResult<void, Error, Ledger> {
   const { t, deviceLocale } = useLocale();
   const { database, clock } = useDatabaseContext();
-  // A spreadsheet parses numbers by the device's region, whatever language the app is set to.
 
   async function exportLedger({ id, name, currency }: Ledger): Promise<void> {
     const categoryList = createCategoryList(await listCategories(database.db, id), t);
     const format: CsvFormat = {
+      // A spreadsheet parses numbers by the device's region, whatever language the app is set to.
       locale: deviceLocale,
       currency,
       getLabel: (key) => t(`common.${key}`),

@@ -22,7 +22,7 @@ export function ExportRow({ ledger }: { ledger: Ledger }): ReactNode {
       disabled={isPending}
       trailing={
         isPending ? (
-          <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+          <ActivityIndicator color={colors.primary} accessible accessibilityLabel={t('common.loading')} />
         ) : (
           <Icon name="share-outline" color="muted" />
         )

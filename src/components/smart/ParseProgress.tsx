@@ -15,7 +15,7 @@ export function ParseProgress({ parse }: { parse: SmartParse }): ReactNode {
   return (
     <>
       <Box row justify="center" gap="md" paddingVertical="sm">
-        <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+        <ActivityIndicator color={colors.primary} accessible accessibilityLabel={t('common.loading')} />
         <Text variant="label">{message}</Text>
       </Box>
       <Button variant="secondary" label={t('common.cancel')} onPress={parse.cancelRequest} />
