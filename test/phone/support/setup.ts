@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
+
+import { waitForReadBatch } from '@/src/services/readBatches';
 
 // Native modules have no implementation under Jest.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -40,4 +42,10 @@ configure({ asyncUtilTimeout: 10_000 });
 beforeEach(async () => {
   jest.clearAllMocks();
   await AsyncStorage.clear();
+});
+
+// A read that settled after the last test would start a real five-minute cache timer, and Jest would not exit.
+afterEach(async () => {
+  await cleanupAsync();
+  await waitForReadBatch();
 });
