@@ -96,3 +96,14 @@ export function toMinorUnits(
   const amountMinor = Number(parts.integer + parts.fraction.slice(0, fractionDigits).padEnd(fractionDigits, '0'));
   return parts.fraction.charAt(fractionDigits) >= '5' ? amountMinor + 1 : amountMinor;
 }
+
+/** True for "12.50" in a currency without decimals. `toMinorUnits` rounds it, but it is probably in another currency. */
+export function hasUnexpectedFraction(
+  numberText: string,
+  currency: string,
+  documentSeparator: DecimalSeparator | null = null
+): boolean {
+  if (getFractionDigits(currency) > 0) return false;
+  const parts = splitNumber(numberText, chooseDecimalSeparator(numberText, 0, documentSeparator));
+  return parts !== null && Number(parts.fraction) > 0;
+}

@@ -13,7 +13,13 @@ import { truncateText } from '@/core/records/fields';
 
 import { createDraft } from '../common/createDraft';
 import { buildOccurredAt } from '../common/dates';
-import { getLocaleDecimalSeparator, inferDecimalSeparator, isAmbiguousNumber, toMinorUnits } from '../common/numbers';
+import {
+  getLocaleDecimalSeparator,
+  hasUnexpectedFraction,
+  inferDecimalSeparator,
+  isAmbiguousNumber,
+  toMinorUnits,
+} from '../common/numbers';
 import { collapseWhitespace } from '../common/text';
 
 import { MONTH_FIRST_CURRENCIES } from './findCalendarDays';
@@ -52,7 +58,9 @@ function readAmount(
     const value = Number(numberText.replace(',', '.')) * multiplier;
     return { amountMinor: toMinorUnits(value.toFixed(0), currency), isGuess: false };
   }
-  if (!isAmbiguousNumber(numberText)) return { amountMinor: toMinorUnits(numberText, currency), isGuess: false };
+  if (!isAmbiguousNumber(numberText)) {
+    return { amountMinor: toMinorUnits(numberText, currency), isGuess: hasUnexpectedFraction(numberText, currency) };
+  }
 
   const numberTexts = listMoney(passage.tokens).map((token) => token.numberText);
   const separator = inferDecimalSeparator(numberTexts) ?? getLocaleDecimalSeparator(locale);

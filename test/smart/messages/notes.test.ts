@@ -11,6 +11,14 @@ it('gives one draft for each item of a list', () => {
 });
 
 it.each([
+  ['lunch 12.50', ['amount']],
+  ['lunch 1200.00', []],
+  ['lunch 1,200', []],
+])('gives "%s" in a ledger without decimals the warnings %j', (text, warnings) => {
+  expect(readPaste(text, { currency: 'JPY' }).drafts).toMatchObject([{ warnings }]);
+});
+
+it.each([
   'bus 3 soup 8',
   '3 bus 8 soup',
   'bus 3\nsoup 8',

@@ -205,3 +205,11 @@ describe('unusable files', () => {
     expect(drafts).toHaveLength(SMART_LIMITS.maxRowCount);
   });
 });
+
+it('warns of an amount with decimals in a ledger without them', async () => {
+  const lines = ['Date,Description,Amount', '2026-03-14,Acme,-4.50', '2026-03-15,Globex,1200.00'];
+
+  const { drafts } = await readCsv(lines, { currency: 'JPY' });
+
+  expect(drafts.map(({ warnings }) => warnings)).toEqual([['amount'], []]);
+});

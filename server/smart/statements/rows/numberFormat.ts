@@ -2,6 +2,7 @@ import { getFractionDigits } from '@/core/money/currency';
 
 import {
   getLocaleDecimalSeparator,
+  hasUnexpectedFraction,
   inferDecimalSeparator,
   isAmbiguousNumber,
   toMinorUnits,
@@ -36,6 +37,7 @@ export function inferNumberFormat(
     toMinor: ({ numberText }, currency) =>
       isInMinorUnits ? Number(numberText.replace(/\D/g, '')) : (toMinorUnits(numberText, currency, separator) ?? 0),
     isUncertain: ({ numberText }, currency) =>
-      isAmbiguousNumber(numberText) && getFractionDigits(currency) === 2 && numberText.includes(expectedSeparator),
+      hasUnexpectedFraction(numberText, currency, separator) ||
+      (isAmbiguousNumber(numberText) && getFractionDigits(currency) === 2 && numberText.includes(expectedSeparator)),
   };
 }
