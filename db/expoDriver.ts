@@ -29,7 +29,7 @@ export async function openExpoDriver(fileName: string): Promise<SqlDriver> {
   async function finalizeIdleStatements(): Promise<void> {
     const statements = [...idleStatementsBySql.values()].flat();
     idleStatementsBySql.clear();
-    await Promise.all(statements.map(finalizeStatement));
+    for (const statement of statements) await finalizeStatement(statement);
   }
 
   async function executeStatement(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]> {
