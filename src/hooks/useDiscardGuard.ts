@@ -7,7 +7,7 @@ export interface DiscardGuard {
   isBlocking: boolean;
   discardChanges: () => void;
   keepEditing: () => void;
-  /** Closes the screen without a confirmation, after a save or a delete. Further calls do nothing. */
+  /** Closes the screen without a confirmation, after a save or a delete. */
   closeScreen: () => void;
 }
 
@@ -27,7 +27,8 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   }
 
   function closeScreen(): void {
-    if (isClosingRef.current) return;
+    // After a second call, or after the user has left during a slow save, this would close another screen.
+    if (!navigation.isFocused()) return;
     isClosingRef.current = true;
     // `router.back` would queue the action, which costs one more render of the navigation container.
     if (navigation.canGoBack()) navigation.goBack();
