@@ -11,7 +11,7 @@ import { createContext } from 'react';
 import type { DataTopic, QueryBuilder } from '@/db/database';
 import { runWrite, type WriteContext, type Writer } from '@/db/write/writer';
 import { showActionError } from '@/src/services/actionErrors';
-import { addToReadBatch } from '@/src/services/readBatches';
+import { addToReadBatch, waitForReadBatch } from '@/src/services/readBatches';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -65,4 +65,18 @@ export function useDatabaseWrite<Input = void, Result = void>(
     mutationFn: (input) => runWrite(context, (writer) => write(writer, input)),
     onError: showActionError,
   });
+}
+
+/**
+ * For a write that leads to another screen. It resolves once the queries have run again, so that screen is first
+ * painted with the change. It has no mutation state, which would render the caller twice, and it rejects on failure.
+ */
+export function useWriteAndRefetch<Input>(
+  write: (writer: Writer, input: Input) => Promise<unknown>
+): (input: Input) => Promise<void> {
+  const context = useDatabaseContext();
+  return async (input) => {
+    await runWrite(context, (writer) => write(writer, input));
+    await waitForReadBatch();
+  };
 }

@@ -6,12 +6,10 @@ import type { EntryType } from '@/core/records/fields';
 import type { Entry } from '@/core/records/kinds';
 import { createEntry, findEntry, updateEntry, type EntryChanges, type EntryInput } from '@/db/queries/entries';
 import { listNoteSuggestions } from '@/db/queries/noteSuggestions';
-import { runWrite, type Writer } from '@/db/write/writer';
 import { MAX_SEARCH_LENGTH } from '@/src/constants/history.config';
-import { waitForReadBatch } from '@/src/services/readBatches';
 
 import { useCurrentLedger } from './useCurrentLedger';
-import { useDatabaseContext, useDatabaseQuery, useDatabaseWrite } from './useDatabase';
+import { useDatabaseQuery, useDatabaseWrite, useWriteAndRefetch } from './useDatabase';
 
 /** Reads an entry once per mount, so that sync cannot replace or close an open editor. Null if it does not exist. */
 export function useEntrySnapshot(entryId: string): UseQueryResult<Entry | null> {
@@ -38,27 +36,13 @@ export function useNoteSuggestions(type: EntryType, text: string): NoteSuggestio
   return enabled && data ? data : [];
 }
 
-/**
- * For a write that closes the Entry Editor. It has no mutation state, which would render the editor twice, and it
- * resolves once the queries have run again, so that the screen below is first painted with the saved entry.
- */
-function useEditorWrite<Input>(
-  write: (writer: Writer, input: Input) => Promise<void>
-): (input: Input) => Promise<void> {
-  const context = useDatabaseContext();
-  return async (input) => {
-    await runWrite(context, (writer) => write(writer, input));
-    await waitForReadBatch();
-  };
-}
-
 export function useCreateEntry(): (input: EntryInput) => Promise<void> {
-  return useEditorWrite(createEntry);
+  return useWriteAndRefetch(createEntry);
 }
 
 export function useUpdateEntry(): (changes: EntryChanges) => Promise<void> {
   const { currency } = useCurrentLedger();
-  return useEditorWrite((writer, changes) => updateEntry(writer, changes, currency));
+  return useWriteAndRefetch((writer, changes) => updateEntry(writer, changes, currency));
 }
 
 export function useDeleteEntry(): UseMutationResult<void, Error, string> {

@@ -7,10 +7,15 @@ import { changeLedgerCurrency, previewRelabel } from '@/db/queries/ledgerCurrenc
 import { createLedger, renameLedger, setDefaultLedger, setLedgerArchived } from '@/db/queries/ledgers';
 import { updatePreferences, usePreferencesStore } from '@/src/store/preferencesStore';
 
-import { useDatabaseQuery, useDatabaseWrite } from './useDatabase';
+import { useDatabaseQuery, useDatabaseWrite, useWriteAndRefetch } from './useDatabase';
 
 export function useCreateLedger(): UseMutationResult<string, Error, Pick<Ledger, 'name' | 'currency'>> {
   return useDatabaseWrite(createLedger);
+}
+
+/** Resolves once the ledger list holds the ledger, so a second press of the button cannot create another. */
+export function useCreateFirstLedger(): (ledger: Pick<Ledger, 'name' | 'currency'>) => Promise<void> {
+  return useWriteAndRefetch(createLedger);
 }
 
 export function useRenameLedger(): UseMutationResult<void, Error, Pick<Ledger, 'id' | 'name'>> {

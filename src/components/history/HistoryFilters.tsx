@@ -29,9 +29,10 @@ function describeDates(filter: EntryFilter, { formatDay }: AppLocale): string | 
 
 /** One chip per filter. A chip shows its filter's value and opens a sheet that changes it. */
 export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactNode {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { list } = useCategoryList();
-  const datesLabel = describeDates(filter, useLocale());
+  const datesLabel = describeDates(filter, locale);
   const [openFilterName, setOpenFilterName] = useState<FilterName | null>(null);
   const closeSheet = (): void => setOpenFilterName(null);
 

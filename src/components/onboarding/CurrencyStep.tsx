@@ -4,9 +4,8 @@ import { BackHandler, Platform } from 'react-native';
 import { formatMoney } from '@/core/money/formatMoney';
 import { CurrencyField } from '@/src/components/currencies/CurrencyField';
 import { Button, Card, Text } from '@/src/components/ui';
-import { useCreateLedger } from '@/src/hooks/useLedgerActions';
+import { useCreateFirstLedger } from '@/src/hooks/useLedgerActions';
 import { useLocale } from '@/src/hooks/useLocale';
-import { waitForReadBatch } from '@/src/services/readBatches';
 import { getDeviceCurrency } from '@/src/utils/currencies';
 
 import { StepPage } from './StepPage';
@@ -15,7 +14,7 @@ const PREVIEW_AMOUNT_MINOR = 123_450;
 
 export function CurrencyStep({ onBack }: { onBack: () => void }): ReactNode {
   const { t, numberLocale } = useLocale();
-  const createLedger = useCreateLedger();
+  const createLedger = useCreateFirstLedger();
   const [currency, setCurrency] = useState(getDeviceCurrency);
 
   useEffect(() => {
@@ -27,12 +26,6 @@ export function CurrencyStep({ onBack }: { onBack: () => void }): ReactNode {
     return () => subscription.remove();
   }, [onBack]);
 
-  async function createPersonalLedger(): Promise<void> {
-    await createLedger.mutateAsync({ name: t('onboarding.ledgerName'), currency });
-    // The button stays disabled until the next step replaces it, so a second press cannot create a second ledger.
-    await waitForReadBatch();
-  }
-
   return (
     <StepPage
       step={2}
@@ -40,7 +33,10 @@ export function CurrencyStep({ onBack }: { onBack: () => void }): ReactNode {
       description={t('onboarding.currency.description')}
       footer={
         <>
-          <Button label={t('common.continue')} onPress={createPersonalLedger} />
+          <Button
+            label={t('common.continue')}
+            onPress={() => createLedger({ name: t('onboarding.ledgerName'), currency })}
+          />
           <Button label={t('common.back')} variant="plain" onPress={onBack} />
         </>
       }
